@@ -1,0 +1,1 @@
+"""The photo pipeline, listing text, prices and reply suggestions. This package imports no Django."""
