@@ -1,0 +1,1 @@
+"""Management commands that run the AI on local files."""
