@@ -1,0 +1,41 @@
+"""Writes the size field in the listing's language. Size codes such as "M" or "EU 38" need no translation."""
+
+import re
+from functools import cache
+
+from babel.units import format_unit
+
+from ai.normalization import normalize_key
+from ai.taxonomy import Category
+from ai.text.language import SUPPORTED_LANGUAGES, Language, load_language
+
+AGE_SIZE = re.compile(r"(?P<range_start>[0-9]{1,2}[-/])?(?P<age>[0-9]{1,2}) ?(?P<unit>year|month)s?", re.IGNORECASE)
+
+
+def get_size_values(size: str, category: Category, language: Language) -> dict[str, str]:
+    """Return the values of the placeholders `size` ("taille M"), `size_label` ("taille") and `size_value` ("M")."""
+    label = language.size.shoe_label if category == Category.SHOES else language.size.label
+    if is_one_size(size):
+        return {"size": language.size.one_size, "size_label": label, "size_value": language.size.one_size}
+    value = translate_age(compile_label_prefix().sub("", size), language)
+    return {"size": f"{label} {value}" if value else "", "size_label": label, "size_value": value}
+
+
+def is_one_size(size: str) -> bool:
+    return normalize_key(size) in (normalize_key(load_language(code).size.one_size) for code in SUPPORTED_LANGUAGES)
+
+
+@cache
+def compile_label_prefix() -> re.Pattern[str]:
+    """Match the word for "size", in any language, that a seller typed before the value."""
+    size_words = [load_language(code).size for code in SUPPORTED_LANGUAGES]
+    labels = [re.escape(label) for words in size_words for label in (words.label, words.shoe_label)]
+    return re.compile(rf"^(?:{'|'.join(labels)})[ :]+", re.IGNORECASE)
+
+
+def translate_age(size: str, language: Language) -> str:
+    match = AGE_SIZE.fullmatch(size)
+    if not match:
+        return size
+    age = format_unit(int(match["age"]), f"duration-{match['unit'].lower()}", locale=language.locale)
+    return (match["range_start"] or "") + age

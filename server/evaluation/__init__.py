@@ -1,0 +1,1 @@
+"""Offline accuracy and speed measurements. The running server does not import this package."""

@@ -1,0 +1,1 @@
+"""Fits the price model, and counts the search words, from a table of marketplace listings."""
