@@ -1,0 +1,1 @@
+"""What every route shares: JSON naming, errors, paging, rate limits, events and the schema."""

@@ -1,0 +1,1 @@
+"""Plans, trials, purchases and the quota that they grant."""
