@@ -1,0 +1,1 @@
+"""Batches, photos and items, from upload to the pushed draft."""

@@ -1,0 +1,15 @@
+from decimal import Decimal
+
+MAX_PHOTOS_PER_BATCH = 60
+MAX_ITEMS_PER_BATCH = 20
+MAX_PHOTOS_PER_ITEM = 20
+# Over a year of the largest plan, at five photos an item.
+MAX_PHOTOS_PER_ACCOUNT = 40_000
+
+MIN_TITLE_LENGTH = 5
+MAX_HASHTAG_COUNT = 5
+MIN_PRICE = Decimal(1)
+MAX_PRICE = Decimal(30_000)
+
+JOB_TIMEOUT_SECONDS = 60
+MAX_JOB_ATTEMPT_COUNT = 3
