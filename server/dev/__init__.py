@@ -1,0 +1,1 @@
+"""Development settings and stand-ins. Production code imports nothing from this package."""
