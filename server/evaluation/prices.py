@@ -19,14 +19,14 @@ def compute_rmsle(predicted_prices: np.ndarray, actual_prices: np.ndarray) -> fl
     return round(float(np.sqrt(np.mean((np.log1p(predicted_prices) - np.log1p(actual_prices)) ** 2))), 4)
 
 
-def score_model(model: PriceModel, rows: pd.DataFrame, currency: str) -> dict[str, float]:
+def score_model(model: PriceModel, rows: pd.DataFrame) -> dict[str, float]:
     if rows.empty:
         raise ValueError("expected at least one row")
     facts = (
         ListingFacts(brand=brand or None, category=Category(category), condition=Condition(condition))
         for brand, category, condition in rows[FACT_COLUMNS].itertuples(index=False)
     )
-    suggestions = (predict_prices(model, item_facts, currency) for item_facts in facts)
+    suggestions = (predict_prices(model, item_facts) for item_facts in facts)
     quick, fair, maximum = np.array([(each.quick, each.fair, each.maximum) for each in suggestions], dtype=float).T
     prices = rows["price"].to_numpy(dtype=float)
     return {
@@ -42,7 +42,7 @@ def main() -> None:
     path = parser.parse_args().path
     try:
         rows = pd.read_csv(path, usecols=[*FACT_COLUMNS, "price"], dtype=str, keep_default_na=False)
-        print(json.dumps(score_model(load_model(), rows, "EUR")))
+        print(json.dumps(score_model(load_model("EUR"), rows)))
     except (OSError, ValueError) as error:
         parser.error(f"{path}: {error}")
 

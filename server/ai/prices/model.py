@@ -1,4 +1,4 @@
-"""The fitted parameters of the price model. `python -m training.prices` writes them."""
+"""The fitted parameters of the price model, one file for each currency. `python -m training.prices` writes them."""
 
 import gzip
 from functools import cache
@@ -7,40 +7,43 @@ from typing import NamedTuple
 
 from pydantic import BaseModel
 
-from ai.taxonomy import Condition
-
-MODEL_PATH = Path(__file__).with_name("model.json.gz")
+PARAMETER_DIRECTORY = Path(__file__).with_name("parameters")
+FILE_SUFFIX = ".json.gz"
+SUPPORTED_CURRENCIES = {path.name.removesuffix(FILE_SUFFIX) for path in PARAMETER_DIRECTORY.glob(f"*{FILE_SUFFIX}")}
 
 
 class Effect(NamedTuple):
     """What one category, brand or pair of both adds to the distribution of log(1 + price)."""
 
     level: float
-    condition_slope: float
     spread: float
     sample_count: int
 
 
-class CurrencyModel(BaseModel):
+class PriceModel(BaseModel):
     categories: dict[str, Effect]
     brands: dict[str, Effect]
+    """The empty key holds the effect of having no brand."""
     pairs: dict[str, Effect]
-    """Keyed by `get_pair_key`."""
+    """Keyed by `join_keys(brand_key, category)`."""
+    condition_levels: dict[str, float]
+    pair_condition_levels: dict[str, float]
+    """Keyed by `join_keys(pair_key, condition)`."""
     quick_offset: float
     maximum_offset: float
     """Both offsets are distances from the fair price, in units of the spread."""
 
 
-class PriceModel(BaseModel):
-    condition_scores: dict[Condition, float]
-    """The typical effect of each condition. A better condition has a higher score."""
-    currencies: dict[str, CurrencyModel]
-
-
-def get_pair_key(brand_key: str, category: str) -> str:
-    return f"{brand_key}/{category}"
+def join_keys(first_key: str, second_key: str) -> str:
+    return f"{first_key}/{second_key}"
 
 
 @cache
-def load_model() -> PriceModel:
-    return PriceModel.model_validate_json(gzip.decompress(MODEL_PATH.read_bytes()))
+def load_model(currency: str) -> PriceModel:
+    content = (PARAMETER_DIRECTORY / f"{currency}{FILE_SUFFIX}").read_bytes()
+    return PriceModel.model_validate_json(gzip.decompress(content))
+
+
+def save_model(model: PriceModel, currency: str) -> None:
+    content = gzip.compress(model.model_dump_json().encode(), mtime=0)
+    (PARAMETER_DIRECTORY / f"{currency}{FILE_SUFFIX}").write_bytes(content)

@@ -11,7 +11,7 @@ def write_description(templates: Templates, wording: Wording, seller_note: str, 
     """The opening, the layout and the presence of a closing rotate with `variant`, so that the next one differs."""
     opening_template = templates.openings[variant % len(templates.openings)]
     opening = wording.render_template(opening_template)
-    remaining = wording.omit_facts(*list_placeholders(opening_template))
+    remaining = wording.omit_facts(*{"size", "condition"}.intersection(list_placeholders(opening_template)))
     match variant % 3:
         case 0:
             paragraphs = [" ".join([opening, *write_sentences(templates, remaining, random)])]

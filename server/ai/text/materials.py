@@ -13,7 +13,7 @@ from ai.results import Fibres
 from ai.text.language import SUPPORTED_LANGUAGES, Language, load_language, resolve_language
 
 PHRASE = re.compile(r"[^\W\d_]+(?:[ '-][^\W\d_]+)*")
-PERCENTAGE = re.compile(r"(?<!\d)(?<!\d[.,])([0-9]{1,3}) ?%")
+PERCENTAGE = re.compile(r"(?<!\d)(?<!\d[.,])([0-9]{1,3})\s?%")
 SHARE = re.compile(rf"{PERCENTAGE.pattern} ?({PHRASE.pattern})")
 WORD_SEPARATOR = re.compile(r"([ '-])")
 # The longest fibre names have three words, and so two separators.

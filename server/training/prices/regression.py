@@ -1,54 +1,42 @@
-"""Ridge regression on categorical columns."""
+"""Ridge regression with one coefficient for each value of some categorical columns."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable
 
 import numpy as np
 import pandas as pd
 from scipy import sparse
-from scipy.sparse.linalg import cg
+from sklearn.linear_model import Ridge
+
+Coefficients = dict[str, "pd.Series[float]"]
+"""For each column, its coefficients indexed by value."""
 
 
-@dataclass(frozen=True)
-class Term:
-    """One coefficient for each value of `column`, multiplied by the column `factor` if one is given."""
-
-    column: str
-    penalty: float
-    factor: str | None = None
-
-
-Coefficients = dict[Term, dict[str, float]]
-
-
-def get_factors(rows: pd.DataFrame, term: Term) -> np.ndarray:
-    return rows[term.factor].to_numpy() if term.factor else np.ones(len(rows))
-
-
-def encode_term(rows: pd.DataFrame, term: Term) -> tuple[sparse.csr_array, list[str]]:
-    """Return the design matrix of `term` and the value of each of its columns. A missing value gives a zero row."""
-    codes, values = pd.factorize(rows[term.column])
-    indexes = np.flatnonzero(codes >= 0)
-    entries = (get_factors(rows, term)[indexes], (indexes, codes[indexes]))
-    return sparse.csr_array(entries, shape=(len(rows), len(values))), list(values)
-
-
-def fit_ridge(rows: pd.DataFrame, targets: np.ndarray, terms: Sequence[Term]) -> Coefficients:
-    """Solve the normal equations. scikit-learn's `Ridge` takes no penalty per feature."""
-    blocks, value_lists = zip(*(encode_term(rows, term) for term in terms), strict=True)
-    value_counts = [len(values) for values in value_lists]
-    design = sparse.hstack(blocks, format="csr")
-    gram = design.T @ design + sparse.diags_array(np.repeat([float(term.penalty) for term in terms], value_counts))
-    solution, _ = cg(gram, design.T @ targets, rtol=1e-8, M=sparse.diags_array(1 / gram.diagonal()))
-    term_solutions = np.split(solution, np.cumsum(value_counts)[:-1])
+def fit_ridge(rows: pd.DataFrame, targets: "pd.Series[float]", penalties: dict[str, float]) -> Coefficients:
+    """Fit the columns named in `penalties`. A missing value has no coefficient."""
+    blocks, value_indexes = [], []
+    for column, penalty in penalties.items():
+        codes, values = pd.factorize(rows[column], sort=True)
+        indexes = np.flatnonzero(codes >= 0)
+        # `Ridge` has one penalty for all features. Scaling a feature by 1 / sqrt(penalty) gives it its own.
+        entries = np.full(len(indexes), penalty**-0.5)
+        blocks.append(sparse.csr_matrix((entries, (indexes, codes[indexes])), shape=(len(rows), len(values))))
+        value_indexes.append(values)
+    ridge = Ridge(alpha=1, fit_intercept=False, solver="lsqr", tol=1e-6).fit(sparse.hstack(blocks), targets)
+    solutions = np.split(ridge.coef_, np.cumsum([len(values) for values in value_indexes])[:-1])
     return {
-        term: dict(zip(values, term_solution.tolist(), strict=True))
-        for term, values, term_solution in zip(terms, value_lists, term_solutions, strict=True)
+        column: pd.Series(solution * penalty**-0.5, index=values)
+        for (column, penalty), values, solution in zip(penalties.items(), value_indexes, solutions, strict=True)
     }
 
 
-def predict_targets(rows: pd.DataFrame, coefficients: Coefficients) -> np.ndarray:
-    targets = np.zeros(len(rows))
-    for term, values in coefficients.items():
-        targets += rows[term.column].map(values).to_numpy(dtype=float, na_value=0) * get_factors(rows, term)
-    return targets
+def predict_targets(rows: pd.DataFrame, coefficients: Coefficients) -> "pd.Series[float]":
+    return pd.DataFrame({column: rows[column].map(values) for column, values in coefficients.items()}).sum(axis=1)
+
+
+def select_columns(coefficients: Coefficients, columns: Iterable[str]) -> Coefficients:
+    return {column: coefficients[column] for column in columns}
+
+
+def add_coefficients(first: Coefficients, second: Coefficients) -> Coefficients:
+    sums = {column: first[column].add(second[column], fill_value=0) for column in first if column in second}
+    return first | second | sums
