@@ -1,0 +1,74 @@
+"""The known brands, and the frequency of ordinary words."""
+
+import csv
+import math
+from collections import Counter
+from collections.abc import Mapping
+from dataclasses import dataclass
+from functools import cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+from wordfreq import get_frequency_dict
+
+from ai.labels.vocabulary import DATA_DIRECTORY
+
+LEXICON_PATH = DATA_DIRECTORY / "brands.csv"
+WORD_LANGUAGES = ("en", "fr", "es", "de", "it", "pt")
+# A key of this length or more may have one misread letter, and one more for each further step.
+MIN_MISREAD_KEY_LENGTH = 4
+LETTERS_PER_MISREADING = 5
+MIN_TRIGRAM_COUNT = 4
+
+
+@dataclass(frozen=True)
+class Brand:
+    name: str
+    popularity: float
+    """From 0 for a name that a few sellers typed to 1 for the most listed brand."""
+
+
+class Lexicon:
+    def __init__(self, brand_by_key: Mapping[str, Brand]) -> None:
+        self.brand_by_key = brand_by_key
+        self._keys = list(brand_by_key)
+
+    def find_exact(self, key: str) -> Brand | None:
+        return self.brand_by_key.get(key)
+
+    def find_similar(self, key: str) -> list[tuple[Brand, int]]:
+        """Return the brands of which `key` may be a misreading, each with its edit distance."""
+        if len(key) < MIN_MISREAD_KEY_LENGTH:
+            return []
+        max_distance = 1 + (len(key) - MIN_MISREAD_KEY_LENGTH) // LETTERS_PER_MISREADING
+        matches = process.extract(key, self._keys, scorer=Levenshtein.distance, score_cutoff=max_distance)
+        return [(self.brand_by_key[match], int(distance)) for match, distance, _ in matches if distance > 0]
+
+
+@cache
+def load_lexicon() -> Lexicon:
+    with LEXICON_PATH.open(encoding="utf-8", newline="") as file:
+        return Lexicon({row["key"]: Brand(row["name"], float(row["popularity"])) for row in csv.DictReader(file)})
+
+
+def get_zipf_frequency(word: str) -> float:
+    """Return log10 of the word's occurrences in a billion words of its commonest language, or 0 below 3."""
+    frequency = max(get_frequency_dict(language, "small").get(word, 0.0) for language in WORD_LANGUAGES)
+    return math.log10(frequency) + 9 if frequency else 0.0
+
+
+def compute_name_likeness(key: str) -> float:
+    """Return the share of the letter triples of `key` that occur in known brands. OCR noise has few."""
+    trigrams = _split_trigrams(key)
+    return len(trigrams & _load_trigrams()) / len(key)
+
+
+@cache
+def _load_trigrams() -> frozenset[str]:
+    counts = Counter(trigram for key in load_lexicon().brand_by_key for trigram in _split_trigrams(key))
+    return frozenset(trigram for trigram, count in counts.items() if count >= MIN_TRIGRAM_COUNT)
+
+
+def _split_trigrams(key: str) -> set[str]:
+    padded_key = f" {key} "
+    return {padded_key[index : index + 3] for index in range(len(key))}

@@ -1,0 +1,123 @@
+"""Finds the pieces of a block's text that may be a brand's name."""
+
+import re
+import string
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import cached_property
+
+from ai.labels.brands.lexicon import Brand, Lexicon
+from ai.labels.layout import Block, Line, join_text
+from ai.labels.sizes.tokens import LETTER_BY_WORD, Kind, tokenize_line
+from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, PLACES
+from ai.normalization import normalize_key
+
+MAX_NAME_LINE_COUNT = 3
+MAX_NAME_WORD_COUNT = 5
+MIN_UNLISTED_LETTER_COUNT = 3
+MAX_UNLISTED_INSTRUCTION_COVERAGE = 0.7
+MAX_ACRONYM_LENGTH = 3
+WEB_ADDRESS_PATTERN = re.compile(r"(?:www\.?)?([a-z][a-z\d-]+)\.(?:com|net|co\.uk|fr|de|es|it|pt|nl|pl|eu)\b", re.I)
+WORD_PATTERN = re.compile(r"[A-Za-zÀ-ž\d&+][A-Za-zÀ-ž\d&+'’.!-]*")
+FILLER_WORDS = DESCRIPTORS.words | PLACES.words | INSTRUCTIONS.words | {*LETTER_BY_WORD, "in", "en", "tm"}
+
+
+@dataclass(frozen=True, eq=False)
+class Mention:
+    block: Block
+    lines: list[Line]
+    text: str
+    other_words: list[str]
+    """The words of `lines` before and after `text`."""
+    brand: Brand | None = None
+    edit_distance: int = 0
+
+    @cached_property
+    def name(self) -> str:
+        if self.brand:
+            return self.brand.name
+        has_one_case = self.text.islower() or (self.text.isupper() and len(self.text) > MAX_ACRONYM_LENGTH)
+        return (string.capwords(self.text) if has_one_case else self.text).rstrip(".-")
+
+    @cached_property
+    def key(self) -> str:
+        return normalize_key(self.name)
+
+    @cached_property
+    def text_key(self) -> str:
+        return normalize_key(self.text)
+
+    @property
+    def height(self) -> float:
+        return max(line.height for line in self.lines)
+
+    @property
+    def score(self) -> float:
+        return min(line.score for line in self.lines)
+
+
+def find_mentions(block: Block, lexicon: Lexicon) -> Iterator[Mention]:
+    for lines in _find_line_runs(block):
+        words_by_line = [WORD_PATTERN.findall(WEB_ADDRESS_PATTERN.sub(r"\1 ", line.text)) for line in lines]
+        if not all(words_by_line):
+            continue
+        words = [word for line_words in words_by_line for word in line_words]
+        name_end = find_name_end(words)
+        # A span has a word of the first line and a word of the last.
+        for start in range(len(words_by_line[0])):
+            first_end = max(start, len(words) - len(words_by_line[-1])) + 1
+            for end in range(first_end, min(len(words), start + MAX_NAME_WORD_COUNT) + 1):
+                text, other_words = " ".join(words[start:end]), words[:start] + words[end:]
+                key = normalize_key(text)
+                if brand := lexicon.find_exact(key):
+                    yield Mention(block, lines, text, other_words, brand)
+                elif start == 0 and end in (name_end, len(words)) and name_end > 0 and _may_be_name(text):
+                    yield Mention(block, lines, text, other_words)
+                    for brand, distance in lexicon.find_similar(key):
+                        yield Mention(block, lines, text, other_words, brand, distance)
+
+
+def _find_line_runs(block: Block) -> Iterator[list[Line]]:
+    """Yield each line alone and with the lines that follow it. A size tab beside a name does not interrupt it."""
+    lines = [line for line in block.lines if line.text == "&" or len(line.text) > 1]
+    for start, first_line in enumerate(lines):
+        yield [first_line]
+        if is_size_line(first_line):
+            continue
+        run = [first_line]
+        for line in lines[start + 1 : start + MAX_NAME_LINE_COUNT + 1]:
+            if _continues_name(run[-1], line) and len(join_text([*run, line]).split()) <= MAX_NAME_WORD_COUNT:
+                run = [*run, line]
+                yield run
+
+
+def is_size_line(line: Line) -> bool:
+    tokens = tokenize_line(line)
+    return bool(tokens) and all(token.kind is not Kind.OTHER for token in tokens)
+
+
+def _continues_name(line: Line, next_line: Line) -> bool:
+    offset = line.get_offset(next_line.centre)
+    is_beside = abs(offset.imag) < line.height / 2 and offset.real > 0
+    is_below = abs(offset.real) < max(line.width, next_line.width) / 2 and offset.imag < line.height + next_line.height
+    is_word = next_line.text.isdigit() or not is_size_line(next_line)
+    return line.is_parallel_to(next_line) and is_word and (is_beside or is_below)
+
+
+def find_name_end(words: list[str]) -> int:
+    """Return the number of words before a trailing city, range, size or year: 1 for "Maje Paris 1998"."""
+    keys = [normalize_key(word) for word in words]
+    end = len(keys)
+    while end > 0:
+        if end > 1 and keys[end - 2] + keys[end - 1] in PLACES.words:
+            end -= 2
+        elif keys[end - 1] in FILLER_WORDS or not any(map(str.isalpha, keys[end - 1])):
+            end -= 1
+        else:
+            break
+    return end
+
+
+def _may_be_name(text: str) -> bool:
+    has_enough_letters = sum(map(str.isalpha, text)) >= MIN_UNLISTED_LETTER_COUNT
+    return has_enough_letters and INSTRUCTIONS.compute_coverage(text) <= MAX_UNLISTED_INSTRUCTION_COVERAGE

@@ -1,0 +1,1 @@
+"""Reads the size: tokens, then candidates with their system, then one choice."""

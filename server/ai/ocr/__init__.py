@@ -1,0 +1,1 @@
+"""Text detection and recognition on the models in RapidOCR's wheel."""

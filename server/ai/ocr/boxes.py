@@ -1,0 +1,79 @@
+"""Rotated rectangles in a photo, and the pixels inside them."""
+
+import math
+from dataclasses import dataclass, replace
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+from numpy.typing import NDArray
+
+UNIT_CORNERS = np.array([(-0.5, -0.5), (0.5, -0.5), (0.5, 0.5), (-0.5, 0.5)])
+# A larger gain turns the noise of plain fabric into strokes.
+MAX_CONTRAST_GAIN = 3.0
+
+
+@dataclass(frozen=True)
+class Box:
+    x: float
+    """With `y`, the centre in photo pixels."""
+    y: float
+    width: float
+    height: float
+    angle: float = 0.0
+    """The reading direction, in degrees clockwise from the photo's x axis."""
+
+    @property
+    def area(self) -> float:
+        return self.width * self.height
+
+    @property
+    def elongation(self) -> float:
+        return max(self.width, self.height) / min(self.width, self.height)
+
+    @property
+    def axes(self) -> NDArray[np.float64]:
+        """The unit vectors along the width and the height, as rows."""
+        cosine, sine = math.cos(math.radians(self.angle)), math.sin(math.radians(self.angle))
+        return np.array([(cosine, sine), (-sine, cosine)])
+
+    @property
+    def corners(self) -> NDArray[np.float64]:
+        return self.convert_offsets(UNIT_CORNERS * (self.width, self.height))
+
+    def convert_offsets(self, offsets: NDArray[np.float64]) -> NDArray[np.float64]:
+        """Convert offsets from the centre, along the box's axes, to photo coordinates."""
+        return offsets @ self.axes + np.array([self.x, self.y])
+
+    def add_margin(self, margin: float) -> "Box":
+        return replace(self, width=self.width + 2 * margin, height=self.height + 2 * margin)
+
+    def align_with(self, angle: float) -> "Box":
+        """Return the same rectangle with the reading direction, of its four, that is nearest to `angle`."""
+        turn_count = round((angle - self.angle) / 90)
+        width, height = (self.height, self.width) if turn_count % 2 else (self.width, self.height)
+        return Box(self.x, self.y, width, height, self.angle + 90 * turn_count)
+
+    def compute_overlap_area(self, other: "Box") -> float:
+        area, _ = cv2.intersectConvexConvex(self.corners.astype(np.float32), other.corners.astype(np.float32))
+        return area
+
+
+def enclose_boxes(boxes: list[Box], angle: float) -> Box:
+    """Return the smallest box with the direction `angle` that contains `boxes`."""
+    axes = Box(0, 0, 1, 1, angle).axes
+    points = np.concatenate([box.corners for box in boxes]) @ axes.T
+    x, y = (points.min(axis=0) + points.max(axis=0)) / 2 @ axes
+    width, height = np.ptp(points, axis=0)
+    return Box(x, y, width, height, angle)
+
+
+def crop_box(pixels: MatLike, box: Box, size: tuple[int, int]) -> MatLike:
+    """Return the content of `box`, upright, resized to `size` (width, height) and with its contrast stretched."""
+    transform = np.column_stack([*box.axes, box.corners[0]])
+    native_size = (math.ceil(box.width), math.ceil(box.height))
+    flags = cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP
+    crop = cv2.warpAffine(pixels, transform, native_size, flags=flags, borderMode=cv2.BORDER_REPLICATE)
+    crop = cv2.resize(crop, size, interpolation=cv2.INTER_AREA if size[1] < box.height else cv2.INTER_CUBIC)
+    half_range = min(255.0, MAX_CONTRAST_GAIN * float(np.ptp(crop))) / 2
+    return cv2.normalize(crop, crop, 127.5 - half_range, 127.5 + half_range, cv2.NORM_MINMAX)

@@ -1,0 +1,89 @@
+"""Finds the boxes of text lines, including those to which the detector responds only weakly."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+from numpy.typing import NDArray
+
+from ai.ocr.boxes import Box, crop_box
+from ai.ocr.models import load_model, run_model
+
+MODEL_FILE_NAME = "PP-OCRv6_det_small.onnx"
+MODEL_STRIDE_PIXELS = 32
+# RapidOCR's defaults. The detector marks a shrunken core of each line, which UNCLIP_RATIO grows back.
+TEXT_PROBABILITY = 0.3
+UNCLIP_RATIO = 1.6
+# Single letters, and labels that are a few pixels high, often peak between this value and TEXT_PROBABILITY.
+WEAK_TEXT_PROBABILITY = 0.01
+MIN_CORE_PIXEL_COUNT = 6
+
+
+@dataclass(frozen=True)
+class Detection:
+    box: Box
+    """Its width is the longer side. Which way the text runs is unknown."""
+    probability: float
+
+    @property
+    def is_weak(self) -> bool:
+        return self.probability < TEXT_PROBABILITY
+
+
+class LineDetector:
+    def __init__(self) -> None:
+        self._session = load_model(MODEL_FILE_NAME)
+
+    def detect_lines(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
+        """Detect text in the `window` of a photo, resized by about `scale`."""
+        width, height = _round_to_stride(window.width * scale), _round_to_stride(window.height * scale)
+        model_input = _append_reference_text(crop_box(pixels, window, (width, height)))
+        probabilities = run_model(self._session, model_input)[0, 0, :height]
+        detections = []
+        for points, probability in _find_cores(probabilities):
+            offsets = ((points + 0.5) / (width, height) - 0.5) * (window.width, window.height)
+            detections.append(Detection(_fit_line_box(window.convert_offsets(offsets), scale), probability))
+        return detections
+
+
+def _round_to_stride(length: float) -> int:
+    return max(1, round(length / MODEL_STRIDE_PIXELS)) * MODEL_STRIDE_PIXELS
+
+
+def _append_reference_text(pixels: MatLike) -> MatLike:
+    """Add a strip of small text below the image.
+
+    In an image without clear text the detector marks the whole garment as one character, which hides small labels.
+    """
+    strip = np.full((MODEL_STRIDE_PIXELS, pixels.shape[1], 3), 128, np.uint8)
+    cv2.putText(strip, "Reference text 0123", (8, 21), cv2.FONT_HERSHEY_SIMPLEX, 0.45, (40, 40, 40), 1, cv2.LINE_AA)
+    return cv2.vconcat([pixels, strip])
+
+
+def _find_cores(probabilities: NDArray[np.float32]) -> Iterator[tuple[NDArray[np.intp], float]]:
+    """Yield the (x, y) pixels of each line's core, and their mean probability."""
+    for points in _find_components(probabilities > WEAK_TEXT_PROBABILITY):
+        values = probabilities[points[:, 1], points[:, 0]]
+        origin = points.min(axis=0)
+        columns, rows = (points - origin).T
+        is_core = np.zeros((rows.max() + 1, columns.max() + 1), dtype=bool)
+        is_core[rows, columns] = values > TEXT_PROBABILITY * values.max()
+        for core_offsets in _find_components(is_core):
+            core = core_offsets + origin
+            yield core, float(probabilities[core[:, 1], core[:, 0]].mean())
+
+
+def _find_components(mask: NDArray[np.bool_]) -> Iterator[NDArray[np.intp]]:
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask.view(np.uint8))
+    for label, (left, top, width, height, pixel_count) in enumerate(statistics[1:], start=1):
+        if pixel_count >= MIN_CORE_PIXEL_COUNT:
+            yield np.argwhere(label == labels[top : top + height, left : left + width].T) + np.array([left, top])
+
+
+def _fit_line_box(core_points: NDArray[np.float64], scale: float) -> Box:
+    (x, y), (width, height), angle = cv2.minAreaRect(core_points.astype(np.float32))
+    core = Box(x, y, width, height, angle).add_margin(0.5 / scale).align_with(0)
+    box = core.add_margin(UNCLIP_RATIO * core.area / (2 * (core.width + core.height)))
+    return box if box.width >= box.height else box.align_with(box.angle + (90 if box.angle < 0 else -90))

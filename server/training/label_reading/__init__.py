@@ -1,0 +1,1 @@
+"""Builds the brand lexicon and fits the weights that choose a brand."""

@@ -1,0 +1,72 @@
+"""Builds the brand lexicon from a table of brand names with their listing counts."""
+
+import argparse
+import csv
+import math
+import re
+import string
+import tomllib
+from pathlib import Path
+
+from ai.labels.brands.lexicon import LEXICON_PATH, Brand
+from ai.labels.brands.mentions import FILLER_WORDS
+from ai.normalization import normalize_key
+
+CORRECTIONS_PATH = Path(__file__).parent / "brand_names.toml"
+# The catalogue has about this many items for each row of the listing data.
+CATALOGUE_ITEMS_PER_LISTING = 500
+# The listing count credited to a shop chain or an additional brand, which the listing data under-represents.
+CHAIN_LISTING_COUNT = 100
+MAX_LISTING_COUNT = 100_000
+MIN_KEY_LENGTH = 2
+
+
+def build_lexicon(rows: list[dict[str, str]]) -> dict[str, Brand]:
+    corrections = tomllib.loads(CORRECTIONS_PATH.read_text(encoding="utf-8"))
+    non_brand_keys = set(map(normalize_key, _split_names(corrections["non_brands"])))
+    filler_brand_keys = set(map(normalize_key, _split_names(corrections["label_word_brands"])))
+    counted_names = [(_count_listings(row), row["brand"].strip()) for row in rows]
+    counted_names += [(CHAIN_LISTING_COUNT, name) for name in _split_names(corrections["additional_brands"])]
+    lexicon: dict[str, Brand] = {}
+    for listing_count, name in sorted(counted_names, reverse=True):
+        key = normalize_key(name)
+        if len(key) < MIN_KEY_LENGTH or key in non_brand_keys or (_is_filler(name) and key not in filler_brand_keys):
+            continue
+        is_typed_carelessly = listing_count < CHAIN_LISTING_COUNT and name.islower()
+        popularity = min(1.0, math.log1p(listing_count) / math.log(MAX_LISTING_COUNT))
+        brand = Brand(string.capwords(name) if is_typed_carelessly else name.replace("´", "'"), round(popularity, 2))
+        for spelling in (name, name.replace(" & ", " and ")):
+            lexicon.setdefault(normalize_key(spelling), brand)
+    return lexicon | {
+        normalize_key(alias): lexicon[normalize_key(name)]
+        for alias, name in corrections["aliases"].items()
+        if normalize_key(name) in lexicon
+    }
+
+
+def _split_names(text: str) -> list[str]:
+    return re.split(r"; |\n", text.strip())
+
+
+def _count_listings(row: dict[str, str]) -> float:
+    catalogue_count = int(row["catalogue_item_count"]) / CATALOGUE_ITEMS_PER_LISTING
+    return max(int(row["listing_count"]), catalogue_count, int(row["is_shop_chain"]) * CHAIN_LISTING_COUNT)
+
+
+def _is_filler(name: str) -> bool:
+    return normalize_key(name) in FILLER_WORDS or all(normalize_key(word) in FILLER_WORDS for word in name.split())
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("brand_table", type=Path, help="CSV: brand, listing_count, catalogue_item_count, is_shop_chain")
+    with parser.parse_args().brand_table.open(encoding="utf-8", newline="") as file:
+        lexicon = build_lexicon(list(csv.DictReader(file)))
+    with LEXICON_PATH.open("w", encoding="utf-8", newline="") as file:
+        writer = csv.writer(file, lineterminator="\n")
+        writer.writerow(["key", "name", "popularity"])
+        writer.writerows((key, brand.name, brand.popularity) for key, brand in sorted(lexicon.items()))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,1 @@
+"""Generates labels with known values, as text lines or as photos."""

@@ -1,0 +1,93 @@
+"""Chooses what a garment's labels and prints say, and which photos show them."""
+
+import math
+from dataclasses import dataclass
+from functools import cache
+from itertools import accumulate
+from random import Random
+
+from ai.labels.brands.lexicon import load_lexicon
+from ai.labels.brands.mentions import find_name_end
+from ai.normalization import normalize_key
+from ai.taxonomy import View
+from training.label_reading.examples import ExpectedValues
+from training.label_reading.synthetic.compositions import generate_composition
+from training.label_reading.synthetic.printing import PHOTO_HEIGHT, Printing, Row, choose_phrase
+from training.label_reading.synthetic.sizes import generate_size
+
+# The most popular brand is drawn this many times as often as the least popular.
+POPULARITY_WEIGHT_RANGE = 400
+
+
+@dataclass(frozen=True)
+class SyntheticGarment:
+    printings: list[Printing]
+    expected: ExpectedValues
+
+
+def generate_garment(random: Random) -> SyntheticGarment:
+    name_rows, tagline_rows, brands = _generate_brand(random) if random.random() < 0.75 else ([], [], [])
+    size_rows, sizes = generate_size(random) if random.random() < 0.8 else ([], [])
+    fibre_rows, fibres = generate_composition(random) if random.random() < 0.45 else ([], {})
+    origin_rows = choose_phrase(random, "origins", random.uniform(0.7, 1.0)) if random.random() < 0.55 else []
+    neck_rows = name_rows + tagline_rows + size_rows + origin_rows
+    printings = [_photograph_label(random, neck_rows)]
+    if fibres or random.random() < 0.2:
+        heading_rows = [Row(row.cells, random.uniform(1, 1.5)) for row in name_rows] if random.random() < 0.3 else []
+        printings.append(_photograph_label(random, heading_rows + fibre_rows + _generate_care(random, brands)))
+    if brands and random.random() < 0.15:
+        model_rows = choose_phrase(random, "model_names", random.uniform(1, 2))
+        parts = random.sample([model_rows, name_rows, choose_phrase(random, "codes")], 3)
+        printings.append(_photograph_label(random, [row for part in parts for row in part]))
+    if random.random() < 0.35:
+        printings.append(Printing(name_rows, View.WHOLE, random.uniform(6, 14), random.gauss(0, 0.1)))
+    if random.random() < 0.35:
+        print_rows = name_rows if brands and random.random() < 0.3 else choose_phrase(random, "slogans", 2)
+        for view in random.sample([View.WHOLE, View.WHOLE, View.DETAIL], random.randint(1, 2)):
+            printings.append(Printing(print_rows, view, random.uniform(18, 90), random.gauss(0, 0.1)))
+    return SyntheticGarment(
+        [printing for printing in printings if printing.rows], ExpectedValues(brands, sizes, fibres)
+    )
+
+
+@cache
+def _load_brand_distribution() -> tuple[list[str], list[float]]:
+    brands = load_lexicon().brand_by_key.values()
+    return [brand.name for brand in brands], list(
+        accumulate(POPULARITY_WEIGHT_RANGE**brand.popularity for brand in brands)
+    )
+
+
+def _generate_brand(random: Random) -> tuple[list[Row], list[Row], list[str]]:
+    """Return the rows of a name, the rows of its tagline, and the accepted values."""
+    names, cumulative_weights = _load_brand_distribution()
+    [name] = random.choices(names, cum_weights=cumulative_weights)
+    words = random.choice((str.upper, str.upper, str.lower, str))(name).split()
+    height = random.uniform(1.2, 3.0)
+    name_rows = [Row([" ".join(words)], height)]
+    if len(words) > 1 and random.random() < 0.3:
+        index = random.randrange(1, len(words))
+        second_height = height * random.choice((1, 1, random.uniform(0.5, 1.4)))
+        name_rows = [Row([" ".join(words[:index])], height), Row([" ".join(words[index:])], second_height)]
+    accepted_names = [name, " ".join(words[: find_name_end(words)]) or name]
+    if random.random() < 0.55:
+        return name_rows, [], accepted_names
+    tagline_rows = choose_phrase(random, "taglines", height * random.uniform(0.35, 0.75))
+    full_name = f"{name} {tagline_rows[0].cells[0]}"
+    is_known_range = load_lexicon().find_exact(normalize_key(full_name)) is not None
+    return name_rows, tagline_rows, accepted_names + [full_name] * is_known_range
+
+
+def _generate_care(random: Random, brands: list[str]) -> list[Row]:
+    groups = ["care"] * random.randint(1, 5) + ["origins"] * random.randint(0, 1) + ["codes"] * random.randint(0, 3)
+    rows = [row for group in groups for row in choose_phrase(random, group)]
+    if brands and random.random() < 0.15:
+        rows.append(Row([f"www.{normalize_key(brands[0])}.com"]))
+    return rows
+
+
+def _photograph_label(random: Random, rows: list[Row]) -> Printing:
+    view = View.LABEL if random.random() < 0.9 else View.DETAIL
+    max_line_height = 0.7 * PHOTO_HEIGHT / max(1, sum(row.relative_height for row in rows))
+    angle = random.gauss(0, 0.15) if random.random() < 0.8 else random.uniform(-math.pi, math.pi)
+    return Printing(rows, view, min(random.triangular(16, 75, 28), max_line_height), angle)
