@@ -1,3 +1,5 @@
+import type { DraftFields } from './types';
+
 export const MAX_DRAFT_PHOTO_COUNT = 20;
 export const MIN_TITLE_LENGTH = 5;
 export const MAX_TITLE_LENGTH = 100;
@@ -26,4 +28,8 @@ export function appendHashtags(description: string, hashtags: readonly string[])
     separator = ' ';
   }
   return text;
+}
+
+export function buildDraftText(fields: DraftFields): { title: string; description: string } {
+  return { title: fields.title.trim(), description: appendHashtags(fields.description, fields.hashtags) };
 }

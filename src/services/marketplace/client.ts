@@ -1,0 +1,45 @@
+import { findDraftId, getDraftStatus, listDrafts, pushDraft, updateDraft } from './drafts';
+import { isMarketplaceError } from './errors';
+import { getShop, listListings, searchListings, setPrice } from './listings';
+import { createSession, type SessionOptions } from './session';
+import { getThread, listThreads, sendReply } from './threads';
+import type { MarketplaceClient } from './types';
+
+export function createMarketplaceClient(options: SessionOptions): MarketplaceClient {
+  const { config, cookieStore } = options;
+  const session = createSession(options);
+  // On the login page, a missing session is the normal state and not an expiry.
+  const signInSession = createSession({ ...options, onSessionExpired: () => undefined });
+
+  return {
+    async detectSignIn() {
+      session.clearCache();
+      await cookieStore.synchronizeCookies(config.origin);
+      try {
+        return await getShop(signInSession);
+      } catch (error) {
+        if (isMarketplaceError(error, 'sessionExpired')) return null;
+        throw error;
+      }
+    },
+    getShop: () => getShop(session),
+    async disconnect() {
+      session.clearCache();
+      await cookieStore.clearCookies(config.origin);
+    },
+
+    listDrafts: () => listDrafts(session),
+    pushDraft: (request) => pushDraft(session, request),
+    updateDraft: (draftId, fields, photoIds) => updateDraft(session, draftId, fields, photoIds),
+    findDraftId: (photoIds) => findDraftId(session, photoIds),
+    getDraftStatus: (draftId) => getDraftStatus(session, draftId),
+
+    listListings: (listOptions) => listListings(session, listOptions),
+    setPrice: (request) => setPrice(session, request),
+    searchListings: (query) => searchListings(session, query),
+
+    listThreads: () => listThreads(session),
+    getThread: (threadId) => getThread(session, threadId),
+    sendReply: (request) => sendReply(session, request),
+  };
+}
