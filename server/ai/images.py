@@ -1,5 +1,7 @@
 """Decoding of the photo files that sellers send."""
 
+import struct
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -14,6 +16,8 @@ MAX_PIXEL_COUNT = 65_000_000
 MAX_SIDE_PIXELS = 2048
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+# What Pillow raises for corrupt EXIF data, which is no reason to refuse intact pixels.
+EXIF_ERRORS = (AttributeError, LookupError, SyntaxError, TypeError, ValueError, struct.error)
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
@@ -51,7 +55,7 @@ def decode_photo(content: bytes) -> DecodedPhoto:
         raise
     except Image.DecompressionBombError as error:
         raise PhotoError(PhotoErrorCode.TOO_MANY_PIXELS, str(error)) from error
-    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
+    except Exception as error:  # Pillow's decoders raise exceptions of many types for corrupt data.
         raise PhotoError(PhotoErrorCode.UNREADABLE, "The file is no complete JPEG, PNG, WebP or HEIC image.") from error
 
 
@@ -62,9 +66,11 @@ def _decode_image(content: bytes) -> DecodedPhoto:
             raise PhotoError(PhotoErrorCode.TOO_MANY_PIXELS, message)
         if source.format == "HEIF":
             _check_box_lengths(content)
+        source.load()
         captured_at = _read_capture_time(source)
         icc_profile = source.info.get("icc_profile")
-        ImageOps.exif_transpose(source, in_place=True)
+        with suppress(*EXIF_ERRORS):
+            ImageOps.exif_transpose(source, in_place=True)
         image = _convert_to_opaque_8_bit(source)
         image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS), Image.Resampling.LANCZOS)
         image = _convert_to_srgb(image, icc_profile)
@@ -87,10 +93,10 @@ def _check_box_lengths(content: bytes) -> None:
 
 
 def _read_capture_time(image: Image.Image) -> datetime | None:
-    text = image.getexif().get_ifd(ExifTags.IFD.Exif).get(ExifTags.Base.DateTimeOriginal)
     try:
+        text = image.getexif().get_ifd(ExifTags.IFD.Exif).get(ExifTags.Base.DateTimeOriginal)
         return datetime.strptime(str(text), "%Y:%m:%d %H:%M:%S").replace(tzinfo=UTC)
-    except ValueError:
+    except EXIF_ERRORS:
         return None
 
 
