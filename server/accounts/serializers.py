@@ -39,9 +39,9 @@ class AccountSerializer(CamelCaseModelSerializer[User]):
 class DeviceLocaleSerializer(CamelCaseSerializer):
     """The source of a new account's settings. A value that is not supported leaves its setting at the default."""
 
-    language = serializers.CharField(required=False, allow_null=True)
-    currency = serializers.CharField(required=False, allow_null=True)
-    time_zone = serializers.CharField(required=False, allow_null=True)
+    language = serializers.CharField(required=False, allow_null=True, allow_blank=True)
+    currency = serializers.CharField(required=False, allow_null=True, allow_blank=True)
+    time_zone = serializers.CharField(required=False, allow_null=True, allow_blank=True)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         language = (attrs.get("language") or "").partition("-")[0].lower()

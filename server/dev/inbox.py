@@ -18,10 +18,12 @@ class InboxBackend(BaseEmailBackend):
     def send_messages(self, email_messages: Sequence[EmailMessage]) -> int:
         _get_inbox_directory().mkdir(parents=True, exist_ok=True)
         for message in email_messages:
+            link = re.findall(r"https?://\S+", str(message.body))[0]
             record = {
                 "to": message.to[0],
                 "subject": message.subject,
-                "link": re.findall(r"https?://\S+", str(message.body))[0],
+                "link": link,
+                "token": link.partition("#token=")[2],
                 "html": cast(EmailMultiAlternatives, message).alternatives[0][0],
             }
             # The rename keeps a concurrent reader from seeing a partial file.

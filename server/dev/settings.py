@@ -19,11 +19,12 @@ ENVIRONMENT_DEFAULTS = {
 os.environ.update(ENVIRONMENT_DEFAULTS | dict(os.environ))
 
 from config.settings import *  # noqa: E402, F403
-from config.settings import INSTALLED_APPS, RATE_LIMITS  # noqa: E402
+from config.settings import INSTALLED_APPS, RATE_LIMITS, env  # noqa: E402
 
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
 EMAIL_BACKEND = "dev.inbox.InboxBackend"
+PREVIEW_URL = env.str("PREVIEW_URL", default="http://localhost:8081")
 
 SECURE_SSL_REDIRECT = False
 SESSION_COOKIE_SECURE = False

@@ -24,6 +24,10 @@ class BatchSummary:
     thumbnail_photo_ids: list[UUID] = field(default_factory=list)
 
     @property
+    def item_count(self) -> int:
+        return self.item_count_by_status.total()
+
+    @property
     def status(self) -> str:
         item_statuses = set(self.item_count_by_status) - {ItemStatus.DRAFT_LOCAL}
         if self.batch.grouping_status != BatchStatus.GROUPED or not item_statuses:

@@ -28,7 +28,7 @@ class BatchSummarySerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(BatchStatus.choices)
     photo_count = serializers.IntegerField()
     analysed_photo_count = serializers.IntegerField()
-    item_count = serializers.IntegerField(source="item_count_by_status.total")
+    item_count = serializers.IntegerField()
     item_counts = ItemCountsSerializer(source="item_count_by_status")
     thumbnail_photo_ids = serializers.ListField(child=serializers.UUIDField())
 

@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from django.db.models import Q
-
 from api.errors import ApiError, ErrorCode
 from listings.models import Item, Photo
 from listings.services.image_storage import delete_photos
@@ -27,4 +25,5 @@ def reorder_photos(item: Item, photo_ids: list[UUID]) -> None:
 
 def disable_studio_photos(item: Item, photo_ids: list[UUID]) -> None:
     """Switch the studio off for `photo_ids`, and on for the item's other photos."""
-    item.photos.update(is_studio_enabled=~Q(id__in=photo_ids))
+    item.photos.update(is_studio_enabled=True)
+    item.photos.filter(id__in=photo_ids).update(is_studio_enabled=False)

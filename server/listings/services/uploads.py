@@ -3,9 +3,8 @@
 from dataclasses import dataclass
 from datetime import datetime
 from threading import BoundedSemaphore
+from typing import BinaryIO
 from uuid import UUID
-
-from django.core.files.uploadedfile import UploadedFile
 
 from accounts.locking import lock_account
 from accounts.models import User
@@ -27,7 +26,7 @@ DECODE_SEMAPHORE = BoundedSemaphore(3)
 
 @dataclass(frozen=True)
 class Upload:
-    file: UploadedFile
+    file: BinaryIO
     batch_id: UUID
     order: int
     captured_at: datetime | None = None
