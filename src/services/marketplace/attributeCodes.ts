@@ -1,9 +1,15 @@
+import type { Schemas } from '../api/types';
+
 /** Maps a Hemlist taxonomy key to the marketplace codes that it can mean. */
-export type CodeTable = Record<string, readonly string[] | undefined>;
+export type CodeTable<Key extends string> = Record<Key, readonly string[]>;
 
-export const DEPARTMENT_CODES: CodeTable = { women: ['women'], men: ['men'], children: ['kids'] };
+export const DEPARTMENT_CODES: CodeTable<Schemas['Department']> = {
+  women: ['women'],
+  men: ['men'],
+  children: ['kids'],
+};
 
-export const CATEGORY_CODES: CodeTable = {
+export const CATEGORY_CODES: CodeTable<Schemas['Category']> = {
   t_shirt: ['t-shirts'],
   long_sleeve_top: ['long-sleeved-tops'],
   top: ['tops', 'vests'],
@@ -25,9 +31,10 @@ export const CATEGORY_CODES: CodeTable = {
   shoes: ['trainers', 'boots', 'sandals'],
   hat: ['hats'],
   bag: ['bags'],
+  other: [],
 };
 
-export const COLOUR_CODES: CodeTable = {
+export const COLOUR_CODES: CodeTable<Schemas['Colour']> = {
   black: ['black'],
   grey: ['grey'],
   white: ['white'],
@@ -55,7 +62,7 @@ export const COLOUR_CODES: CodeTable = {
   multi: ['multicolour'],
 };
 
-export const CONDITION_CODES: CodeTable = {
+export const CONDITION_CODES: CodeTable<Schemas['Condition']> = {
   newTags: ['new-with-tags'],
   newNoTags: ['new-without-tags'],
   veryGood: ['very-good'],

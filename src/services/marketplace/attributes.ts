@@ -17,8 +17,8 @@ function selectOnlyOption<Option>(candidates: Option[]): Option | undefined {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
-function matchesCode(table: CodeTable, key: string | null, code: string): boolean {
-  return key !== null && (table[key]?.includes(code) ?? false);
+function matchesCode<Key extends string>(table: CodeTable<Key>, key: Key | null, code: string): boolean {
+  return key !== null && table[key].includes(code);
 }
 
 /** Ignores case, accents, spaces and punctuation: "LEVIS" equals "Levi's". */

@@ -3,13 +3,18 @@ import { isMarketplaceError } from './errors';
 import { getShop, listListings, searchListings, setPrice } from './listings';
 import { createSession, type SessionOptions } from './session';
 import { getThread, listThreads, sendReply } from './threads';
-import type { MarketplaceClient } from './types';
+import type { CookieStore, MarketplaceClient } from './types';
 
-export function createMarketplaceClient(options: SessionOptions): MarketplaceClient {
+interface MarketplaceClientOptions extends SessionOptions {
+  cookieStore: CookieStore;
+  onSessionExpired: () => void;
+}
+
+export function createMarketplaceClient(options: MarketplaceClientOptions): MarketplaceClient {
   const { config, cookieStore } = options;
   const session = createSession(options);
   // On the login page, a missing session is the normal state and not an expiry.
-  const signInSession = createSession({ ...options, onSessionExpired: () => undefined });
+  const signInSession = createSession({ ...options, onSessionExpired: undefined });
 
   return {
     async detectSignIn() {

@@ -29,7 +29,7 @@ export async function findDraftId(session: Session, photoIds: readonly string[])
 }
 
 /** The marketplace takes a bare amount and reads it in the shop's currency. */
-export async function assertShopCurrency(session: Session, currency: string): Promise<void> {
+async function assertShopCurrency(session: Session, currency: string): Promise<void> {
   const { currency: shopCurrency } = await getShop(session);
   if (currency === shopCurrency) return;
   const summary = `The draft's currency is ${currency}, and the shop's is ${shopCurrency}`;
@@ -91,8 +91,16 @@ export async function updateDraft(
   return result;
 }
 
-/** Finds a draft that was stored without its price and photos, when the push was interrupted before the repair. */
-async function findEmptyDraftId(session: Session, fields: DraftFields): Promise<string | null> {
+/** Like `findDraftId`, but also finds a draft that was stored without its price and photos, and is not yet repaired. */
+export async function findCreatedDraftId(
+  session: Session,
+  fields: DraftFields,
+  photoIds: readonly string[],
+): Promise<string | null> {
+  if (photoIds.length === 0) return null;
+  const draftId = await findDraftId(session, photoIds);
+  if (draftId !== null) return draftId;
+
   const { title, description } = buildDraftText(fields);
   const drafts = await listDrafts(session);
   const emptyDrafts = drafts.filter((draft) => draft.priceCents === 0 && draft.photoIds.length === 0);
@@ -105,8 +113,7 @@ export async function resumePush(
   fields: DraftFields,
   photoIds: readonly string[],
 ): Promise<PushResult | null> {
-  if (photoIds.length === 0) return null;
-  const draftId = (await findDraftId(session, photoIds)) ?? (await findEmptyDraftId(session, fields));
+  const draftId = await findCreatedDraftId(session, fields, photoIds);
   if (draftId === null) return null;
   if ((await getDraftStatus(session, draftId)) === 'published') return { draftId, unfilledFields: [] };
   return updateDraft(session, draftId, fields, photoIds);

@@ -11,10 +11,11 @@ const CSRF_TOKEN_PATH = '/session/csrf-token';
 
 export interface SessionOptions {
   config: MarketplaceConfig;
-  cookieStore: CookieStore;
+  /** Null in the extension, where the website renews its own cookies. */
+  cookieStore: CookieStore | null;
   fetch: Fetch;
   /** Called for each request that meets a 401 or finds no session cookie. */
-  onSessionExpired: () => void;
+  onSessionExpired?: () => void;
 }
 
 /** Authenticated, schema-checked requests in the device's cookie session. */
@@ -40,15 +41,15 @@ function isCsrfRefusal(error: unknown): boolean {
 
 export function createSession({ config, cookieStore, fetch, onSessionExpired }: SessionOptions): Session {
   const sendRequest = createRequestSender(fetch, config.origin);
-  const refreshAccess = createAccessRefresher(config.origin, cookieStore, sendRequest);
+  const refreshAccess = cookieStore && createAccessRefresher(config.origin, cookieStore, sendRequest);
   const responsesByPath = new Map<string, Promise<unknown>>();
 
   async function sendAuthenticated(request: HttpRequest): Promise<unknown> {
     try {
-      await refreshAccess();
+      await refreshAccess?.();
       return await sendRequest(request);
     } catch (error) {
-      if (isMarketplaceError(error, 'sessionExpired')) onSessionExpired();
+      if (isMarketplaceError(error, 'sessionExpired')) onSessionExpired?.();
       throw error;
     }
   }

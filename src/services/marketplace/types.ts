@@ -1,4 +1,5 @@
 import type { Cents } from '../../domain/money';
+import type { Item } from '../api/types';
 
 export interface MarketplaceConfig {
   name: string;
@@ -46,19 +47,9 @@ export interface Listing {
   createdAt: string;
 }
 
-/** `category`, `colour`, `condition` and `department` are Hemlist's taxonomy keys. */
-export interface DraftFields {
-  title: string;
-  description: string;
+export interface DraftFields extends Pick<Item, DraftAttribute | 'department' | 'title' | 'description' | 'currency'> {
   hashtags: readonly string[];
   priceCents: Cents;
-  currency: string;
-  brand: string | null;
-  size: string | null;
-  category: string | null;
-  colour: string | null;
-  condition: string;
-  department: string;
 }
 
 export interface DraftPhoto {
