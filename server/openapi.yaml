@@ -1490,15 +1490,12 @@ components:
         language:
           type: string
           nullable: true
-          minLength: 1
         currency:
           type: string
           nullable: true
-          minLength: 1
         timeZone:
           type: string
           nullable: true
-          minLength: 1
     Entitlement:
       type: object
       properties:
