@@ -1,0 +1,3 @@
+import { readConfig } from '../../src/services/config';
+
+export const config = readConfig();

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createFormatters } from '../../../src/domain/formatters';
+import { parseDecimalAmount } from '../../../src/domain/money';
+import type { Item } from '../../../src/services/api/types';
+
+interface ItemCardProps {
+  item: Item;
+  photoUrl: string | null | undefined;
+  children: ReactNode;
+}
+
+export function ItemCard({ item, photoUrl, children }: ItemCardProps): ReactElement {
+  const { formatPrice } = createFormatters(useTranslation().i18n.language);
+  return (
+    <article className="card" aria-label={item.title}>
+      <div className="summary">
+        <div className="thumbnail">{photoUrl && <img src={photoUrl} alt="" />}</div>
+        <div>
+          <h3>{item.title}</h3>
+          {item.priceChosen && (
+            <p className="price">{formatPrice(parseDecimalAmount(item.priceChosen), item.currency)}</p>
+          )}
+        </div>
+      </div>
+      {children}
+    </article>
+  );
+}

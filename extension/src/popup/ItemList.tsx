@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { removePushStates } from '../pushStates';
+import { storedPushStates } from '../storage';
+import { ErrorNotice } from './FailureNotice';
+import { ReadyItemCard } from './ReadyItemCard';
+import { SavedDraftCard } from './SavedDraftCard';
+import { useItems } from './useItems';
+import { useStoredValue } from './useStoredValue';
+
+export function ItemList(): ReactElement {
+  const { t } = useTranslation(['extension', 'common']);
+  const items = useItems();
+  const statesByItemId = useStoredValue(storedPushStates) ?? {};
+  const entries = items.data ?? [];
+
+  const states = Object.values(statesByItemId);
+  const isRunning = states.some((state) => state?.status === 'running');
+  // An item that is saved while the popup is open keeps its position, so that no button moves under the pointer.
+  const earlierDrafts = states
+    .filter((state) => state?.status === 'saved')
+    .filter((draft) => !entries.some(({ item }) => item.id === draft.item.id));
+
+  return (
+    <>
+      <main>
+        {earlierDrafts.length > 0 && (
+          <div className="section-title">
+            <h2>{t('items.saved')}</h2>
+            <button
+              className="link"
+              onClick={() => void removePushStates(['saved', 'failed']).then(() => items.refetch())}
+            >
+              {t('items.clear')}
+            </button>
+          </div>
+        )}
+        {earlierDrafts.map((draft) => (
+          <SavedDraftCard key={draft.item.id} draft={draft} />
+        ))}
+
+        {entries.length > 0 && <h2>{t('items.ready')}</h2>}
+        {entries.map((entry) => {
+          const state = statesByItemId[entry.item.id];
+          if (state?.status === 'saved') return <SavedDraftCard key={entry.item.id} draft={state} />;
+          return <ReadyItemCard key={entry.item.id} {...entry} state={state} />;
+        })}
+
+        {items.isPending && <progress aria-label={t('common:loading')} />}
+        {items.isSuccess && entries.length === 0 && (
+          <section className="empty">
+            <h2>{t('items.emptyTitle')}</h2>
+            <p className="secondary">{t('items.emptyMessage')}</p>
+          </section>
+        )}
+        <ErrorNotice error={items.error} />
+        {items.isError && <button onClick={() => void items.refetch()}>{t('common:retry')}</button>}
+        {items.hasNextPage && (
+          <button disabled={items.isFetching} onClick={() => void items.fetchNextPage()}>
+            {t('items.showMore')}
+          </button>
+        )}
+      </main>
+      <footer>{t(isRunning ? 'push.canClose' : 'items.draftsOnly')}</footer>
+    </>
+  );
+}

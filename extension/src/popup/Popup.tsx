@@ -1,0 +1,30 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+
+import { i18n } from '../locales/i18n';
+import { storedPairing } from '../storage';
+import { ItemList } from './ItemList';
+import { PairingForm } from './PairingForm';
+import { UnpairButton } from './UnpairButton';
+import { useStoredValue } from './useStoredValue';
+
+export function Popup(): ReactElement | null {
+  const pairing = useStoredValue(storedPairing);
+  const language = pairing?.interfaceLanguage ?? navigator.language;
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    document.documentElement.lang = i18n.resolvedLanguage ?? language;
+  }, [language]);
+
+  if (pairing === undefined) return null;
+  return (
+    <>
+      <header>
+        <img src="/icon/128.png" alt="" />
+        <h1>Hemlist</h1>
+        {pairing && <UnpairButton />}
+      </header>
+      {pairing ? <ItemList /> : <PairingForm />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { browser } from 'wxt/browser';
+
+import type { Item, Schemas } from '../../../src/services/api/types';
+import { listItems } from '../api';
+import type { PushCommand } from '../messages';
+import { storedPushRecords, storedPushStates } from '../storage';
+
+export const ITEMS_QUERY_KEY = ['items'];
+
+export interface ItemEntry {
+  item: Item;
+  /** An unreported push that this browser has no record of, and so cannot reconcile. */
+  foreignPush: Schemas['Push'] | null;
+}
+
+export function sendPushCommand(command: PushCommand): void {
+  void browser.runtime.sendMessage(command);
+}
+
+/** Also has the service worker settle this browser's interrupted pushes. */
+async function loadPage(cursor: string | undefined): Promise<{ entries: ItemEntry[]; nextCursor: string | null }> {
+  // Read before the list, in which a push that is about to finish looks like an interrupted one.
+  const states = await storedPushStates.getValue();
+  const [{ results, nextCursor }, records] = await Promise.all([listItems(cursor), storedPushRecords.getValue()]);
+  const hasOwnPush = (item: Item): boolean => item.push !== null && item.push.id === records[item.id]?.pushId;
+
+  for (const item of results.filter(hasOwnPush)) {
+    if (states[item.id]?.status !== 'running') sendPushCommand({ type: 'reconcilePush', item });
+  }
+  return { entries: results.map((item) => ({ item, foreignPush: hasOwnPush(item) ? null : item.push })), nextCursor };
+}
+
+export function useItems(): UseInfiniteQueryResult<ItemEntry[]> {
+  return useInfiniteQuery({
+    queryKey: ITEMS_QUERY_KEY,
+    queryFn: ({ pageParam }) => loadPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.entries),
+    // The next pairing can belong to another account.
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,82 @@
+import { createFormatters } from '../../../src/domain/formatters';
+import type { Cents } from '../../../src/domain/money';
+import type { AttributeOption } from '../../../src/services/marketplace/schemas';
+import type { DraftAttribute } from '../../../src/services/marketplace/types';
+import type { FormValues } from '../messages';
+import { setInputFiles, setInputValue, waitUntil } from './dom';
+
+export const LISTING_FORM_PATH = '/items/new';
+
+/** There is deliberately no selector for Publish. The form is never submitted either, since Publish is its default. */
+const SELECTORS = {
+  photos: 'input[name="photos"]',
+  thumbnail: 'img[data-photo-id]',
+  title: 'input[name="title"]',
+  description: 'textarea[name="description"]',
+  price: 'input[name="price"]',
+  saveDraft: 'button[name="save-draft"]:enabled',
+  error: 'form [role="alert"]',
+};
+
+const ELEMENT_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+function waitForElement(selector: string): Promise<HTMLElement> {
+  return waitUntil(() => document.querySelector<HTMLElement>(selector), selector, ELEMENT_TIMEOUT_MS);
+}
+
+export async function waitForForm(): Promise<void> {
+  await waitForElement(SELECTORS.saveDraft);
+}
+
+export function readPhotoIds(): string[] {
+  const thumbnails = [...document.querySelectorAll<HTMLElement>(SELECTORS.thumbnail)];
+  return thumbnails.flatMap((thumbnail) => thumbnail.dataset.photoId ?? []);
+}
+
+export function readErrorText(): string | undefined {
+  return document.querySelector(SELECTORS.error)?.textContent;
+}
+
+async function uploadPhotos(photos: File[]): Promise<void> {
+  setInputFiles((await waitForElement(SELECTORS.photos)) as HTMLInputElement, photos);
+  const hasEnded = (): boolean => readPhotoIds().length === photos.length || readErrorText() !== undefined;
+  await waitUntil(hasEnded, `${photos.length} thumbnails`, REQUEST_TIMEOUT_MS * photos.length);
+}
+
+async function enterPrice(priceCents: Cents): Promise<void> {
+  const input = await waitForElement(SELECTORS.price);
+  setInputValue(input, createFormatters(navigator.language).formatPriceInput(priceCents));
+  // blur() raises no event in a background tab.
+  input.dispatchEvent(new FocusEvent('focusout', { bubbles: true }));
+}
+
+async function chooseOption(name: DraftAttribute, option: AttributeOption): Promise<void> {
+  const dropdown = `[data-field="${name}"]`;
+  const toggle = await waitForElement(`${dropdown} [role="combobox"]`);
+  toggle.click();
+  if (name === 'brand') setInputValue(await waitForElement(`${dropdown} input[type="search"]`), option.title);
+  (await waitForElement(`${dropdown} [role="option"][data-id="${option.id}"]`)).click();
+  await waitUntil(() => toggle.textContent === option.title, `${name} to be ${option.title}`, ELEMENT_TIMEOUT_MS);
+}
+
+/** Returns the attributes whose option the form did not offer. */
+export async function fillForm(values: FormValues, photos: File[]): Promise<DraftAttribute[]> {
+  await uploadPhotos(photos);
+  setInputValue(await waitForElement(SELECTORS.title), values.title);
+  setInputValue(await waitForElement(SELECTORS.description), values.description);
+  await enterPrice(values.priceCents);
+
+  const skippedFields: DraftAttribute[] = [];
+  for (const { name, option } of values.attributes) {
+    await chooseOption(name, option).catch(() => skippedFields.push(name));
+  }
+  return skippedFields;
+}
+
+/** Resolves when the website leaves the form or displays an error. */
+export async function saveDraft(): Promise<void> {
+  const navigation = new Promise((resolve) => window.addEventListener('beforeunload', resolve));
+  (await waitForElement(SELECTORS.saveDraft)).click();
+  await Promise.race([navigation, waitUntil(readErrorText, 'the draft to be saved', REQUEST_TIMEOUT_MS)]);
+}
