@@ -9,7 +9,9 @@ from ai.normalization import normalize_key
 from ai.taxonomy import Category
 from ai.text.language import SUPPORTED_LANGUAGES, Language, load_language
 
-AGE_SIZE = re.compile(r"(?P<range_start>[0-9]{1,2}[-/])?(?P<age>[0-9]{1,2}) ?(?P<unit>year|month)s?", re.IGNORECASE)
+AGE_SIZE = re.compile(r"(?P<range_start>[0-9]{1,2}[-/])?(?P<age>[0-9]{1,2}) ?(?P<unit>\w+)")
+# One number for each plural form. Polish has three: "1 rok", "2 lata" and "5 lat".
+PLURAL_FORM_EXAMPLES = (1, 2, 5)
 
 
 def get_size_values(size: str, category: Category, language: Language) -> dict[str, str]:
@@ -35,7 +37,17 @@ def compile_label_prefix() -> re.Pattern[str]:
 
 def translate_age(size: str, language: Language) -> str:
     match = AGE_SIZE.fullmatch(size)
-    if not match:
+    if not match or not (unit := index_age_units().get(normalize_key(match["unit"]))):
         return size
-    age = format_unit(int(match["age"]), f"duration-{match['unit'].lower()}", locale=language.locale)
-    return (match["range_start"] or "") + age
+    return (match["range_start"] or "") + format_unit(int(match["age"]), unit, locale=language.locale)
+
+
+@cache
+def index_age_units() -> dict[str, str]:
+    """Map the words for years and months, in every language, to Babel's unit."""
+    return {
+        normalize_key(format_unit(age, unit, locale=load_language(code).locale)).removeprefix(str(age)): unit
+        for code in SUPPORTED_LANGUAGES
+        for unit in ("duration-year", "duration-month")
+        for age in PLURAL_FORM_EXAMPLES
+    }

@@ -1,5 +1,6 @@
 import pytest
 
+from ai.labels.fibre_shares import FIBRE_BY_WORD
 from ai.taxonomy import Category, Colour, Condition, Department, Pattern
 from ai.text import SUPPORTED_LANGUAGES, UnsupportedLanguageError, resolve_language
 from ai.text.language import load_language
@@ -63,3 +64,7 @@ def test_every_inflection_has_one_alternative_for_each_form(language):
 
 def test_no_fibre_name_means_another_fibre_in_another_language(language):
     assert [name for fibre, names in language.fibres.items() for name in names if find_fibre(name) != fibre] == []
+
+
+def test_every_fibre_that_a_label_can_yield_has_a_name():
+    assert set(FIBRE_BY_WORD.values()) <= set(load_language("en").fibres)
