@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+
+export function Divider(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: colors.divider }} />;
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useServices } from '../hooks/useServices';
+import { MarketplaceError } from '../services/marketplace/errors';
+import { defineStyles } from '../theme/defineStyles';
+import { LoadingState } from './LoadingState';
+import { QueryFallback } from './QueryFallback';
+
+interface Props {
+  url: string;
+  onNavigate: () => void;
+}
+
+/** A page of the marketplace's website, with loading, error and offline states. */
+export function MarketplaceWebView({ url, onNavigate }: Props): ReactElement {
+  const { WebPage } = useServices().device;
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const [error, setError] = useState<Error | null>(null);
+
+  function handleNavigation(): void {
+    setHasLoaded(true);
+    onNavigate();
+  }
+
+  function reloadPage(): void {
+    setHasLoaded(false);
+    setError(null);
+  }
+
+  if (error || (!isOnline && !hasLoaded))
+    return <QueryFallback query={{ error, isFetching: false, refetch: reloadPage }} />;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <WebPage
+        url={url}
+        onNavigate={handleNavigation}
+        onError={() => setError(new MarketplaceError('network', `Cannot load ${url}`))}
+      />
+      {!hasLoaded && (
+        <View style={[StyleSheet.absoluteFill, styles.container]}>
+          <LoadingState />
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  container: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+}));

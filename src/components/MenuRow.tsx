@@ -1,0 +1,56 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '../theme/theme';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+interface Props extends PropsWithChildren {
+  icon: IconName;
+  label: string;
+  description?: string;
+  value?: string;
+  tone?: Tone;
+  /** Makes the row a button with a chevron. */
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+/** An icon, a label and a description. `value` and `children` appear at the right. */
+export function MenuRow({ icon, label, description, value, tone, onPress, disabled, children }: Props): ReactElement {
+  const row = (
+    <Row gap="md" style={styles.row}>
+      <IconBadge icon={icon} tone={tone} />
+      <Column fill>
+        <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+          {label}
+        </AppText>
+        {!!description && (
+          <AppText variant="small" color="secondaryText">
+            {description}
+          </AppText>
+        )}
+      </Column>
+      {!!value && (
+        <AppText variant="small" color="secondaryText" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {children}
+      {onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+    </Row>
+  );
+
+  if (!onPress) return row;
+  return (
+    <Touchable onPress={() => onPress()} disabled={disabled}>
+      {row}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs }, value: { maxWidth: '32%' } });
