@@ -1,5 +1,6 @@
 /** Writes the app's API types from server/openapi.yaml. With --check, fails when the committed types are stale. */
 import { readFileSync, writeFileSync } from 'node:fs';
+import { URL } from 'node:url';
 
 import generateTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 import typescript from 'typescript';
@@ -7,7 +8,7 @@ import typescript from 'typescript';
 const SCHEMA_URL = new URL('../server/openapi.yaml', import.meta.url);
 const OUTPUT_URL = new URL('../src/services/api/schema.generated.ts', import.meta.url);
 
-const nodes = await generateTypes(SCHEMA_URL, {
+const nodes = await generateTypes(readFileSync(SCHEMA_URL), {
   defaultNonNullable: false,
   transform: (schema) => (schema.format === 'binary' ? typescript.factory.createTypeReferenceNode('Blob') : undefined),
 });

@@ -1,0 +1,3 @@
+import type { PhotoFiles } from '../../src/services/device/photoFiles';
+
+export const previewPhotoFiles: PhotoFiles = { deleteAccountFiles: () => Promise.resolve() };

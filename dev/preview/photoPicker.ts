@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '../../src/services/device/photoPicker';
+
+export const previewPhotoPicker: PhotoPicker = {};

@@ -1,0 +1,3 @@
+import type { PhotoSharing } from '../../src/services/device/photoSharing';
+
+export const previewPhotoSharing: PhotoSharing = {};

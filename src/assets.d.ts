@@ -1,0 +1,4 @@
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

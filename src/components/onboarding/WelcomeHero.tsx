@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import appIcon from '../../../assets/logo.png';
+import { defineStyles } from '../../theme/defineStyles';
+import { AppText } from '../AppText';
+import { HeroCard } from '../HeroCard';
+import { Column, Row } from '../Layout';
+
+export function WelcomeHero(): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const styles = useStyles();
+  return (
+    <HeroCard style={styles.hero}>
+      <Row gap="sm">
+        <Image source={appIcon} alt="" style={styles.logo} />
+        <AppText variant="header" color="onPrimary">
+          Hemlist
+        </AppText>
+      </Row>
+      <Column gap="xs">
+        <AppText variant="display" color="onPrimary" role="heading">
+          {t('welcome.headline')}
+        </AppText>
+        <AppText color="onPrimary">{t('welcome.offer')}</AppText>
+      </Column>
+    </HeroCard>
+  );
+}
+
+const useStyles = defineStyles(({ radii, spacing }) => ({
+  hero: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xl },
+  logo: { width: 40, height: 40, borderRadius: radii.thumbnail },
+}));

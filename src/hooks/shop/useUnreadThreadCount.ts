@@ -1,0 +1,3 @@
+export function useUnreadThreadCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function GroupingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotoPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BatchReviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ItemEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ItemsScreen(): null {
+  return null;
+}

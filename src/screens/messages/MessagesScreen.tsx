@@ -1,0 +1,3 @@
+export function MessagesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ThreadScreen(): null {
+  return null;
+}

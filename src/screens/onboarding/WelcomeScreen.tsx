@@ -1,0 +1,89 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { AppleSignInButton } from '../../components/onboarding/AppleSignInButton';
+import { BenefitsCard } from '../../components/onboarding/BenefitsCard';
+import { EmailForm } from '../../components/onboarding/EmailForm';
+import { WelcomeHero } from '../../components/onboarding/WelcomeHero';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useSignIn, useSignInLinkRequest } from '../../hooks/onboarding/useSignIn';
+import type { ScreenProps } from '../../navigation/routes';
+import { showToast } from '../../store/toastStore';
+
+export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const insets = useSafeAreaInsets();
+  const linkRequest = useSignInLinkRequest();
+  const signIn = useSignIn();
+  const [linkRecipient, setLinkRecipient] = useState<string | null>(null);
+  const { mutate: startSignIn } = signIn;
+  const token = route.params?.token;
+
+  useEffect(() => {
+    if (token) startSignIn({ type: 'link', token });
+  }, [token, startSignIn]);
+
+  function sendLink(email: string): void {
+    signIn.reset();
+    linkRequest.mutate(email, {
+      onSuccess() {
+        if (linkRecipient) showToast(t('linkSent.resent'));
+        setLinkRecipient(email);
+      },
+    });
+  }
+
+  const linkRequestError = linkRequest.isError && (
+    <ErrorNotice error={linkRequest.error} onRetry={() => sendLink(linkRequest.variables)} />
+  );
+
+  return (
+    <Screen>
+      <Column fill style={{ paddingTop: insets.top }}>
+        <ScreenScrollView>
+          {signIn.isPending && <Notice icon="key-outline" title={t('welcome.signingIn')} />}
+          {signIn.isError && <ErrorNotice error={signIn.error} onRetry={() => startSignIn(signIn.variables)} />}
+          {linkRecipient ? (
+            <EmptyState
+              icon="mail-open-outline"
+              title={t('linkSent.title')}
+              message={t('linkSent.message', { email: linkRecipient })}
+            >
+              {linkRequestError}
+              <Button
+                variant="outline"
+                label={t('linkSent.resend')}
+                busyLabel={t('welcome.sending')}
+                isBusy={linkRequest.isPending}
+                onPress={() => sendLink(linkRecipient)}
+              />
+              <Button variant="plain" label={t('linkSent.changeAddress')} onPress={() => setLinkRecipient(null)} />
+            </EmptyState>
+          ) : (
+            <>
+              <WelcomeHero />
+              <BenefitsCard />
+              <Card>
+                {linkRequestError}
+                <EmailForm isSending={linkRequest.isPending} onSubmit={sendLink} />
+                <AppleSignInButton onPress={() => startSignIn({ type: 'apple' })} />
+              </Card>
+              <AppText variant="caption" color="secondaryText" align="center">
+                {t('welcome.independence')}
+              </AppText>
+            </>
+          )}
+        </ScreenScrollView>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function BulkPriceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LikeDropScreen(): null {
+  return null;
+}

@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from '../../components/Layout';
+import { LoadingState } from '../../components/LoadingState';
+import { MarketplaceWebView } from '../../components/MarketplaceWebView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+
+/** Shows a draft or a listing on the website. The app and the page can each renew the session, so both get the cookies. */
+export function MarketplacePageScreen({ route }: ScreenProps<'MarketplacePage'>): ReactElement {
+  const { config, device } = useServices();
+  const { name, origin } = config.marketplace;
+  const insets = useSafeAreaInsets();
+  const [hasCookies, setHasCookies] = useState(false);
+
+  useEffect(() => {
+    void device.cookieStore.synchronizeCookies(origin).finally(() => setHasCookies(true));
+  }, [device, origin]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={route.params.title} subtitle={name} />
+      <Column fill style={{ paddingBottom: insets.bottom }}>
+        {hasCookies ? (
+          <MarketplaceWebView
+            url={route.params.url}
+            onNavigate={() => void device.cookieStore.synchronizeCookies(origin)}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Column>
+    </Screen>
+  );
+}

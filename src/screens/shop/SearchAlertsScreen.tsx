@@ -1,0 +1,3 @@
+export function SearchAlertsScreen(): null {
+  return null;
+}

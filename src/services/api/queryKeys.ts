@@ -1,0 +1,12 @@
+export const queryKeys = {
+  account: ['account'],
+  quota: ['quota'],
+  plans: ['plans'],
+  entitlement: ['entitlement'],
+  pairedExtensions: ['pairedExtensions'],
+  batchList: ['batchList'],
+  /** The prefix of every filtered item list. */
+  itemLists: ['itemLists'],
+  getBatchKey: (batchId: string) => ['batch', batchId],
+  getItemKey: (itemId: string) => ['item', itemId],
+} as const;

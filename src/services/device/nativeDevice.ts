@@ -1,0 +1,26 @@
+import { openSettings } from 'expo-linking';
+
+import { appleSignIn } from './appleSignIn';
+import { backgroundTask } from './backgroundTask';
+import { cookieStore } from './cookieStore';
+import type { Device } from './device';
+import { fileStorage, secureStorage } from './keyValueStorage';
+import { notifications } from './notifications';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
+import { photoSharing } from './photoSharing';
+import { WebPage } from './WebPage';
+
+export const nativeDevice: Device = {
+  appleSignIn,
+  backgroundTask,
+  cookieStore,
+  fileStorage,
+  notifications,
+  openSystemSettings: openSettings,
+  photoFiles,
+  photoPicker,
+  photoSharing,
+  secureStorage,
+  WebPage,
+};

@@ -1,0 +1,5 @@
+export interface Notifications {
+  dismissAll(): Promise<void>;
+}
+
+export const notifications: Notifications = { dismissAll: () => Promise.resolve() };

@@ -1,0 +1,3 @@
+export interface PhotoPicker {}
+
+export const photoPicker: PhotoPicker = {};

@@ -1,0 +1,3 @@
+export interface PhotoSharing {}
+
+export const photoSharing: PhotoSharing = {};

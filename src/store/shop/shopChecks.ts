@@ -1,0 +1,5 @@
+import type { Services } from '../../services/services';
+
+export function runShopChecks(_services: Services): Promise<void> {
+  return Promise.resolve();
+}

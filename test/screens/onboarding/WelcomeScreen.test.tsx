@@ -1,0 +1,92 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { WelcomeScreen } from '../../../src/screens/onboarding/WelcomeScreen';
+import { useSessionStore } from '../../../src/store/sessionStore';
+import { ACCOUNT, createErrorResponse, failNetwork } from '../../support/fakeServer';
+import { renderScreen } from '../../support/renderScreen';
+import { createTestServices } from '../../support/testServices';
+
+// The native button renders nothing on Android.
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual<object>('expo-apple-authentication'),
+  AppleAuthenticationButton: 'AppleAuthenticationButton',
+}));
+
+const SESSION = { token: 'new-token', account: ACCOUNT, isNewAccount: true };
+
+async function createSignedOutServices() {
+  const context = await createTestServices({ isSignedIn: false, isConnected: false });
+  context.device.appleSignIn.isAvailable.mockResolvedValue(false);
+  context.server.setHandler('POST /auth/magic', () => null);
+  return context;
+}
+
+async function submitEmail(email: string) {
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
+  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+}
+
+test('sends a link to the trimmed address', async () => {
+  const { services, server } = await createSignedOutServices();
+  await renderScreen(WelcomeScreen, services);
+
+  await submitEmail(' seller@example.com ');
+
+  await screen.findByText('Check your inbox');
+  expect(server.getRequestBodies('POST /auth/magic')).toEqual([{ email: 'seller@example.com', language: 'en' }]);
+});
+
+test('explains an invalid address', async () => {
+  const { services } = await createSignedOutServices();
+  await renderScreen(WelcomeScreen, services);
+
+  await submitEmail('seller');
+
+  expect(screen.getByText('Enter an address such as you@example.com.')).toBeVisible();
+});
+
+test('offers a retry when the server is unreachable', async () => {
+  const { services, server } = await createSignedOutServices();
+  server.setHandler('POST /auth/magic', jest.fn().mockImplementationOnce(failNetwork));
+  await renderScreen(WelcomeScreen, services);
+  await submitEmail('seller@example.com');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Check your inbox')).toBeVisible();
+});
+
+test('starts a session from a link', async () => {
+  const { services, server } = await createSignedOutServices();
+  server.setHandler('POST /auth/magic/verify', () => SESSION);
+
+  await renderScreen(WelcomeScreen, services, { token: 'link-token' });
+
+  await waitFor(() =>
+    expect(useSessionStore.getState().session).toEqual({ token: 'new-token', accountId: ACCOUNT.id }),
+  );
+});
+
+test.each([
+  ['linkUsed', /already been used/],
+  ['linkExpired', /has expired/],
+] as const)('explains %s', async (code, expectedMessage) => {
+  const { services, server } = await createSignedOutServices();
+  server.setHandler('POST /auth/magic/verify', () => createErrorResponse(400, code));
+
+  await renderScreen(WelcomeScreen, services, { token: 'link-token' });
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+test('sends the Apple credential with its nonce', async () => {
+  const { services, server, device } = await createSignedOutServices();
+  const credential = { identityToken: 'identity-token', nonce: 'nonce-1' };
+  device.appleSignIn.isAvailable.mockResolvedValue(true);
+  device.appleSignIn.requestCredential.mockResolvedValue(credential);
+  await renderScreen(WelcomeScreen, services);
+
+  fireEvent.press(await screen.findByTestId('apple-sign-in'));
+
+  await waitFor(() => expect(server.getRequestBodies('POST /auth/apple')).toMatchObject([credential]));
+});
