@@ -8,7 +8,7 @@ from datetime import timedelta
 
 from celery.exceptions import SoftTimeLimitExceeded
 from django.core.exceptions import ObjectDoesNotExist
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import Q
 from django.utils import timezone
 
@@ -57,6 +57,8 @@ def run_job(job_id: int, task_id: str) -> None:
         _fail_job(job, GenerationError.TIMEOUT)
     except Exception:
         logger.exception("Attempt %d of the %s of %s failed", job.attempt_count, job.kind, job.target_id)
+        if not connection.is_usable():
+            connection.close()
         _retry_job(job)
 
 

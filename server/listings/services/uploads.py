@@ -6,6 +6,8 @@ from threading import BoundedSemaphore
 from typing import BinaryIO
 from uuid import UUID
 
+from django.db import connection
+
 from accounts.locking import lock_account
 from accounts.models import User
 from ai.images import DecodedPhoto, PhotoError, decode_photo
@@ -63,6 +65,8 @@ def store_photo(user: User, photo_id: UUID, upload: Upload) -> Photo:
 
 
 def _decode_upload(upload: Upload) -> DecodedPhoto:
+    if not connection.in_atomic_block:
+        connection.close()  # Returns it to the pool, so that waiting uploads do not block other requests.
     try:
         with DECODE_SEMAPHORE:
             return decode_photo(upload.file.read())

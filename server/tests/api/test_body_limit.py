@@ -32,3 +32,13 @@ async def test_chunked_body_is_refused_once_it_passes_the_limit():
         await request.send_input({"type": "http.request", "body": bytes(MAX_JSON_BODY_BYTES), "more_body": True})
 
     assert await receive_error(request) == (413, "requestTooLarge")
+
+
+@pytest.mark.django_db(transaction=True)
+async def test_chunked_body_within_the_limit_reaches_the_view(server):
+    request = open_request("POST", "/auth/magic/verify", {"content-type": "application/json"})
+
+    await request.send_input({"type": "http.request", "body": b'{"token": ', "more_body": True})
+    await request.send_input({"type": "http.request", "body": b'"unknown"}'})
+
+    assert await receive_error(request) == (400, "linkInvalid")

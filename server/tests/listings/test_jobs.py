@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import pytest
 from celery.exceptions import SoftTimeLimitExceeded
+from django.db import connection
 from kombu.exceptions import OperationalError
 
 from ai.taxonomy import View
@@ -76,6 +77,15 @@ def test_wait_in_the_queue_does_not_count_towards_the_timeout(api_client, genera
 
 def test_transient_error_is_retried(api_client, generating_item, fake_ai, monkeypatch):
     run_before(monkeypatch, fake_ai, "write_text", Mock(side_effect=OSError))
+
+    run_jobs()
+
+    assert get_outcome(api_client, generating_item) == ("ready", None, 29)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_dropped_database_connection_is_retried(api_client, generating_item, fake_ai, monkeypatch):
+    run_before(monkeypatch, fake_ai, "read_labels", lambda: connection.connection.close())
 
     run_jobs()
 
