@@ -1,0 +1,39 @@
+"""An item's category, colour and pattern, from the network's outputs for all of its photos."""
+
+from collections.abc import Mapping, Sequence
+from statistics import fmean
+from typing import TypeVar
+
+from ai.analysis import GarmentAnalysis, PhotoAnalysis
+from ai.results import Appearance
+from ai.taxonomy import View
+
+Label = TypeVar("Label")
+
+# A close-up shows the fabric but not the cut, and the camera's automatic exposure turns black fabric grey in it.
+CATEGORY_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.05, View.LABEL: 0.01}
+FABRIC_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.3, View.LABEL: 0.1}
+# The pattern appears in the title, and leaving it out costs the seller nothing.
+MIN_PATTERN_PROBABILITY = 0.7
+
+
+def classify_appearance(analyses: Sequence[PhotoAnalysis]) -> Appearance:
+    garments = [analysis.garment for analysis in analyses if analysis.garment.has_garment]
+    if not garments:
+        return Appearance()
+    category_weights = [_weigh_photo(garment, CATEGORY_VIEW_WEIGHTS) for garment in garments]
+    fabric_weights = [_weigh_photo(garment, FABRIC_VIEW_WEIGHTS) for garment in garments]
+    category, _ = _select_label([garment.category_probabilities for garment in garments], category_weights)
+    colour, _ = _select_label([garment.colour_probabilities for garment in garments], fabric_weights)
+    pattern, probability = _select_label([garment.pattern_probabilities for garment in garments], fabric_weights)
+    return Appearance(category, colour, pattern if probability >= MIN_PATTERN_PROBABILITY else None)
+
+
+def _weigh_photo(garment: GarmentAnalysis, view_weights: Mapping[View, float]) -> float:
+    return sum(view_weights[view] * probability for view, probability in garment.view_probabilities.items())
+
+
+def _select_label(distributions: Sequence[Mapping[Label, float]], weights: Sequence[float]) -> tuple[Label, float]:
+    """Return the label with the highest weighted mean probability, and that probability."""
+    means = {label: fmean([each[label] for each in distributions], weights) for label in distributions[0]}
+    return max(means.items(), key=lambda entry: entry[1])
