@@ -25,7 +25,9 @@ export const test = baseTest.extend<{ computer: BrowserContext }, { extensionDir
     { scope: 'worker' },
   ],
   computer: async ({ extensionDirectory, locale, colorScheme, deviceScaleFactor }, use) => {
-    const extensionArguments = ['--disable-extensions-except', '--load-extension'].map((name) => `${name}=${extensionDirectory}`);
+    const extensionArguments = ['--disable-extensions-except', '--load-extension'].map(
+      (name) => `${name}=${extensionDirectory}`,
+    );
     const computer = await chromium.launchPersistentContext('', {
       ...launchOptions,
       args: [...launchOptions.args, ...extensionArguments],
@@ -91,9 +93,15 @@ export async function createReadyItem(
   }
 
   await readData(api.POST('/batches/{id}/group', { params: batchParams }));
-  await expect.poll(() => readData(api.GET('/batches/{id}', { params: batchParams }))).toMatchObject({ status: 'grouped' });
-  await readData(api.PUT('/batches/{id}/groups', { params: batchParams, body: { groups: [{ id: itemId, photoIds }] } }));
-  await readData(api.POST('/batches/{id}/generate', { params: batchParams, body: { itemIds: [itemId], department: 'women' } }));
+  await expect
+    .poll(() => readData(api.GET('/batches/{id}', { params: batchParams })))
+    .toMatchObject({ status: 'grouped' });
+  await readData(
+    api.PUT('/batches/{id}/groups', { params: batchParams, body: { groups: [{ id: itemId, photoIds }] } }),
+  );
+  await readData(
+    api.POST('/batches/{id}/generate', { params: batchParams, body: { itemIds: [itemId], department: 'women' } }),
+  );
   await expect.poll(() => readData(api.GET('/items/{id}', { params: itemParams }))).toMatchObject({ status: 'ready' });
 
   // With the studio off, no pending photo can delay a push.

@@ -19,7 +19,7 @@ export interface FormValues {
 
 /** From the service worker to the form's content script. Photos travel singly because a message has a size limit. */
 export type FormCommand =
-  | { type: 'waitForForm' }
+  | { type: 'readStatus' }
   | { type: 'addPhoto'; dataUrl: string }
   | { type: 'fillForm'; values: FormValues }
   | { type: 'saveDraft' };

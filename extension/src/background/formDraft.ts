@@ -7,7 +7,7 @@ import type { Session } from '../../../src/services/marketplace/session';
 import type { PushResult } from '../../../src/services/marketplace/types';
 import { downloadPhoto } from '../api';
 import { FormInterruptedError } from '../failure';
-import { runInFormTab } from './formTab';
+import { runInFormTab, saveForm, sendFormCommand } from './formTab';
 
 /** Fills in the website's form, saves it once `onFormFilled` has persisted the photo ids, and verifies the draft. */
 export async function createDraftThroughForm(
@@ -20,14 +20,14 @@ export async function createDraftThroughForm(
   const attributes = DRAFT_ATTRIBUTES.flatMap((name) => (options[name] ? { name, option: options[name] } : []));
   const values = { ...buildDraftText(fields), priceCents: fields.priceCents, attributes };
 
-  const { photoIds, skippedFields } = await runInFormTab(async (sendCommand) => {
+  const { photoIds, skippedFields } = await runInFormTab(async (tabId) => {
     for (const photo of item.photos) {
       const dataUrl = await downloadPhoto(photo.id, photo.isStudioShown ? 'studio' : 'original');
-      await sendCommand({ type: 'addPhoto', dataUrl });
+      await sendFormCommand(tabId, { type: 'addPhoto', dataUrl });
     }
-    const status = await sendCommand({ type: 'fillForm', values });
+    const status = await sendFormCommand(tabId, { type: 'fillForm', values });
     await onFormFilled(status.photoIds);
-    await sendCommand({ type: 'saveDraft' });
+    await saveForm(tabId);
     return status;
   });
 

@@ -4,14 +4,7 @@ import { defineContentScript } from 'wxt/utils/define-content-script';
 import type { DraftAttribute } from '../../../src/services/marketplace/types';
 import { config } from '../config';
 import type { FormCommand, FormStatus } from '../messages';
-import {
-  fillForm,
-  LISTING_FORM_PATH,
-  readErrorText,
-  readPhotoIds,
-  saveDraft,
-  waitForForm,
-} from '../website/listingForm';
+import { fillForm, LISTING_FORM_PATH, readErrorText, readPhotoIds, saveDraft } from '../website/listingForm';
 
 /** Does nothing until the service worker sends a command, which it does only to a tab that it opened. */
 export default defineContentScript({
@@ -22,8 +15,8 @@ export default defineContentScript({
 
     async function runCommand(command: FormCommand): Promise<void> {
       switch (command.type) {
-        case 'waitForForm':
-          return waitForForm();
+        case 'readStatus':
+          return;
         case 'addPhoto': {
           const blob = await (await fetch(command.dataUrl)).blob();
           photos.push(new File([blob], `photo-${photos.length + 1}.jpg`, { type: blob.type }));

@@ -19,14 +19,10 @@ const SELECTORS = {
 };
 
 const ELEMENT_TIMEOUT_MS = 15_000;
-const REQUEST_TIMEOUT_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 function waitForElement(selector: string): Promise<HTMLElement> {
   return waitUntil(() => document.querySelector<HTMLElement>(selector), selector, ELEMENT_TIMEOUT_MS);
-}
-
-export async function waitForForm(): Promise<void> {
-  await waitForElement(SELECTORS.saveDraft);
 }
 
 export function readPhotoIds(): string[] {
@@ -41,7 +37,7 @@ export function readErrorText(): string | undefined {
 async function uploadPhotos(photos: File[]): Promise<void> {
   setInputFiles((await waitForElement(SELECTORS.photos)) as HTMLInputElement, photos);
   const hasEnded = (): boolean => readPhotoIds().length === photos.length || readErrorText() !== undefined;
-  await waitUntil(hasEnded, `${photos.length} thumbnails`, REQUEST_TIMEOUT_MS * photos.length);
+  await waitUntil(hasEnded, `${photos.length} thumbnails`, UPLOAD_TIMEOUT_MS * photos.length);
 }
 
 async function enterPrice(priceCents: Cents): Promise<void> {
@@ -74,9 +70,6 @@ export async function fillForm(values: FormValues, photos: File[]): Promise<Draf
   return skippedFields;
 }
 
-/** Resolves when the website leaves the form or displays an error. */
 export async function saveDraft(): Promise<void> {
-  const navigation = new Promise((resolve) => window.addEventListener('beforeunload', resolve));
   (await waitForElement(SELECTORS.saveDraft)).click();
-  await Promise.race([navigation, waitUntil(readErrorText, 'the draft to be saved', REQUEST_TIMEOUT_MS)]);
 }

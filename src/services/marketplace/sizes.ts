@@ -21,7 +21,7 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/(\d),5\b/g, '$1.5'],
   [/ ?CM\b/g, ''],
   // A child's range is listed under its upper bound: "7-8 years" is "8Y".
-  [/(?:\d+ ?[-–] ?)?(\d+) ?(?:Y|YRS?|YEARS?|ANS?|JAHRE?)\b/g, '$1Y'],
+  [/(?:\d+ ?[-–] ?)?(\d+) ?(?:Y|YRS?|YEARS?|A|ANS?|JAHRE?)\b/g, '$1Y'],
   [/(?:\d+ ?[-–] ?)?(\d+) ?(?:M|MONTHS?|MOIS|MONATE?)\b/g, '$1M'],
   [/\b(EUR|DE)(?= ?\d|$)/g, 'EU'],
   [/^([\d.]+) ?(EU|UK|US|FR|IT)$/, '$2 $1'],

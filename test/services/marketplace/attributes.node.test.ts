@@ -46,9 +46,10 @@ describe('findSizeOptions', () => {
     ['Men › Shirts', '2XL', ['XXL / 54']],
     ['Men › Shirts', 'X-Large', ['XL / 52']],
     ['Men › Jeans', 'W32 L34', ['M / 48 / W32']],
-    ['Men › Jeans', 'w32/l34', ['M / 48 / W32']],
+    ['Men › Jeans', 'w32 / l34', ['M / 48 / W32']],
     ['Kids › Dresses', '7-8 years', ['8 years / 128 cm']],
     ['Kids › Bodysuits', '6-9M', ['9 months / 74 cm']],
+    ['Kids › Jeans', '10A', ['10 years / 140 cm']],
     ['Women › Jeans', '32', ['XXS / 32 / 4 / W22', 'XL / 42 / 14 / W32']],
   ])('in %s, %j can mean %j', (categoryTitle, sizeText, expectedTitles) => {
     expect(findSizeTitles(categoryTitle, sizeText)).toEqual(expectedTitles);

@@ -1,0 +1,211 @@
+import type { BrowserContext, Page, Route } from '@playwright/test';
+
+import { getAuthorizationHeaders, readData, type ApiClient } from '../src/services/api/client';
+import {
+  createReadyItem,
+  enterPairingCode,
+  openPairedPopup,
+  openPopup,
+  signInToWebsite,
+  test,
+} from './support/extension';
+import { expect } from './support/fixtures';
+import { getButton } from './support/locators';
+import { signIn } from './support/signIn';
+import { API_URL } from './support/stack';
+
+const JUMPER = {
+  title: 'Green wool jumper',
+  description: 'Warm and <b>soft</b>.',
+  hashtags: ['wool'] as string[],
+  category: 'sweater',
+  brand: 'uniqlo',
+  size: 'EU 38',
+  colour: 'dark_green',
+  condition: 'veryGood',
+  currency: 'EUR',
+  priceChoice: null,
+  priceChosen: '12.50',
+} as const;
+
+/** Takes the path of a seller who never connects the marketplace in the app. */
+async function readCodeFromApp(page: Page, email: string) {
+  await signIn(page, email);
+  await getButton(page, 'Use browser extension instead').click();
+  await expect(page.getByTestId('pairing-code')).toHaveText(/^\w{6}$/);
+  return page.getByTestId('pairing-code').innerText();
+}
+
+/** Pauses the website form's next POST to `apiPath`, and resolves when it is sent. */
+function interceptFormRequest(computer: BrowserContext, apiPath: string) {
+  return new Promise<Route>((resolve) => void computer.route(`**/api/v1${apiPath}`, resolve, { times: 1 }));
+}
+
+function getItem(api: ApiClient, id: string) {
+  return readData(api.GET('/items/{id}', { params: { path: { id } } }));
+}
+
+test('Pairing code expires', async ({ page, seller, apiToken, computer }) => {
+  const code = await readCodeFromApp(page, seller.email);
+  const headers = getAuthorizationHeaders(apiToken);
+  await page.request.post(`${API_URL}/dev/pairing-code/age`, {
+    headers,
+    data: { minutes: 11 },
+    failOnStatusCode: true,
+  });
+
+  const popup = await openPopup(computer);
+  await enterPairingCode(popup, code);
+
+  await expect(popup.getByRole('alert')).toContainText('That code is invalid');
+});
+
+test('From pairing to a saved draft, with the popup closed on the way', async ({
+  page,
+  seller,
+  api,
+  computer,
+  marketplace,
+}) => {
+  const item = await createReadyItem(api, JUMPER, ['01-jumper-front.jpg', '02-jumper-back.jpg', '03-jumper-label.jpg']);
+  const code = await readCodeFromApp(page, seller.email);
+  await signInToWebsite(computer, seller.marketplaceLogin);
+  const popup = await openPopup(computer);
+  await enterPairingCode(popup, ` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
+  await expect(page.getByText('Your browser is paired')).toBeVisible();
+  await expect(popup.getByRole('article', { name: JUMPER.title })).toContainText('€12.50');
+
+  const firstUpload = interceptFormRequest(computer, '/photos');
+  await getButton(popup, 'Save as draft').dblclick();
+  const pausedUpload = await firstUpload;
+  await popup.close();
+  await pausedUpload.continue();
+
+  await expect.poll(() => getItem(api, item.id)).toMatchObject({ status: 'pushed' });
+  expect(await readData(api.GET('/quota'))).toMatchObject({ remaining: 2 });
+  expect(await marketplace.getState()).toMatchObject({
+    publishCallCount: 0,
+    // The form stored every field itself: no repair was needed.
+    requestLog: expect.not.arrayContaining([expect.stringContaining('PUT')]),
+    drafts: [
+      {
+        id: (await getItem(api, item.id)).marketplaceDraftId,
+        title: JUMPER.title,
+        description: 'Warm and <b>soft</b>.\n\n#wool',
+        priceCents: 1250,
+        photoIds: Array(3).fill(expect.any(String)),
+        category: 'Women › Jumpers',
+        brand: 'Uniqlo',
+        size: 'M / 38 / 10',
+        colour: 'Dark green',
+        condition: 'Very good',
+      },
+    ],
+  });
+  await expect((await openPopup(computer)).getByText('Every field is filled in.')).toBeVisible();
+});
+
+test('The extension asks for the website sign-in before it reserves a listing', async ({ api, computer }) => {
+  const item = await createReadyItem(api, JUMPER);
+  const popup = await openPairedPopup(computer, api);
+
+  await getButton(popup, 'Save as draft').click();
+
+  await expect(popup.getByRole('alert')).toHaveText('Sign in to Loopstall in this browser first.');
+  expect(await getItem(api, item.id)).toMatchObject({ status: 'ready' });
+});
+
+test('A revoked extension asks for a new code', async ({ api, computer }) => {
+  const popup = await openPairedPopup(computer, api);
+  const { results } = await readData(api.GET('/pairing/extensions'));
+  await readData(api.DELETE('/pairing/extensions/{id}', { params: { path: { id: results[0]!.id } } }));
+
+  await popup.reload();
+
+  await expect(popup.getByLabel('Pairing code')).toBeVisible();
+});
+
+test.describe('The extension, signed in to the website,', () => {
+  test.beforeEach(({ computer, seller }) => signInToWebsite(computer, seller.marketplaceLogin));
+
+  test('names the fields that remain', async ({ api, computer }) => {
+    await createReadyItem(api, { ...JUMPER, brand: 'Small Knitting Mill', size: 'S/M' });
+    const popup = await openPairedPopup(computer, api);
+    await getButton(popup, 'Save as draft').click();
+    await expect(popup.getByText('Still to fill in: Brand, Size')).toBeVisible();
+  });
+
+  test('saves a draft after the access cookie has expired', async ({ api, computer }) => {
+    await createReadyItem(api, JUMPER);
+    const popup = await openPairedPopup(computer, api);
+    await computer.clearCookies({ name: 'access_token' });
+    await getButton(popup, 'Save as draft').click();
+    await expect(popup.getByText('Draft saved')).toBeVisible();
+  });
+
+  test("shows the website's refusal, and saves on a retry", async ({ api, computer, marketplace }) => {
+    const item = await createReadyItem(api, JUMPER);
+    const popup = await openPairedPopup(computer, api);
+    await marketplace.injectFault('refusal', { message: 'Confirm your phone number.' });
+
+    await getButton(popup, 'Save as draft').click();
+    await expect(popup.getByRole('alert')).toHaveText('Confirm your phone number.');
+    expect(await getItem(api, item.id)).toMatchObject({ status: 'pushFailed' });
+
+    await getButton(popup, 'Retry').click();
+    await expect(popup.getByText('Draft saved')).toBeVisible();
+  });
+
+  for (const fault of ['lostResponse', 'emptyDraft'] as const) {
+    test(`ends with one complete draft after ${fault}`, async ({ api, computer, marketplace }) => {
+      await createReadyItem(api, JUMPER);
+      const popup = await openPairedPopup(computer, api);
+      await marketplace.injectFault(fault);
+
+      await getButton(popup, 'Save as draft').click();
+
+      await expect(popup.getByText('Draft saved')).toBeVisible();
+      expect((await marketplace.getState()).drafts).toMatchObject([
+        { priceCents: 1250, photoIds: [expect.any(String)] },
+      ]);
+    });
+  }
+
+  test('finds the draft of a form that was closed while it saved', async ({ api, computer, marketplace }) => {
+    const item = await createReadyItem(api, JUMPER);
+    const popup = await openPairedPopup(computer, api);
+    const creation = interceptFormRequest(computer, '/drafts');
+    await getButton(popup, 'Save as draft').click();
+    const createRequest = (await creation).request();
+    await createRequest.frame().page().close();
+    await expect(popup.getByRole('alert')).toContainText('was closed');
+    // The request reaches the marketplace only now.
+    await computer.request.fetch(createRequest);
+
+    await popup.reload();
+
+    await expect.poll(() => getItem(api, item.id)).toMatchObject({ status: 'pushed' });
+    expect((await marketplace.getState()).drafts).toHaveLength(1);
+  });
+
+  test('stops at the free quota', async ({ api, computer, marketplace }) => {
+    await Promise.all(Array.from({ length: 4 }, () => createReadyItem(api, JUMPER)));
+    const popup = await openPairedPopup(computer, api);
+
+    for (const index of [0, 1, 2, 3]) await getButton(popup.getByRole('article').nth(index), 'Save as draft').click();
+
+    await expect(popup.getByRole('alert')).toContainText('You have used your free listings', { timeout: 90_000 });
+    expect((await marketplace.getState()).drafts).toHaveLength(3);
+  });
+
+  test.describe('in a German browser,', () => {
+    test.use({ locale: 'de-DE' });
+
+    test('enters the price with a decimal comma', async ({ api, computer, marketplace }) => {
+      await createReadyItem(api, { ...JUMPER, priceChosen: '1250.50' });
+      const popup = await openPairedPopup(computer, api);
+      await popup.getByRole('article').getByRole('button').click();
+      await expect.poll(() => marketplace.getState()).toMatchObject({ drafts: [{ priceCents: 125_050 }] });
+    });
+  });
+});
