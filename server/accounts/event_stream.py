@@ -7,12 +7,15 @@ from typing import Any
 from channels.db import database_sync_to_async
 from channels.exceptions import StopConsumer
 from channels.generic.http import AsyncHttpConsumer
-from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.exceptions import AuthenticationFailed, Throttled
 from starlette.datastructures import Headers
 
 from accounts.authentication import SessionTokenAuthentication
-from api.errors import ErrorCode, build_error_body
+from accounts.models import User
+from api.error_handlers import CODE_BY_HTTP_STATUS
+from api.errors import build_error_body
 from api.events import get_group_name
+from api.rate_limits import enforce_rate_limit
 
 # Below the 60 s after which common proxies close an idle connection.
 HEARTBEAT_INTERVAL_SECONDS = 15
@@ -21,6 +24,12 @@ STREAM_HEADERS = [
     (b"cache-control", b"no-store"),
     (b"x-accel-buffering", b"no"),
 ]
+
+
+def authorize_stream(token: str) -> User:
+    user, _ = SessionTokenAuthentication().authenticate_credentials(token)
+    enforce_rate_limit("event_stream", str(user.id))
+    return user
 
 
 class EventStreamConsumer(AsyncHttpConsumer):
@@ -42,10 +51,10 @@ class EventStreamConsumer(AsyncHttpConsumer):
             return
         token = Headers(raw=list(self.scope["headers"])).get("authorization", "").removeprefix("Token ")
         try:
-            user, _ = await database_sync_to_async(SessionTokenAuthentication().authenticate_credentials)(token)
-        except AuthenticationFailed as error:
-            body = json.dumps(build_error_body(ErrorCode.UNAUTHENTICATED, str(error)))
-            await self.send_response(401, body.encode(), headers=[(b"content-type", b"application/json")])
+            user = await database_sync_to_async(authorize_stream)(token)
+        except (AuthenticationFailed, Throttled) as error:
+            body = json.dumps(build_error_body(CODE_BY_HTTP_STATUS[error.status_code], str(error)))
+            await self.send_response(error.status_code, body.encode(), headers=[(b"content-type", b"application/json")])
             raise StopConsumer from error
 
         self.group_name = get_group_name(user.id)

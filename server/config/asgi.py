@@ -22,7 +22,8 @@ admin_static_files = StaticFiles(packages=[("django.contrib.admin", "static")])
 
 
 async def route_request(scope: Scope, receive: Receive, send: Send) -> None:
-    handler = event_stream_application if scope["path"] == "/events" else django_application
+    is_event_stream = scope["path"] == "/events" and scope.get("method") == "GET"
+    handler = event_stream_application if is_event_stream else django_application
     # Starlette and asgiref declare different types for the same protocol.
     await cast(ASGIApp, handler)(scope, receive, send)
 

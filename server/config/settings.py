@@ -131,11 +131,13 @@ RATE_LIMITS = {
     "default": "3000/minute",
     "admin_sign_in": "20/hour",
     "batch_creation": "1000/day",
+    "event_stream": "60/minute",
     "magic_link_by_address": "5 per 15 minutes",
     "magic_link_by_client": "30/hour",
     "pairing_attempt": "10 per 10 minutes",
     "photo_upload": "4000/day",
     "purchase": "60/hour",
+    "regeneration": "2000/day",
     "sign_in": "120/hour",
 }
 

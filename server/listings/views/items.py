@@ -51,6 +51,8 @@ class ItemGenerationView(AuthenticatedView):
 
 
 class RegenerationView(AuthenticatedView):
+    rate_limit_scopes = {"POST": "regeneration"}
+
     @extend_schema(request=None, responses=ItemSerializer)
     def post(self, request: Request, id: UUID) -> Response:
         """Rewrite the text in another wording from the current attributes. It uses no quota."""

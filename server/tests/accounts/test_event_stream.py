@@ -74,6 +74,13 @@ async def test_stream_refuses_anything_but_a_session_token(extension_token):
     assert statuses == [401] * 3
 
 
+async def test_opening_streams_is_throttled(session_token, settings):
+    settings.RATE_LIMITS = {**settings.RATE_LIMITS, "event_stream": "1/minute"}
+    await close_stream(await open_stream(session_token))
+
+    assert await receive_status(await open_stream(session_token)) == 429
+
+
 @pytest.mark.parametrize("path", ["/auth/session", "/account"])
 async def test_revoking_the_token_ends_the_stream(event_stream, session_token, path):
     await database_sync_to_async(create_client(session_token).delete)(path)
