@@ -24,6 +24,11 @@ export const previewDevice: Device = {
   photoFiles: previewPhotoFiles,
   photoPicker: previewPhotoPicker,
   photoSharing: previewPhotoSharing,
+  prefetchPhoto: ({ uri, headers }) =>
+    fetch(uri, { headers }).then(
+      (response) => response.ok,
+      () => false,
+    ),
   secureStorage: AsyncStorage,
   WebPage: PreviewWebPage,
 };

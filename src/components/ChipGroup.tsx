@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice';
+
+const PREVIOUS_CHIP_VISIBLE_WIDTH = 120;
 
 interface Props<Value extends string> extends ChoiceProps<Value> {
   /** A scrolling row extends through its parent's 16 dp side padding. */
@@ -19,16 +21,24 @@ export function ChipGroup<Value extends string>({
   layout = 'wrap',
   disabled,
 }: Props<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealChip(event: LayoutChangeEvent): void {
+    const x = Math.max(0, event.nativeEvent.layout.x - PREVIOUS_CHIP_VISIBLE_WIDTH);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, styles[layout]]}>
       {choices.map((choice) => (
-        <Chip
-          key={choice.value}
-          label={choice.label}
-          isSelected={choice.value === value}
-          onPress={() => onChange(choice.value)}
-          disabled={disabled}
-        />
+        <View key={choice.value} onLayout={choice.value === value ? revealChip : undefined}>
+          <Chip
+            label={choice.label}
+            isSelected={choice.value === value}
+            onPress={() => onChange(choice.value)}
+            disabled={disabled}
+          />
+        </View>
       ))}
     </View>
   );
@@ -36,6 +46,7 @@ export function ChipGroup<Value extends string>({
   if (layout === 'wrap') return group;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

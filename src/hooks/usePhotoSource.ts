@@ -1,7 +1,7 @@
 import type { ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 
-import { getAuthorizationHeaders } from '../services/api/client';
+import { getPhotoSource } from '../services/api/photoSource';
 import type { PhotoVariant } from '../services/api/types';
 import { useSessionStore } from '../store/sessionStore';
 import { useServices } from './useServices';
@@ -13,6 +13,6 @@ export function usePhotoSource(photoId: string | undefined, variant: PhotoVarian
 
   return useMemo(() => {
     if (!photoId || !token) return null;
-    return { uri: `${apiUrl}/photos/${photoId}?variant=${variant}`, headers: getAuthorizationHeaders(token) };
+    return getPhotoSource(apiUrl, token, photoId, variant);
   }, [apiUrl, photoId, token, variant]);
 }

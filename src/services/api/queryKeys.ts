@@ -7,6 +7,9 @@ export const queryKeys = {
   batchList: ['batchList'],
   /** The prefix of every filtered item list. */
   itemLists: ['itemLists'],
+  /** The prefixes of `getBatchKey` and `getItemKey`. */
+  batches: ['batch'],
+  items: ['item'],
   getBatchKey: (batchId: string) => ['batch', batchId],
   getItemKey: (itemId: string) => ['item', itemId],
 } as const;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PhotoSource } from '../api/photoSource';
 import type { CookieStore } from '../marketplace/types';
 import type { AppleSignIn } from './appleSignIn';
 import type { BackgroundTask } from './backgroundTask';
@@ -21,6 +22,8 @@ export interface Device {
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   photoSharing: PhotoSharing;
+  /** Keeps a photo on the device for offline use. Returns whether it succeeded. */
+  prefetchPhoto: (source: PhotoSource) => Promise<boolean>;
   secureStorage: KeyValueStorage;
   WebPage: ComponentType<WebPageProps>;
 }

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { openSettings } from 'expo-linking';
 
 import { appleSignIn } from './appleSignIn';
@@ -21,6 +22,7 @@ export const nativeDevice: Device = {
   photoFiles,
   photoPicker,
   photoSharing,
+  prefetchPhoto: ({ uri, headers }) => Image.prefetch(uri, { headers, cachePolicy: 'disk' }),
   secureStorage,
   WebPage,
 };
