@@ -1,3 +1,70 @@
-export function PhotoPickerScreen(): null {
-  return null;
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import { PhotoSourceButtons } from '../../components/batches/PhotoSourceButtons';
+import { PickerIntro } from '../../components/batches/PickerIntro';
+import { UploadBar } from '../../components/batches/UploadBar';
+import { UploadGrid } from '../../components/batches/UploadGrid';
+import { UploadProblems } from '../../components/batches/UploadProblems';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { MAX_PHOTOS_PER_BATCH } from '../../domain/batchLimits';
+import { countUsablePhotos } from '../../domain/uploads';
+import { usePhotoPicker } from '../../hooks/batches/usePhotoPicker';
+import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { submitBatch } from '../../store/batches/batchActions';
+import { enqueuePhotos } from '../../store/batches/uploadActions';
+import { selectBatchUploads, useUploadStore } from '../../store/batches/uploadStore';
+
+export function PhotoPickerScreen({ navigation, route }: ScreenProps<'PhotoPicker'>): ReactElement {
+  const { t } = useTranslation('batches');
+  const services = useServices();
+  const showError = useErrorToast();
+  const [batchId] = useState(() => route.params?.batchId ?? randomUUID());
+  const uploads = useUploadStore(useShallow((state) => selectBatchUploads(state, batchId)));
+  const photoCount = countUsablePhotos(uploads);
+  const picker = usePhotoPicker({
+    limit: MAX_PHOTOS_PER_BATCH - photoCount,
+    onPick: (photos) => enqueuePhotos(services, { batchId, itemId: null }, photos),
+  });
+  const submission = useMutation({ mutationFn: () => submitBatch(services, batchId), onError: showError });
+  // The uploads are gone a moment before the next screen covers this one.
+  const isSubmitting = submission.isPending || submission.data === true;
+
+  function handleSubmit(): void {
+    submission.mutate(undefined, {
+      onSuccess(isSubmitted) {
+        if (isSubmitted) navigation.replace('Grouping', { batchId });
+      },
+    });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('picker.title')}
+        subtitle={photoCount > 0 ? t('picker.subtitle', { count: photoCount, limit: MAX_PHOTOS_PER_BATCH }) : undefined}
+      />
+      {uploads.length === 0 && !isSubmitting && <PickerIntro picker={picker} />}
+      {uploads.length > 0 && (
+        <>
+          <UploadGrid uploads={uploads}>
+            {photoCount < MAX_PHOTOS_PER_BATCH ? (
+              <PhotoSourceButtons picker={picker} layout="more" disabled={isSubmitting} />
+            ) : (
+              <Notice message={t('picker.full', { limit: MAX_PHOTOS_PER_BATCH })} />
+            )}
+            <UploadProblems uploads={uploads} />
+          </UploadGrid>
+          <UploadBar uploads={uploads} isSubmitting={isSubmitting} onSubmit={handleSubmit} />
+        </>
+      )}
+    </Screen>
+  );
 }

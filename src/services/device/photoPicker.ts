@@ -1,3 +1,59 @@
-export interface PhotoPicker {}
+import * as ImagePicker from 'expo-image-picker';
 
-export const photoPicker: PhotoPicker = {};
+import { parseCaptureTime } from '../../domain/captureTime';
+
+export type PhotoSource = 'library' | 'camera';
+
+export interface PickedPhoto {
+  /** A temporary copy, which the system may delete. */
+  uri: string;
+  capturedAt: string | null;
+}
+
+export interface PhotoPicker {
+  /** Shows no prompt, and returns false when the seller has not been asked yet. */
+  isAccessDenied(source: PhotoSource): Promise<boolean>;
+  /** Returns whether access is granted. */
+  requestAccess(source: PhotoSource): Promise<boolean>;
+  /** Returns the photos in the order of selection, and none after a cancellation. Some pickers ignore `limit`. */
+  pickPhotos(source: PhotoSource, limit: number): Promise<PickedPhoto[]>;
+}
+
+/** At full quality and in the current representation, both platforms copy each file without decoding it. */
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: 'images',
+  exif: true,
+  quality: 1,
+  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+};
+
+function launchPicker(source: PhotoSource, limit: number): Promise<ImagePicker.ImagePickerResult> {
+  if (source === 'camera') return ImagePicker.launchCameraAsync(PICKER_OPTIONS);
+  return ImagePicker.launchImageLibraryAsync({
+    ...PICKER_OPTIONS,
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: limit,
+  });
+}
+
+export const photoPicker: PhotoPicker = {
+  async isAccessDenied(source) {
+    const { status } = await (source === 'camera'
+      ? ImagePicker.getCameraPermissionsAsync()
+      : ImagePicker.getMediaLibraryPermissionsAsync());
+    return status === ImagePicker.PermissionStatus.DENIED;
+  },
+
+  async requestAccess(source) {
+    const { granted } = await (source === 'camera'
+      ? ImagePicker.requestCameraPermissionsAsync()
+      : ImagePicker.requestMediaLibraryPermissionsAsync());
+    return granted;
+  },
+
+  async pickPhotos(source, limit) {
+    const { assets } = await launchPicker(source, limit);
+    return (assets ?? []).map(({ uri, exif }) => ({ uri, capturedAt: parseCaptureTime(exif?.DateTimeOriginal) }));
+  },
+};

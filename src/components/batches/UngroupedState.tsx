@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../hooks/useServices';
+import type { Batch } from '../../services/api/types';
+import { requestGrouping } from '../../store/batches/batchActions';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { OfflineNotice } from '../OfflineNotice';
+
+/** For a batch whose grouping failed, or whose photos another phone uploaded without grouping them. */
+export function UngroupedState({ batch }: { batch: Batch }): ReactElement {
+  const { t } = useTranslation(['batches', 'common']);
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const showError = useErrorToast();
+  const grouping = useMutation({ mutationFn: () => requestGrouping(services, batch.id), onError: showError });
+  const hasFailed = batch.status === 'failed';
+
+  return (
+    <EmptyState
+      icon={hasFailed ? 'alert-circle-outline' : 'images-outline'}
+      tone={hasFailed ? 'danger' : 'primary'}
+      title={t(hasFailed ? 'grouping.failedTitle' : 'grouping.ungroupedTitle')}
+      message={t('grouping.photosKept', { count: batch.photoCount })}
+    >
+      <OfflineNotice />
+      <Button
+        label={t(hasFailed ? 'common:retry' : 'picker.group')}
+        disabled={!isOnline}
+        isBusy={grouping.isPending}
+        onPress={() => grouping.mutate()}
+      />
+    </EmptyState>
+  );
+}
