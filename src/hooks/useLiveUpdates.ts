@@ -1,11 +1,12 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { subscribeToEvents } from '../services/api/events';
 import { queryKeys } from '../services/api/queryKeys';
 import type { ServerEvent } from '../services/api/types';
-import { useSessionStore } from '../store/sessionStore';
+import { createInvalidationQueue } from '../services/invalidationQueue';
 import { MARKETPLACE_QUERY_SCOPE } from '../services/queryCache';
+import { useSessionStore } from '../store/sessionStore';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
@@ -26,7 +27,15 @@ function getStaleKeys(event: ServerEvent): QueryKey[] {
       return [queryKeys.quota, queryKeys.entitlement];
     case 'extensionPaired':
       return [queryKeys.pairedExtensions];
+    // A newer server can send a type that this build does not know.
+    default:
+      return [];
   }
+}
+
+function listServerKeyPrefixes(queryClient: QueryClient): QueryKey[] {
+  const queries = queryClient.getQueryCache().getAll();
+  return queries.map(({ queryKey }) => queryKey.slice(0, 1)).filter(([scope]) => scope !== MARKETPLACE_QUERY_SCOPE);
 }
 
 /** Refetches what the server reports as changed, and all server data after each reconnection. */
@@ -37,14 +46,16 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     if (!token || !isOnline) return;
-    return subscribeToEvents({
+    const { enqueueKey, clearQueue } = createInvalidationQueue(queryClient);
+    const unsubscribe = subscribeToEvents({
       baseUrl: config.apiUrl,
       token,
-      onOpen: () =>
-        void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== MARKETPLACE_QUERY_SCOPE }),
-      onEvent(event) {
-        for (const queryKey of getStaleKeys(event)) void queryClient.invalidateQueries({ queryKey });
-      },
+      onOpen: () => listServerKeyPrefixes(queryClient).forEach(enqueueKey),
+      onEvent: (event) => getStaleKeys(event).forEach(enqueueKey),
     });
+    return () => {
+      unsubscribe();
+      clearQueue();
+    };
   }, [config, queryClient, token, isOnline]);
 }

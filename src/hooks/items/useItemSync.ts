@@ -1,1 +1,54 @@
-export function useItemSync(): void {}
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { useEditStore } from '../../store/items/editStore';
+import { startThumbnailPrefetch } from '../../store/items/itemPhotos';
+import { reconcilePushes } from '../../store/items/reconcilePushes';
+import { sendAllEdits } from '../../store/items/sendEdits';
+import { useConnectedShop } from '../useConnectedShop';
+import { useIsOnline } from '../useIsOnline';
+import { useServices } from '../useServices';
+
+const TYPING_PAUSE_MS = 500;
+const RETRY_INTERVAL_MS = 15_000;
+
+function useEditSending(): void {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const scheduleSend = useDebouncedCallback(() => void sendAllEdits(services), TYPING_PAUSE_MS);
+
+  useEffect(() => {
+    if (!isOnline) return;
+    scheduleSend();
+    const unsubscribe = useEditStore.subscribe(() => scheduleSend());
+    const retryTimer = setInterval(scheduleSend, RETRY_INTERVAL_MS);
+    return () => {
+      unsubscribe();
+      clearInterval(retryTimer);
+      scheduleSend.cancel();
+    };
+  }, [isOnline, scheduleSend]);
+}
+
+function usePushReconciliation(): void {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const shop = useConnectedShop();
+
+  useEffect(() => {
+    if (!isOnline) return;
+    void reconcilePushes(services, shop);
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) void reconcilePushes(services, shop);
+    });
+  }, [services, isOnline, shop]);
+}
+
+/** The background work for the signed-in account's items. */
+export function useItemSync(): void {
+  const services = useServices();
+  useEditSending();
+  usePushReconciliation();
+  useEffect(() => startThumbnailPrefetch(services), [services]);
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ItemView } from '../../../hooks/items/useItem';
+import { discardRefusedEdits } from '../../../store/items/editStore';
+import { isAwaitingPush } from '../../../store/items/itemState';
+import { Notice } from '../../Notice';
+import { ScreenScrollView } from '../../ScreenScrollView';
+import { PhotosCard } from '../photos/PhotosCard';
+import { ConditionCard } from './ConditionCard';
+import { DeletionCard, ReopeningCard } from './ConfirmedActionCards';
+import { DetailsCard } from './DetailsCard';
+import { DraftCard } from './DraftCard';
+import { ListingCard } from './ListingCard';
+import { ListingSummaryCard } from './ListingSummaryCard';
+import { PriceCard } from './PriceCard';
+
+export function EditableContent({ view: { item, unsentEdits } }: { view: ItemView }): ReactElement {
+  const { t } = useTranslation('editor');
+  return (
+    <ScreenScrollView>
+      {!!unsentEdits?.refusedFields.length && (
+        <Notice
+          tone="danger"
+          message={t('refused.message')}
+          actions={[{ label: t('refused.discard'), onPress: () => discardRefusedEdits(unsentEdits) }]}
+        />
+      )}
+      <PhotosCard item={item} />
+      {isAwaitingPush(item) && (
+        <>
+          <ListingCard item={item} />
+          <DetailsCard item={item} />
+          <ConditionCard item={item} />
+          <PriceCard item={item} />
+        </>
+      )}
+      <DeletionCard item={item} />
+    </ScreenScrollView>
+  );
+}
+
+export function ReadOnlyContent({ view }: { view: ItemView }): ReactElement {
+  const { item, state } = view;
+  return (
+    <ScreenScrollView>
+      {state === 'pushed' && <DraftCard view={view} />}
+      <PhotosCard item={item} />
+      <ListingSummaryCard item={item} />
+      {state === 'pushed' && <ReopeningCard item={item} />}
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,74 @@
+/** Pure functions that combine an item's status with what only this phone knows about it. */
+import type { Item, Photo } from '../../services/api/types';
+import { findTitleError } from '../../services/marketplace/draftText';
+import type { Shop } from '../../services/marketplace/types';
+import type { PushRecord } from './pushRecordStore';
+
+export interface ItemContext {
+  /** The linked shop, even if its session has expired. */
+  shop: Shop | null;
+  pushRecord: PushRecord | undefined;
+  isPushRunning: boolean;
+  hasRefusedEdits: boolean;
+  hasQueuedPhotos: boolean;
+}
+
+export type ItemState =
+  | 'draftLocal'
+  | 'generating'
+  | 'failed'
+  | 'refusedEdits'
+  | 'invalidTitle'
+  | 'otherCurrency'
+  | 'missingPrice'
+  | 'preparingPhotos'
+  | 'ready'
+  | 'pushFailed'
+  | 'pushing'
+  /** This phone's own push, which it can resume. */
+  | 'pushInterrupted'
+  /** The extension or another phone holds the lease. */
+  | 'pushingElsewhere'
+  /** Only the seller can say whether the draft exists. */
+  | 'pushUnconfirmed'
+  | 'pushed';
+
+export function isAwaitingPush({ status }: Item): boolean {
+  return status === 'ready' || status === 'pushFailed';
+}
+
+export function isPushable(state: ItemState): boolean {
+  return state === 'ready' || state === 'pushFailed' || state === 'pushInterrupted';
+}
+
+function getOpenPushState({ push }: Item, { shop, pushRecord }: ItemContext): ItemState {
+  if (pushRecord && pushRecord.pushId === push?.id) {
+    return pushRecord.shopId === shop?.id ? 'pushInterrupted' : 'pushUnconfirmed';
+  }
+  return push?.isLeaseExpired ? 'pushUnconfirmed' : 'pushingElsewhere';
+}
+
+/** `item` must include the unsent edits. */
+export function getItemState(item: Item, context: ItemContext): ItemState {
+  if (context.isPushRunning && item.status !== 'pushed') return 'pushing';
+  if (item.status === 'pushing') return getOpenPushState(item, context);
+  if (!isAwaitingPush(item)) return item.status;
+
+  if (context.hasRefusedEdits) return 'refusedEdits';
+  if (findTitleError(item.title)) return 'invalidTitle';
+  if (context.shop && context.shop.currency !== item.currency) return 'otherCurrency';
+  if (item.priceChosen === null) return 'missingPrice';
+
+  const isStudioPending = item.isStudioEnabled && item.photos.some(isStudioUnrendered);
+  if (context.hasQueuedPhotos || item.isReadingLabels || isStudioPending) return 'preparingPhotos';
+  return item.status;
+}
+
+/** The status is `none` until the server has the edit that turned the studio on. */
+export function isStudioUnrendered({ studioStatus }: Photo): boolean {
+  return studioStatus === 'none' || studioStatus === 'pending';
+}
+
+export function isItemGenerated({ status }: Item): boolean {
+  return status !== 'draftLocal' && status !== 'generating' && status !== 'failed';
+}

@@ -1,0 +1,30 @@
+import type { Schemas } from '../services/api/types';
+
+/** The swatch of each garment colour, as the stops of a gradient. Garments keep their colours in every palette. */
+export const GARMENT_COLOURS: Record<Schemas['Colour'], [string, ...string[]]> = {
+  black: ['#1C1C1E'],
+  grey: ['#96979B'],
+  white: ['#FFFFFF'],
+  cream: ['#F6EFDC'],
+  beige: ['#DCC7A6'],
+  brown: ['#70492D'],
+  khaki: ['#868155'],
+  green: ['#3F9A54'],
+  dark_green: ['#22502F'],
+  mint: ['#AEE5CB'],
+  turquoise: ['#35BDC0'],
+  light_blue: ['#A3CBEE'],
+  blue: ['#2D68C4'],
+  navy: ['#1E2A52'],
+  purple: ['#713A92'],
+  lilac: ['#C6A9DE'],
+  pink: ['#F09CB9'],
+  red: ['#CE2F32'],
+  burgundy: ['#741E34'],
+  orange: ['#F08529'],
+  yellow: ['#F7DC3F'],
+  mustard: ['#CE9F26'],
+  silver: ['#F1F2F4', '#9EA3AB'],
+  gold: ['#F3DE8E', '#B4872B'],
+  multi: ['#CE2F32', '#F7DC3F', '#3F9A54', '#2D68C4'],
+};
