@@ -9,7 +9,7 @@ from tests.support.flows import create_grouped_batch, get_batch, list_ids, reque
 
 
 @pytest.fixture
-def batch(api_client):
+def grouped_batch(api_client):
     return create_grouped_batch(api_client, 2)
 
 
@@ -26,44 +26,44 @@ def split_last_group(batch):
     return [*layout, {"id": str(uuid4()), "photoIds": [layout[-1]["photoIds"].pop()]}]
 
 
-def test_moved_photo_becomes_the_cover_of_its_new_group(api_client, batch):
-    layout = get_layout(batch)
+def test_moved_photo_becomes_the_cover_of_its_new_group(api_client, grouped_batch):
+    layout = get_layout(grouped_batch)
     layout[1]["photoIds"].insert(0, layout[0]["photoIds"].pop())
 
-    saved = get_json(put_layout(api_client, batch, layout))
+    saved = get_json(put_layout(api_client, grouped_batch, layout))
 
     assert get_layout(saved) == layout
     assert saved["items"][1]["photos"][0]["isCover"]
 
 
-def test_split_creates_the_item_with_the_devices_id(api_client, batch):
-    layout = split_last_group(batch)
+def test_split_creates_the_item_with_the_devices_id(api_client, grouped_batch):
+    layout = split_last_group(grouped_batch)
 
-    assert get_layout(get_json(put_layout(api_client, batch, layout))) == layout
+    assert get_layout(get_json(put_layout(api_client, grouped_batch, layout))) == layout
 
 
-def test_emptied_group_is_removed(api_client, batch):
-    first, second = get_layout(batch)
+def test_emptied_group_is_removed(api_client, grouped_batch):
+    first, second = get_layout(grouped_batch)
     merged = {**first, "photoIds": first["photoIds"] + second["photoIds"]}
 
-    assert get_layout(get_json(put_layout(api_client, batch, [merged, {**second, "photoIds": []}]))) == [merged]
+    assert get_layout(get_json(put_layout(api_client, grouped_batch, [merged, {**second, "photoIds": []}]))) == [merged]
 
 
-def test_omitted_photos_no_longer_count(api_client, batch):
-    saved = get_json(put_layout(api_client, batch, get_layout(batch)[:1]))
+def test_omitted_photos_no_longer_count(api_client, grouped_batch):
+    saved = get_json(put_layout(api_client, grouped_batch, get_layout(grouped_batch)[:1]))
 
     assert (saved["photoCount"], len(saved["ungroupedPhotos"])) == (2, 2)
 
 
-def test_omitted_group_can_come_back(api_client, batch):
-    layout = get_layout(batch)
-    put_layout(api_client, batch, [])
+def test_omitted_group_can_come_back(api_client, grouped_batch):
+    layout = get_layout(grouped_batch)
+    put_layout(api_client, grouped_batch, [])
 
-    assert get_layout(get_json(put_layout(api_client, batch, layout))) == layout
+    assert get_layout(get_json(put_layout(api_client, grouped_batch, layout))) == layout
 
 
-def test_generation_deletes_the_omitted_photos(api_client, batch):
-    saved = get_json(put_layout(api_client, batch, get_layout(batch)[:1]))
+def test_generation_deletes_the_omitted_photos(api_client, grouped_batch):
+    saved = get_json(put_layout(api_client, grouped_batch, get_layout(grouped_batch)[:1]))
 
     request_generation(api_client, saved)
 
@@ -100,32 +100,32 @@ def test_undoing_the_21st_group_removes_the_overflow_batch(api_client):
     assert (get_layout(saved), Batch.objects.count()) == (get_layout(batch), 1)
 
 
-def test_photo_in_two_groups_is_refused(api_client, batch):
-    layout = get_layout(batch)
+def test_photo_in_two_groups_is_refused(api_client, grouped_batch):
+    layout = get_layout(grouped_batch)
     layout[1]["photoIds"].append(layout[0]["photoIds"][0])
 
-    assert get_error(put_layout(api_client, batch, layout)) == (400, "invalidRequest")
+    assert get_error(put_layout(api_client, grouped_batch, layout)) == (400, "invalidRequest")
 
 
 @pytest.mark.parametrize("key", ["id", "photoIds"])
-def test_ids_of_another_account_are_refused(api_client, other_client, batch, key):
+def test_ids_of_another_account_are_refused(api_client, other_client, grouped_batch, key):
     [foreign_group] = get_layout(create_grouped_batch(other_client))
-    group = {**get_layout(batch)[0], key: foreign_group[key]}
+    group = {**get_layout(grouped_batch)[0], key: foreign_group[key]}
 
-    assert get_error(put_layout(api_client, batch, [group])) == (404, "notFound")
-
-
-def test_generated_item_cannot_be_regrouped(api_client, batch):
-    request_generation(api_client, batch)
-
-    assert get_error(put_layout(api_client, batch, get_layout(batch))) == (409, "itemAlreadyGenerated")
+    assert get_error(put_layout(api_client, grouped_batch, [group])) == (404, "notFound")
 
 
-def test_layout_leaves_generated_items_alone(api_client, batch):
-    layout = get_layout(batch)
-    request_generation(api_client, batch, itemIds=[layout[0]["id"]])
+def test_generated_item_cannot_be_regrouped(api_client, grouped_batch):
+    request_generation(api_client, grouped_batch)
 
-    assert get_layout(get_json(put_layout(api_client, batch, layout[1:]))) == layout
+    assert get_error(put_layout(api_client, grouped_batch, get_layout(grouped_batch))) == (409, "itemAlreadyGenerated")
+
+
+def test_layout_leaves_generated_items_alone(api_client, grouped_batch):
+    layout = get_layout(grouped_batch)
+    request_generation(api_client, grouped_batch, itemIds=[layout[0]["id"]])
+
+    assert get_layout(get_json(put_layout(api_client, grouped_batch, layout[1:]))) == layout
 
 
 def test_layout_before_grouping_is_refused(api_client):

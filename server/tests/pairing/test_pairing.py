@@ -21,50 +21,50 @@ REFUSAL = (400, "pairingCodeInvalid")
 
 
 @pytest.fixture
-def code(api_client):
+def pairing_code(api_client):
     return get_json(api_client.post("/pairing/code"))["code"]
 
 
-def test_code_has_six_characters_without_look_alikes(code):
-    assert re.fullmatch(r"[^0O1IL5S8B2Z]{6}", code)
+def test_code_has_six_characters_without_look_alikes(pairing_code):
+    assert re.fullmatch(r"[^0O1IL5S8B2Z]{6}", pairing_code)
 
 
-def test_code_is_accepted_in_lower_case_and_with_spaces(code):
-    assert redeem_pairing_code(f" {code[:3]} {code[3:]} ".lower()).status_code == 200
+def test_code_is_accepted_in_lower_case_and_with_spaces(pairing_code):
+    assert redeem_pairing_code(f" {pairing_code[:3]} {pairing_code[3:]} ".lower()).status_code == 200
 
 
-def test_wrong_code_is_refused(code):
+def test_wrong_code_is_refused(pairing_code):
     assert get_error(redeem_pairing_code("000000")) == REFUSAL
 
 
-def test_code_is_refused_after_ten_minutes(code, time_machine):
+def test_code_is_refused_after_ten_minutes(pairing_code, time_machine):
     time_machine.move_to(timedelta(minutes=11))
 
-    assert get_error(redeem_pairing_code(code)) == REFUSAL
+    assert get_error(redeem_pairing_code(pairing_code)) == REFUSAL
 
 
-def test_renewal_invalidates_the_previous_code(api_client, code):
+def test_renewal_invalidates_the_previous_code(api_client, pairing_code):
     api_client.post("/pairing/code")
 
-    assert get_error(redeem_pairing_code(code)) == REFUSAL
+    assert get_error(redeem_pairing_code(pairing_code)) == REFUSAL
 
 
 @pytest.mark.django_db(transaction=True)
-def test_code_pairs_one_of_several_concurrent_extensions(code):
-    responses = call_concurrently(redeem_pairing_code, [code] * 5)
+def test_code_pairs_one_of_several_concurrent_extensions(pairing_code):
+    responses = call_concurrently(redeem_pairing_code, [pairing_code] * 5)
 
     assert Counter(response.status_code for response in responses) == {200: 1, 400: 4}
 
 
-def test_eleventh_attempt_is_throttled(code):
+def test_eleventh_attempt_is_throttled(pairing_code):
     for _ in range(10):
         redeem_pairing_code("000000")
 
-    assert get_error(redeem_pairing_code(code)) == (429, "throttled")
+    assert get_error(redeem_pairing_code(pairing_code)) == (429, "throttled")
 
 
-def test_token_is_not_stored(code):
-    token = get_json(redeem_pairing_code(code))["token"]
+def test_token_is_not_stored(pairing_code):
+    token = get_json(redeem_pairing_code(pairing_code))["token"]
 
     assert token not in str(ExtensionToken.objects.values().get())
 
@@ -118,7 +118,9 @@ def test_extensions_push_shows_in_the_app(api_client, extension_client, ready_it
 
 
 @pytest.mark.parametrize(("day_count", "expected_counts"), [(0, (1, 1)), (1, (0, 1)), (366, (0, 0))])
-def test_expired_codes_and_idle_tokens_are_deleted(extension_client, code, time_machine, day_count, expected_counts):
+def test_expired_codes_and_idle_tokens_are_deleted(
+    extension_client, pairing_code, time_machine, day_count, expected_counts
+):
     time_machine.move_to(timedelta(days=day_count))
 
     delete_expired_pairings()

@@ -18,7 +18,7 @@ from tests.support.flows import (
 
 
 @pytest.fixture
-def items(api_client):
+def four_items(api_client):
     """Three pushed items, which use up the free quota, and a ready one."""
     items = create_ready_items(api_client, 4, views=[View.WHOLE])
     for item in items[:3]:
@@ -32,43 +32,43 @@ def test_new_account_has_three_listings(api_client):
     assert get_quota(api_client) == expected
 
 
-def test_fourth_push_is_refused(api_client, items):
-    assert get_error(reserve_push(api_client, items[3])) == (402, "quotaExceeded")
+def test_fourth_push_is_refused(api_client, four_items):
+    assert get_error(reserve_push(api_client, four_items[3])) == (402, "quotaExceeded")
     assert get_quota(api_client)["remaining"] == 0
 
 
-def test_extension_shares_the_quota(extension_client, items):
-    assert get_error(reserve_push(extension_client, items[3], "/extension")) == (402, "quotaExceeded")
+def test_extension_shares_the_quota(extension_client, four_items):
+    assert get_error(reserve_push(extension_client, four_items[3], "/extension")) == (402, "quotaExceeded")
 
 
-def test_generation_is_refused_without_a_listing_left(api_client, items):
+def test_generation_is_refused_without_a_listing_left(api_client, four_items):
     assert get_error(request_generation(api_client, create_grouped_batch(api_client))) == (402, "quotaExceeded")
 
 
-def test_deleting_pushed_items_refunds_nothing(api_client, items):
-    api_client.delete(f"/batches/{items[0]['batchId']}")
+def test_deleting_pushed_items_refunds_nothing(api_client, four_items):
+    api_client.delete(f"/batches/{four_items[0]['batchId']}")
 
     assert get_quota(api_client)["remaining"] == 0
 
 
-def test_reopened_item_is_pushed_again_at_no_cost(api_client, items):
-    api_client.post(f"/items/{items[0]['id']}/reopen")
+def test_reopened_item_is_pushed_again_at_no_cost(api_client, four_items):
+    api_client.post(f"/items/{four_items[0]['id']}/reopen")
 
-    assert push_item(api_client, items[0])["status"] == "pushed"
+    assert push_item(api_client, four_items[0])["status"] == "pushed"
 
 
-def test_failed_push_of_a_reopened_item_refunds_nothing(api_client, items):
-    api_client.post(f"/items/{items[0]['id']}/reopen")
+def test_failed_push_of_a_reopened_item_refunds_nothing(api_client, four_items):
+    api_client.post(f"/items/{four_items[0]['id']}/reopen")
 
-    report_push(api_client, get_json(reserve_push(api_client, items[0])), "failed")
+    report_push(api_client, get_json(reserve_push(api_client, four_items[0])), "failed")
 
     assert get_quota(api_client)["remaining"] == 0
 
 
-def test_upgrade_makes_existing_items_pushable_at_no_cost(api_client, items):
+def test_upgrade_makes_existing_items_pushable_at_no_cost(api_client, four_items):
     purchase_plan(api_client)
 
-    push_item(api_client, items[3])
+    push_item(api_client, four_items[3])
 
     assert get_quota(api_client)["remaining"] == 30
 
