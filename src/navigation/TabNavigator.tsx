@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { useDeviceLocaleSync } from '../hooks/account/useDeviceLocaleSync';
 import { useUploadQueue } from '../hooks/batches/useUploadQueue';
 import { useItemSync } from '../hooks/items/useItemSync';
 import { useMarketplacePrompt } from '../hooks/onboarding/useMarketplacePrompt';
@@ -40,6 +41,7 @@ export function TabNavigator(): ReactElement {
   useUploadQueue();
   useItemSync();
   useShopChecks();
+  useDeviceLocaleSync();
   useMarketplacePrompt();
 
   return (

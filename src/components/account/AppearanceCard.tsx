@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountUpdate } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { getInterfaceLanguage } from '../../locales/i18n';
-import { getLanguageChoices, INTERFACE_LANGUAGES, type InterfaceLanguage } from '../../locales/languages';
+import { getLanguageChoices, INTERFACE_LANGUAGES } from '../../locales/languages';
 import { setInterfaceLanguage } from '../../store/displaySettingsStore';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -14,14 +12,6 @@ import { PalettePicker } from './PalettePicker';
 
 export function AppearanceCard(): ReactElement {
   const { t } = useTranslation('account');
-  const { mutate: updateAccount } = useAccountUpdate();
-  const isOnline = useIsOnline();
-
-  function changeLanguage(interfaceLanguage: InterfaceLanguage): void {
-    setInterfaceLanguage(interfaceLanguage);
-    // The extension takes its language from the account.
-    if (isOnline) updateAccount({ interfaceLanguage });
-  }
 
   return (
     <Card>
@@ -35,7 +25,7 @@ export function AppearanceCard(): ReactElement {
         label={t('settings.interfaceLanguage')}
         choices={getLanguageChoices(INTERFACE_LANGUAGES)}
         value={getInterfaceLanguage()}
-        onChange={changeLanguage}
+        onChange={setInterfaceLanguage}
       />
     </Card>
   );
