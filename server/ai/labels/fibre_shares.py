@@ -4,12 +4,12 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
-from itertools import pairwise
+from itertools import chain, pairwise
 
 from rapidfuzz import fuzz, process
 
 from ai.labels.layout import Block, Line
-from ai.labels.vocabulary import FIBRE_WORDS, fold_text
+from ai.labels.vocabulary import FIBRE_WORDS, fold_text, invert_table
 
 
 class Part(Enum):
@@ -18,14 +18,25 @@ class Part(Enum):
     SECONDARY = auto()
 
 
-FIBRE_BY_WORD: dict[str, str] = {word: key for key, words in FIBRE_WORDS["names"].items() for word in words.split()}
-PART_BY_WORD = {word: Part[key.upper()] for key, words in FIBRE_WORDS["parts"].items() for word in words.split()}
+FIBRE_BY_WORD = invert_table(FIBRE_WORDS["names"])
+PART_BY_WORD = {word: Part[key.upper()] for word, key in invert_table(FIBRE_WORDS["parts"]).items()}
 TERM_BY_WORD: dict[str, str | Part] = FIBRE_BY_WORD | PART_BY_WORD
-TOKEN_PATTERN = re.compile(r"(?P<percent>[1il][0o]{2}|(?<!\d)\d[\do]?)(?:[.,]0+)? ?%|(?P<word>[^\W\d_]+)")
-MISREAD_DIGITS = str.maketrans("ilo", "110")
+FIBRE_BY_ABBREVIATION = invert_table(FIBRE_WORDS["abbreviations"])
+FABRIC_WORDS = FIBRE_WORDS["fabric"].split()
+TOKEN_PATTERN = re.compile(
+    r"""
+    (?P<hundred>[1il]?[0o]{2}\ ?%|100[x×z])      # OCR confuses the digits and the sign with letters.
+    | (?<!\d)(?P<percent>[1-9][\do]?)(?:[.,]0+)?\ ?%
+    | (?P<word>[^\W\d_]+)(?P<ordinal>\ ?[2-4](?![\d%]|\ %)|\ (?:two|b)\b)?
+    """,
+    re.VERBOSE,
+)
+# A percentage and its fibre are at most this many words apart, as in "50% recycled organic cotton".
+MAX_WORD_DISTANCE = 4
 # Shorter words are matched exactly: with one letter changed they are other words.
 MIN_INEXACT_WORD_LENGTH = 5
 MIN_WORD_SIMILARITY = 82
+LONG_WORDS = [word for word in TERM_BY_WORD if len(word) >= MIN_INEXACT_WORD_LENGTH]
 
 
 @dataclass(frozen=True)
@@ -38,46 +49,57 @@ class Share:
     """The number of part names before this share."""
 
 
+@dataclass(frozen=True)
+class Token:
+    value: int | str | Part | None
+    """A percentage, a fibre, a part's name, or None for any other word."""
+    line: Line
+
+
 def find_shares(block: Block) -> Iterator[Share]:
+    """Yield the shares in reading order. A leading fibre whose percentage is hidden has a share of 0."""
     if "%" not in block.folded_text:
         return
-    tokens = [(value, line) for line in block.lines for value in _tokenize(line.text)]
-    is_fibre_first = _is_fibre_first(block)
+    rows = [[token for line in row for token in _tokenize_line(line)] for row in block.rows]
+    tokens = [(index, token) for index, token in enumerate(chain(*rows)) if token.value]
+    is_fibre_first = _is_fibre_first(rows)
     part, section_index = Part.UNNAMED, 0
-    for (first, line), (second, _) in pairwise(tokens):
-        if isinstance(first, Part):
-            part, section_index = first, section_index + 1
-        fibre, percent = (first, second) if is_fibre_first else (second, first)
-        if isinstance(fibre, str) and isinstance(percent, int) and percent > 0:
-            yield Share(fibre, percent, line, part, section_index)
+    for (index, token), (next_index, next_token) in pairwise(tokens):
+        fibre, percent = (token.value, next_token.value) if is_fibre_first else (next_token.value, token.value)
+        if isinstance(token.value, Part):
+            part, section_index = token.value, section_index + 1
+        elif isinstance(fibre, str) and isinstance(percent, int) and next_index - index <= MAX_WORD_DISTANCE:
+            yield Share(fibre, percent, token.line, part, section_index)
+        elif isinstance(token.value, str) and index == tokens[0][0]:
+            yield Share(token.value, 0, token.line, part, section_index)
 
 
-def _is_fibre_first(block: Block) -> bool:
+def _is_fibre_first(rows: list[list[Token]]) -> bool:
     """Tell whether most rows read "cotton 95%" and not "95% cotton"."""
-    balance = 0
-    for row in block.rows:
-        values = [value for line in row for value in _tokenize(line.text) if not isinstance(value, Part)]
-        if values:
-            balance += isinstance(values[-1], int) - isinstance(values[0], int)
-    return balance > 0
+    value_rows = [[token.value for token in row if isinstance(token.value, int | str)] for row in rows]
+    return sum(isinstance(values[-1], int) - isinstance(values[0], int) for values in value_rows if values) > 0
 
 
-def _tokenize(text: str) -> Iterator[int | str | Part]:
-    """Yield the percentages, fibres and part names of `text`."""
-    for match in TOKEN_PATTERN.finditer(fold_text(text)):
-        if match["percent"]:
-            yield int(match["percent"].translate(MISREAD_DIGITS))
-        elif term := _match_term(match["word"]):
-            yield term
+def _tokenize_line(line: Line) -> Iterator[Token]:
+    value: int | str | Part | None = None
+    for match in TOKEN_PATTERN.finditer(fold_text(line.text)):
+        if not match["word"]:
+            value = 100 if match["hundred"] else int(match["percent"].replace("o", "0"))
+        elif isinstance(value, int) and match["word"] in FIBRE_BY_ABBREVIATION:
+            value = FIBRE_BY_ABBREVIATION[match["word"]]
+        else:
+            value = _match_term(match["word"])
+            if match["ordinal"] and (value is Part.MAIN or match["word"] in FABRIC_WORDS):
+                value = Part.SECONDARY
+        yield Token(value, line)
 
 
 def _match_term(word: str) -> str | Part | None:
     """Match a word that may be joined to another, cut off or misread, unless it could be either of two terms."""
     if word in TERM_BY_WORD or len(word) < MIN_INEXACT_WORD_LENGTH:
         return TERM_BY_WORD.get(word)
-    long_words = [known for known in TERM_BY_WORD if len(known) >= MIN_INEXACT_WORD_LENGTH]
-    matches = [known for known in long_words if known in word or known.startswith(word)] or [
-        known for known, _, _ in process.extract(word, long_words, scorer=fuzz.ratio, score_cutoff=MIN_WORD_SIMILARITY)
+    matches = [known for known in LONG_WORDS if known in word or known.startswith(word)] or [
+        known for known, _, _ in process.extract(word, LONG_WORDS, scorer=fuzz.ratio, score_cutoff=MIN_WORD_SIMILARITY)
     ]
     terms = {TERM_BY_WORD[known] for known in matches}
     return terms.pop() if len(terms) == 1 else None

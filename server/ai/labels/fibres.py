@@ -24,7 +24,7 @@ class Composition:
         totals = Counter[str]()
         for share in self.shares:
             totals[share.fibre] += share.percent
-        return dict(totals.most_common())
+        return {fibre: percent for fibre, percent in totals.most_common() if percent}
 
     @property
     def total_percent(self) -> int:

@@ -16,12 +16,19 @@ MIN_EMBEDDED_RATIO = 0.65
 # One misread letter in seven.
 MIN_MISREAD_SIMILARITY = 85
 MIN_MISREAD_WORD_LENGTH = 6
+# The same lines are examined many times while one item is read.
+CACHE_SIZE = 2048
 
 
 def load_data(file_name: str) -> dict[str, Any]:
     return tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))
 
 
+def invert_table(words_by_key: dict[str, str]) -> dict[str, str]:
+    return {word: key for key, words in words_by_key.items() for word in words.split()}
+
+
+@lru_cache(maxsize=CACHE_SIZE)
 def fold_text(text: str) -> str:
     """Return `text` in lower case and without accents."""
     return "".join(char for char in unicodedata.normalize("NFKD", text) if not unicodedata.combining(char)).casefold()
@@ -37,13 +44,14 @@ class WordList:
         long_words = sorted(word for word in self.words if len(word) >= MIN_EMBEDDED_WORD_LENGTH)
         self._long_words = sorted(long_words, key=len, reverse=True)
         self._pattern = re.compile("|".join(self._long_words))
+        self.compute_coverage = lru_cache(maxsize=CACHE_SIZE)(self._compute_coverage)
 
-    def compute_coverage(self, text: str) -> float:
+    def _compute_coverage(self, text: str) -> float:
         """Return the share of the letters of `text` that belong to listed words, joined or slightly misread."""
         words = split_words(text)
-        return sum(len(word) for word in words if _is_listed(self, word)) / max(1, sum(map(len, words)))
+        return sum(len(word) for word in words if self._matches_word(word)) / max(1, sum(map(len, words)))
 
-    def matches_word(self, word: str) -> bool:
+    def _matches_word(self, word: str) -> bool:
         if word in self.words:
             return True
         if len(word) < MIN_MISREAD_WORD_LENGTH:
@@ -52,8 +60,6 @@ class WordList:
             return True
         return bool(process.extractOne(word, self._long_words, scorer=fuzz.ratio, score_cutoff=MIN_MISREAD_SIMILARITY))
 
-
-_is_listed = lru_cache(maxsize=8192)(WordList.matches_word)
 
 _VOCABULARY = load_data("vocabulary.toml")
 FIBRE_WORDS = load_data("fibres.toml")

@@ -19,6 +19,11 @@ UNCLIP_RATIO = 1.6
 # Single letters, and labels that are a few pixels high, often peak between this value and TEXT_PROBABILITY.
 WEAK_TEXT_PROBABILITY = 0.01
 MIN_CORE_PIXEL_COUNT = 6
+# Bounds the time spent on a page of text or a fabric printed with words.
+MAX_DETECTION_COUNT = 80
+MAX_USEFUL_ELONGATION = 4
+# The angle of a rounder core is arbitrary.
+MIN_DIRECTED_ELONGATION = 1.6
 
 
 @dataclass(frozen=True)
@@ -31,25 +36,40 @@ class Detection:
     def is_weak(self) -> bool:
         return self.probability < TEXT_PROBABILITY
 
+    @property
+    def text_likeness(self) -> float:
+        return self.probability * min(self.box.elongation, MAX_USEFUL_ELONGATION)
+
 
 class LineDetector:
     def __init__(self) -> None:
         self._session = load_model(MODEL_FILE_NAME)
 
-    def detect_lines(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
-        """Detect text in the `window` of a photo, resized by about `scale`."""
-        width, height = _round_to_stride(window.width * scale), _round_to_stride(window.height * scale)
-        model_input = _append_reference_text(crop_box(pixels, window, (width, height)))
-        probabilities = run_model(self._session, model_input)[0, 0, :height]
-        detections = []
-        for points, probability in _find_cores(probabilities):
-            offsets = ((points + 0.5) / (width, height) - 0.5) * (window.width, window.height)
-            detections.append(Detection(_fit_line_box(window.convert_offsets(offsets), scale), probability))
-        return detections
+    def detect_in_photo(self, pixels: MatLike, scale: float) -> list[Detection]:
+        """Detect text in a whole photo, resized by about `scale`."""
+        photo_height, photo_width = pixels.shape[:2]
+        window = Box(photo_width / 2, photo_height / 2, photo_width, photo_height)
+        overview = crop_box(pixels, window, _get_input_size(window, scale), blur_pixels=0)
+        probabilities = run_model(self._session, _append_reference_text(overview))[0, 0, : len(overview)]
+        return _extract_detections(probabilities, window, scale)
+
+    def detect_in_window(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
+        probabilities = run_model(self._session, crop_box(pixels, window, _get_input_size(window, scale)))[0, 0]
+        return _extract_detections(probabilities, window, scale)
 
 
-def _round_to_stride(length: float) -> int:
-    return max(1, round(length / MODEL_STRIDE_PIXELS)) * MODEL_STRIDE_PIXELS
+def _get_input_size(window: Box, scale: float) -> tuple[int, int]:
+    width, height = (max(1, round(side * scale / MODEL_STRIDE_PIXELS)) for side in (window.width, window.height))
+    return width * MODEL_STRIDE_PIXELS, height * MODEL_STRIDE_PIXELS
+
+
+def _extract_detections(probabilities: NDArray[np.float32], window: Box, scale: float) -> list[Detection]:
+    """Return the detections in the probability map of `window`, the most text-like first."""
+    detections = []
+    for points, probability in _find_cores(probabilities):
+        offsets = ((points + 0.5) / probabilities.shape[::-1] - 0.5) * (window.width, window.height)
+        detections.append(Detection(_fit_line_box(offsets, window, scale), probability))
+    return sorted(detections, key=lambda detection: detection.text_likeness, reverse=True)[:MAX_DETECTION_COUNT]
 
 
 def _append_reference_text(pixels: MatLike) -> MatLike:
@@ -82,8 +102,11 @@ def _find_components(mask: NDArray[np.bool_]) -> Iterator[NDArray[np.intp]]:
             yield np.argwhere(label == labels[top : top + height, left : left + width].T) + np.array([left, top])
 
 
-def _fit_line_box(core_points: NDArray[np.float64], scale: float) -> Box:
-    (x, y), (width, height), angle = cv2.minAreaRect(core_points.astype(np.float32))
-    core = Box(x, y, width, height, angle).add_margin(0.5 / scale).align_with(0)
+def _fit_line_box(core_offsets: NDArray[np.float64], window: Box, scale: float) -> Box:
+    centre, (width, height), angle = cv2.minAreaRect(core_offsets.astype(np.float32))
+    if max(width, height) < MIN_DIRECTED_ELONGATION * min(width, height):
+        (width, height), angle = np.ptp(core_offsets, axis=0), 0
+    x, y = window.convert_offsets(np.array(centre))
+    core = Box(x, y, width, height, window.angle + angle).add_margin(0.5 / scale).align_with(0)
     box = core.add_margin(UNCLIP_RATIO * core.area / (2 * (core.width + core.height)))
     return box if box.width >= box.height else box.align_with(box.angle + (90 if box.angle < 0 else -90))

@@ -6,6 +6,7 @@ from cv2.typing import MatLike
 from numpy.typing import NDArray
 from onnxruntime import InferenceSession
 from rapidocr import RapidOCR
+from rapidocr.ch_ppocr_rec.utils import CTCLabelDecode
 
 from ai.onnx_sessions import create_session
 
@@ -19,3 +20,14 @@ def run_model(session: InferenceSession, rgb_pixels: MatLike) -> NDArray[np.floa
     """Run a model on a batch of one image. Both models take BGR values between -1 and 1."""
     batch = cv2.dnn.blobFromImage(rgb_pixels, scalefactor=1 / 127.5, mean=(127.5, 127.5, 127.5), swapRB=True)
     return np.asarray(session.run(None, {"x": batch})[0])
+
+
+class RecognitionModel:
+    def __init__(self) -> None:
+        self._session = load_model("PP-OCRv6_rec_small.onnx")
+        self._decode = CTCLabelDecode(self._session.get_modelmeta().custom_metadata_map["character"].splitlines())
+
+    def recognise_text(self, line_pixels: MatLike) -> tuple[str, float]:
+        """Return the text of an upright line, and the mean probability of its characters."""
+        [(text, score)], _ = self._decode(run_model(self._session, line_pixels))
+        return text.strip(), score

@@ -5,12 +5,16 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 
+from rapidfuzz import fuzz
+
 from ai.analysis import PhotoAnalysis
 from ai.labels.brands.lexicon import Brand, Lexicon, load_lexicon
 from ai.labels.brands.selection import Candidate, find_candidates
 from ai.labels.layout import find_blocks
 from ai.normalization import normalize_key
 from ai.results import Fibres
+
+MIN_SPELLING_SIMILARITY = 90
 
 
 @dataclass(frozen=True)
@@ -39,11 +43,17 @@ class Example:
 
 
 class ReducedLexicon(Lexicon):
-    """The lexicon without one garment's brand."""
+    """The lexicon without one garment's brand, its ranges and its other spellings."""
 
     def __init__(self, expected: ExpectedValues) -> None:
         super().__init__(load_lexicon().brand_by_key)
-        self._is_removed = expected.accepts_brand
+        self._removed_keys = list(map(normalize_key, expected.brands))
+
+    def _is_removed(self, name: str) -> bool:
+        key = normalize_key(name)
+        return any(
+            removed in key or fuzz.ratio(removed, key) >= MIN_SPELLING_SIMILARITY for removed in self._removed_keys
+        )
 
     def find_exact(self, key: str) -> Brand | None:
         brand = super().find_exact(key)

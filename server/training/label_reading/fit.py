@@ -6,59 +6,71 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
 
+import numpy as np
+from scipy.optimize import minimize
 from sklearn.feature_extraction import DictVectorizer
-from sklearn.linear_model import LogisticRegression
 
 from ai.labels.brands.features import Features
 from ai.labels.brands.selection import WEIGHTS_PATH, Weights
 from training.label_reading.examples import Example, load_examples
 from training.label_reading.synthetic.simulated_ocr import simulate_examples
 
-SIMULATED_GARMENT_COUNT = 5000
-TRAINING_SEED = 1
-# One simulated garment in this many has a brand that the lexicon lacks, as about a third of real ones do.
-UNLISTED_BRAND_PERIOD = 3
-REAL_SAMPLE_WEIGHT = 4.0
-INVERSE_REGULARIZATION = 1.0
+SIMULATED_GARMENT_COUNT = 9000
+LISTED_SEED, UNLISTED_SEED = 1, 2
+# About this share of real garments have a brand that the lexicon lacks.
+UNLISTED_BRAND_RATIO = 0.35
+REAL_SAMPLE_WEIGHT = 8.0
+L2_PENALTY = 1.0
 
 
 @dataclass(frozen=True)
 class Sample:
-    features: Features
-    is_correct: bool
+    """The candidates of one garment."""
+
+    features: list[Features]
+    is_correct: list[bool]
     weight: float
 
 
 def create_simulated_samples(garment_count: int = SIMULATED_GARMENT_COUNT) -> list[Sample]:
-    return [
-        sample
-        for index, example in enumerate(simulate_examples(garment_count, TRAINING_SEED))
-        for sample in _create_samples(example, is_brand_listed=index % UNLISTED_BRAND_PERIOD > 0, weight=1.0)
+    unlisted_count = round(UNLISTED_BRAND_RATIO * garment_count)
+    listed = simulate_examples(garment_count - unlisted_count, LISTED_SEED, has_rare_brand=False)
+    unlisted = simulate_examples(unlisted_count, UNLISTED_SEED, has_rare_brand=True)
+    return [_create_sample(example, is_brand_listed=True) for example in listed] + [
+        _create_sample(example, is_brand_listed=False) for example in unlisted
     ]
 
 
 def create_real_samples(examples: Iterable[Example]) -> list[Sample]:
     return [
-        sample
-        for example in examples
-        for is_brand_listed in (True, False)
-        for sample in _create_samples(example, is_brand_listed, REAL_SAMPLE_WEIGHT)
+        _create_sample(example, is_listed, REAL_SAMPLE_WEIGHT) for example in examples for is_listed in (True, False)
     ]
 
 
-def _create_samples(example: Example, is_brand_listed: bool, weight: float) -> list[Sample]:
-    return [
-        Sample(features, example.expected.accepts_brand(mention.name), weight)
-        for mention, features in example.find_brand_candidates(is_brand_listed)
-    ]
+def _create_sample(example: Example, is_brand_listed: bool, weight: float = 1.0) -> Sample:
+    candidates = example.find_brand_candidates(is_brand_listed)
+    is_correct = [example.expected.accepts_brand(mention.name) for mention, _ in candidates]
+    # The last candidate, without features, is "no brand".
+    return Sample([*(features for _, features in candidates), {}], [*is_correct, not any(is_correct)], weight)
 
 
 def fit_weights(samples: list[Sample]) -> Weights:
+    """Maximise the total softmax probability of each sample's correct candidates."""
     vectorizer = DictVectorizer()
-    matrix = vectorizer.fit_transform(sample.features for sample in samples)
-    model = LogisticRegression(C=INVERSE_REGULARIZATION, fit_intercept=False, solver="newton-cholesky")
-    model.fit(matrix, [sample.is_correct for sample in samples], [sample.weight for sample in samples])
-    return dict(zip(vectorizer.feature_names_, model.coef_[0].round(2).tolist(), strict=True))
+    matrix = vectorizer.fit_transform(features for sample in samples for features in sample.features)
+    is_correct = np.concatenate([sample.is_correct for sample in samples])
+    sample_indexes = np.repeat(np.arange(len(samples)), [len(sample.features) for sample in samples])
+    sample_weights = np.array([sample.weight for sample in samples])
+
+    def compute_loss_and_gradient(weights: np.ndarray) -> tuple[float, np.ndarray]:
+        odds = np.exp(matrix @ weights)
+        totals, correct_totals = np.bincount(sample_indexes, odds), np.bincount(sample_indexes, odds * is_correct)
+        errors = odds / totals[sample_indexes] - odds * is_correct / correct_totals[sample_indexes]
+        loss = sample_weights @ np.log(totals / correct_totals) + L2_PENALTY * weights @ weights / 2
+        return loss, matrix.T @ (errors * sample_weights[sample_indexes]) + L2_PENALTY * weights
+
+    result = minimize(compute_loss_and_gradient, np.zeros(matrix.shape[1]), jac=True, method="L-BFGS-B", tol=1e-6)
+    return dict(zip(vectorizer.feature_names_, result.x.round(2).tolist(), strict=True))
 
 
 def main() -> None:

@@ -1,11 +1,22 @@
 """The evidence that a mention is the garment's brand. Each feature is between 0 and 1."""
 
+from functools import lru_cache
+
 from rapidfuzz import fuzz
 
-from ai.labels.brands.lexicon import compute_name_likeness, get_zipf_frequency
-from ai.labels.brands.mentions import FILLER_WORDS, WEB_ADDRESS_PATTERN, Mention, is_size_line
+from ai.labels.brands.lexicon import compute_name_likeness, get_zipf_frequency, is_word_fragment
+from ai.labels.brands.mentions import FILLER_WORDS, WEB_ADDRESS_PATTERN, Mention
 from ai.labels.layout import Block, Line, join_text
-from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, ORIGIN_PATTERN, PLACES, SLOGAN_WORDS, split_words
+from ai.labels.sizes.tokens import is_size_line
+from ai.labels.vocabulary import (
+    CACHE_SIZE,
+    DESCRIPTORS,
+    INSTRUCTIONS,
+    ORIGIN_PATTERN,
+    PLACES,
+    SLOGAN_WORDS,
+    split_words,
+)
 from ai.normalization import normalize_key
 from ai.taxonomy import View
 
@@ -14,6 +25,7 @@ Features = dict[str, float]
 # Two readings with this similarity are of the same printed text.
 MIN_VARIANT_SIMILARITY = 75
 MIN_CONTAINED_KEY_LENGTH = 4
+CONNECTIVES = frozenset(["&", "+", "and", "by", "de", "for", "of", "the"])
 # The lines of one name differ less in height than a name and its tagline.
 MIN_SAME_FONT_HEIGHT_RATIO = 0.75
 
@@ -45,6 +57,10 @@ def _describe_text(mention: Mention) -> Features:
         "digit_ratio": sum(map(str.isdigit, key)) / len(key),
         "name_likeness": compute_name_likeness(key),
         "word_frequency": _rescale(min(map(get_zipf_frequency, words)), 3, 6),
+        "are_words_known": all(map(get_zipf_frequency, words)),
+        "has_word_fragment": any(map(is_word_fragment, words)),
+        "has_dangling_word": mention.text.split()[-1].casefold() in CONNECTIVES or mention.text[0] in CONNECTIVES,
+        "has_suffix": mention.stem != mention.key,
         "instruction_ratio": INSTRUCTIONS.compute_coverage(mention.text),
         "descriptor_ratio": DESCRIPTORS.compute_coverage(mention.text),
         "place_ratio": max(PLACES.compute_coverage(mention.text), PLACES.compute_coverage("".join(words[-2:]))),
@@ -60,6 +76,7 @@ def _describe_text(mention: Mention) -> Features:
 def _describe_lexicon_match(mention: Mention) -> Features:
     return {
         "popularity": mention.brand.popularity if mention.brand else 0.0,
+        "high_popularity": _rescale(mention.brand.popularity, 0.45, 0.8) if mention.brand else 0.0,
         "edit_ratio": _rescale(mention.edit_distance / len(mention.text_key), 0, 0.25),
         "is_cut_off": mention.edit_distance > 0 and mention.text_key in mention.key,
     }
@@ -76,10 +93,12 @@ def _describe_layout(mention: Mention) -> Features:
         "is_multiline": len(mention.lines) > 1,
         "font_difference": _rescale(height_ratio, 0.9, 0.6),
         "has_same_font_neighbour": any(_is_same_font(line, other) for line in mention.lines for other in other_names),
+        "has_name_above": any(mention.lines[0].get_offset(line.centre).imag < 0 for line in other_names),
         "other_name_count": _rescale(len(other_names), 0, 5),
     }
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def _is_name_line(line: Line) -> bool:
     coverage = sum(word_list.compute_coverage(line.text) for word_list in (INSTRUCTIONS, DESCRIPTORS, PLACES))
     is_place = normalize_key(line.text) in PLACES.words
@@ -97,7 +116,8 @@ def _describe_block(mention: Mention) -> Features:
     photo_ratio = mention.height / block.photo_side
     return {
         "label_view": label_probability,
-        "print_size": (1 - label_probability) * _rescale(photo_ratio, 0.015, 0.05),
+        "whole_view": block.get_view_probability(View.WHOLE),
+        "largeness": (1 - label_probability) * _rescale(photo_ratio, 0.015, 0.05),
         "smallness": _rescale(photo_ratio, 0.025, 0.005),
         "block_has_size": any(is_size_line(line) for line in block.lines if line not in mention.lines),
         "block_has_origin": bool(ORIGIN_PATTERN.search(block.folded_text)),
@@ -114,6 +134,7 @@ def _describe_agreement(mention: Mention, mentions: list[Mention], blocks: list[
     domains = [normalize_key(name) for block in blocks for name in WEB_ADDRESS_PATTERN.findall(block.folded_text)]
     return {
         "photo_count": _rescale(len({other.block.photo_index for other in variants}), 1, 3),
+        "is_printed_outside": max(map(_get_print_likelihood, [mention, *variants])),
         "is_read_twice": any(other.text_key == key and other.lines[0] not in mention.lines for other in variants),
         "is_misread_twice": mention.edit_distance > 0
         and any(other.text_key == mention.text_key and other.block is not mention.block for other in variants),
@@ -133,15 +154,13 @@ def _describe_agreement(mention: Mention, mentions: list[Mention], blocks: list[
             ),
             default=0.0,
         ),
-        "rival_popularity": max(
-            (
-                _get_standalone_popularity(other) * other.block.get_view_probability(View.LABEL)
-                for other in listed_rivals
-                if not other.edit_distance and not are_related(mention, other)
-            ),
-            default=0.0,
-        ),
     }
+
+
+def _get_print_likelihood(mention: Mention) -> float:
+    """In a whole view, a label's text is tiny."""
+    size = _rescale(mention.height / mention.block.photo_side, 0.012, 0.03)
+    return size * mention.block.get_view_probability(View.WHOLE)
 
 
 def _get_standalone_popularity(mention: Mention) -> float:

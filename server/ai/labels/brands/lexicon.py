@@ -57,6 +57,16 @@ def get_zipf_frequency(word: str) -> float:
     return math.log10(frequency) + 9 if frequency else 0.0
 
 
+def is_word_fragment(text: str) -> bool:
+    """Tell whether `text` is no word, but the start or end of one: what a fold leaves of a name."""
+    return not get_zipf_frequency(text) and (f" {text}" in _join_common_words() or f"{text} " in _join_common_words())
+
+
+@cache
+def _join_common_words() -> str:
+    return " ".join(get_frequency_dict("en", "small"))
+
+
 def compute_name_likeness(key: str) -> float:
     """Return the share of the letter triples of `key` that occur in known brands. OCR noise has few."""
     trigrams = _split_trigrams(key)

@@ -1,14 +1,13 @@
 """Finds the pieces of a block's text that may be a brand's name."""
 
 import re
-import string
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cached_property
 
 from ai.labels.brands.lexicon import Brand, Lexicon
 from ai.labels.layout import Block, Line, join_text
-from ai.labels.sizes.tokens import LETTER_BY_WORD, Kind, tokenize_line
+from ai.labels.sizes.tokens import LETTER_BY_WORD, is_size_line
 from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, PLACES
 from ai.normalization import normalize_key
 
@@ -36,12 +35,19 @@ class Mention:
     def name(self) -> str:
         if self.brand:
             return self.brand.name
-        has_one_case = self.text.islower() or (self.text.isupper() and len(self.text) > MAX_ACRONYM_LENGTH)
-        return (string.capwords(self.text) if has_one_case else self.text).rstrip(".-")
+        text = self.text.rstrip(".-")
+        has_one_case = text.islower() or (text.isupper() and len(text) > MAX_ACRONYM_LENGTH)
+        return re.sub(r"[\w'’]+", lambda word: word[0].capitalize(), text) if has_one_case else text
 
     @cached_property
     def key(self) -> str:
         return normalize_key(self.name)
+
+    @cached_property
+    def stem(self) -> str:
+        """The key without a trailing range or city, which "Zara" and "Zara Basic" share."""
+        words = self.name.split()
+        return normalize_key("".join(words[: find_name_end(words)])) or self.key
 
     @cached_property
     def text_key(self) -> str:
@@ -71,7 +77,7 @@ def find_mentions(block: Block, lexicon: Lexicon) -> Iterator[Mention]:
                 key = normalize_key(text)
                 if brand := lexicon.find_exact(key):
                     yield Mention(block, lines, text, other_words, brand)
-                elif start == 0 and end in (name_end, len(words)) and name_end > 0 and _may_be_name(text):
+                elif start == 0 and name_end > 0 and end in (name_end, name_end + 1) and _may_be_name(text):
                     yield Mention(block, lines, text, other_words)
                     for brand, distance in lexicon.find_similar(key):
                         yield Mention(block, lines, text, other_words, brand, distance)
@@ -89,11 +95,6 @@ def _find_line_runs(block: Block) -> Iterator[list[Line]]:
             if _continues_name(run[-1], line) and len(join_text([*run, line]).split()) <= MAX_NAME_WORD_COUNT:
                 run = [*run, line]
                 yield run
-
-
-def is_size_line(line: Line) -> bool:
-    tokens = tokenize_line(line)
-    return bool(tokens) and all(token.kind is not Kind.OTHER for token in tokens)
 
 
 def _continues_name(line: Line, next_line: Line) -> bool:

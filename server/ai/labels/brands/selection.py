@@ -1,10 +1,11 @@
-"""Scores each mention with a logistic model, and chooses the brand."""
+"""Scores each mention with a conditional logit model, and chooses the brand."""
 
 import json
 import math
+from collections import defaultdict
 from functools import cache
 
-from ai.labels.brands.features import Features, compute_features
+from ai.labels.brands.features import Features, are_related, compute_features
 from ai.labels.brands.lexicon import Lexicon, load_lexicon
 from ai.labels.brands.mentions import Mention, find_mentions
 from ai.labels.layout import Block
@@ -35,18 +36,29 @@ def find_candidates(blocks: list[Block], lexicon: Lexicon) -> list[Candidate]:
 
 
 def choose_brand(candidates: list[Candidate], weights: Weights) -> Reading[str] | None:
-    probabilities = {mention: compute_probability(features, weights) for mention, features in candidates}
-    best = max(probabilities, key=lambda mention: probabilities[mention], default=None)
-    if best is None or probabilities[best] < MIN_SUGGESTION_PROBABILITY:
+    """Choose the name whose mentions are likeliest together. "No brand" competes with a score of 0."""
+    odds = {
+        mention: math.exp(sum(weights.get(name, 0.0) * value for name, value in features.items()))
+        for mention, features in candidates
+    }
+    if not odds:
         return None
-    return best.block.create_reading(best.name, probabilities[best] >= MIN_CERTAIN_PROBABILITY, best.lines)
+    odds_by_stem: dict[str, float] = defaultdict(float)
+    for mention, mention_odds in odds.items():
+        odds_by_stem[mention.stem] += mention_odds
+    best = max(odds, key=lambda mention: (odds_by_stem[mention.stem], odds[mention]))
+    probability = sum(odds[mention] for mention in odds if _supports_name(mention, best)) / (1 + sum(odds.values()))
+    if probability < MIN_SUGGESTION_PROBABILITY:
+        return None
+    return best.block.create_reading(best.name, probability >= MIN_CERTAIN_PROBABILITY, best.lines)
 
 
-def compute_probability(features: Features, weights: Weights) -> float:
-    return 1 / (1 + math.exp(-sum(weights.get(name, 0.0) * value for name, value in features.items())))
+def _supports_name(mention: Mention, best: Mention) -> bool:
+    return mention.stem == best.stem or bool(mention.brand and best.brand and are_related(mention, best))
 
 
 def _add_match_terms(mention: Mention, features: Features) -> Features:
     """Repeat each feature under the kind of lexicon match, so that its weight can differ between the kinds."""
     match = "unlisted" if mention.brand is None else "similar" if mention.edit_distance else "listed"
+    features = {name: value for name, value in features.items() if value}
     return features | {match: 1.0} | {f"{match}.{name}": value for name, value in features.items()}

@@ -28,6 +28,8 @@ CONTINENTAL_NUMBERS = range(16, 177)
 IMPERIAL_NUMBERS = range(55)
 NUMBERS_BY_SYSTEM = dict.fromkeys(("EU", "FR", "DE", "ES", "PT", "IT"), CONTINENTAL_NUMBERS) | {"other": range(0)}
 NUMBERS_WITHOUT_SYSTEM = frozenset([*range(61), *range(62, 177, 6)])
+RANGE_STEPS = (1, 2, 6)
+WAIST_INCHES, LENGTH_INCHES = range(23, 47), range(28, 37)
 
 
 @dataclass(frozen=True)
@@ -50,7 +52,7 @@ class SizeCandidate:
             case Kind.ONE_SIZE:
                 return "One size"
             case Kind.LETTER:
-                return LETTER_BY_WORD.get(normalize_key(text), text.upper())
+                return LETTER_BY_WORD.get(normalize_key(text), text.upper().replace("-", "/"))
             case Kind.TRANSLATED_LETTER:
                 return f"{text.upper()} / {LETTER_BY_TRANSLATION[text]}"
             case Kind.WAIST_LENGTH:
@@ -110,7 +112,14 @@ def _find_table_header(token: Token, headers: list[Token]) -> Token | None:
 
 
 def _is_plausible_number(candidate: SizeCandidate) -> bool:
-    digits = re.split(r"\D", candidate.token.text)[0]
+    text = candidate.token.text
+    if candidate.header is None and re.match(r"0\d", text):
+        return False
+    first, *others = map(int, re.findall(r"\d+", text))
+    if re.fullmatch(r"\d+[-/]\d+", text):
+        is_waist_and_length = first in WAIST_INCHES and others[0] in LENGTH_INCHES
+        if others[0] - first not in RANGE_STEPS and not is_waist_and_length:
+            return False
     if candidate.system is None:
-        return int(digits) in NUMBERS_WITHOUT_SYSTEM and not re.match(r"0\d", digits)
-    return int(digits) in NUMBERS_BY_SYSTEM.get(candidate.system, IMPERIAL_NUMBERS)
+        return first in NUMBERS_WITHOUT_SYSTEM
+    return first in NUMBERS_BY_SYSTEM.get(candidate.system, IMPERIAL_NUMBERS)

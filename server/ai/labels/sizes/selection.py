@@ -1,10 +1,12 @@
 """Chooses one size among the candidates of an item's photos."""
 
 import re
+from collections import Counter
 
 from ai.labels.layout import Block
 from ai.labels.sizes.candidates import SizeCandidate, find_size_candidates
 from ai.labels.sizes.tokens import SYSTEMS, Kind
+from ai.normalization import normalize_key
 from ai.results import Reading
 from ai.taxonomy import View
 
@@ -19,18 +21,23 @@ KIND_PREFERENCE = (
     Kind.NUMBER,
     Kind.HEIGHT,
 )
-MIN_CERTAIN_SCORE = 0.8
-MIN_WORD_SCORE = 0.8
-MIN_LINE_HEIGHT_PIXELS = 14
-# A size is printed at least as large as the text around it, and batch numbers smaller.
-MIN_NUMBER_HEIGHT_RATIO = 0.5
+MIN_CERTAIN_SCORE = 0.78
+# A number without a system, or a letter with no word near it, has only its OCR score to vouch for it.
+MIN_UNSUPPORTED_SCORE = 0.93
+MIN_LINE_HEIGHT_PIXELS = 12
+# On a small label a number is about as large as the words. Among the codes of a long one, it must stand out.
+MAX_SMALL_LABEL_LINE_COUNT = 8
+MIN_NUMBER_HEIGHT_RATIO = 0.45
+MIN_PROMINENT_HEIGHT_RATIO = 1.2
 # Higher text in a whole view is a print, such as a shirt's number.
 MAX_WHOLE_VIEW_HEIGHT_RATIO = 0.03
-MAX_SIZE_LABEL_LINE_COUNT = 8
-# The care symbols hold these temperatures and letters.
-CARE_SYMBOL_TEXTS = frozenset(["30", "40", "50", "60", "p"])
+# Alone, these are more often a seam, an eyelet or the dry-cleaning symbol than a size.
+AMBIGUOUS_TEXTS = frozenset(["0", "1", "11", "p"])
+WASH_TEMPERATURES = frozenset(["30", "40", "50", "60"])
 CARE_PATTERN = re.compile(r"wash|lav[aeo]|wasch|iron|bleach|dry|%")
-WORD_PATTERN = re.compile(r"[^\W\d_]{3}|\w&\w")
+WORD_PATTERN = re.compile(r"[^\W\d_]{3}|\w[&.]\w|^[A-Z]{2}$")
+# Sizes that are unmistakable at the end of a line with other words.
+TRAILING_SIZE_PATTERN = re.compile(r"\b(X{1,3}[SL]|[2-5]XL|S/P|M/M|L/G)(/\w+)*$")
 
 
 def read_size(blocks: list[Block]) -> Reading[str] | None:
@@ -41,16 +48,23 @@ def read_size(blocks: list[Block]) -> Reading[str] | None:
         return None
     best_rank = min(map(_get_rank, finalists))
     finalists = [candidate for candidate in finalists if _get_rank(candidate) == best_rank]
-    values = [candidate.value for candidate in finalists]
-    best = max(finalists, key=lambda candidate: (values.count(candidate.value), candidate.token.line.height))
-    has_majority = values.count(best.value) > len(values) / 2
+    votes = Counter[str]()
+    for candidate in finalists:
+        # Noise and the remains of a covered size are short, so a longer text has more votes.
+        votes[candidate.value] += len(candidate.token.text)
+    best = max(finalists, key=lambda candidate: (votes[candidate.value], candidate.token.line.height))
+    has_majority = votes[best.value] > votes.total() / 2
     return best.block.create_reading(best.value, bool(reliable_candidates) and has_majority, [best.token.line])
 
 
-def _get_rank(candidate: SizeCandidate) -> tuple[int, int, bool]:
-    is_system_number = candidate.token.kind is Kind.NUMBER and candidate.system is not None
-    system_rank = SYSTEMS.index(candidate.system) if is_system_number else len(SYSTEMS)
-    return KIND_PREFERENCE.index(candidate.token.kind), system_rank, candidate.header is None
+def _get_rank(candidate: SizeCandidate) -> tuple[bool, int, int, bool]:
+    system_rank = SYSTEMS.index(candidate.system) if candidate.system else len(SYSTEMS)
+    return (
+        not _has_context(candidate),
+        KIND_PREFERENCE.index(candidate.token.kind),
+        system_rank,
+        candidate.header is None,
+    )
 
 
 def _has_clear_header(candidate: SizeCandidate) -> bool:
@@ -58,33 +72,47 @@ def _has_clear_header(candidate: SizeCandidate) -> bool:
     header = candidate.header
     if header is None:
         return False
+    if len(header.text) == 1 and candidate.token.kind is not Kind.NUMBER:
+        return False
     return candidate.is_alone or header.kind is Kind.KEYWORD or candidate.system in ("EU", "UK", "US")
+
+
+def _has_context(candidate: SizeCandidate) -> bool:
+    """Tell whether the candidate is more than a character or a number with no word near it."""
+    token = candidate.token
+    if _has_clear_header(candidate) or (token.kind is not Kind.NUMBER and len(token.line.text) > 1):
+        return True
+    return any(line.score >= MIN_CERTAIN_SCORE and WORD_PATTERN.search(line.text) for line in candidate.block.lines)
 
 
 def _is_on_label(candidate: SizeCandidate) -> bool:
     """Reject parts of sentences, prints, and the characters that OCR sees in buttons and patterns."""
-    block, token = candidate.block, candidate.token
+    block, token, line = candidate.block, candidate.token, candidate.token.line
     if _has_clear_header(candidate) or token.kind is Kind.ONE_SIZE:
-        return True
+        return candidate.system != "other"
     view = block.photo.garment.view
-    is_print = view is View.WHOLE and token.line.height > MAX_WHOLE_VIEW_HEIGHT_RATIO * block.photo_side
-    if is_print or not candidate.is_alone or token.line.height < MIN_LINE_HEIGHT_PIXELS:
+    is_print = view is View.WHOLE and line.height > MAX_WHOLE_VIEW_HEIGHT_RATIO * block.photo_side
+    if is_print or line.height < MIN_LINE_HEIGHT_PIXELS or normalize_key(line.text) in AMBIGUOUS_TEXTS:
         return False
-    has_word = any(line.score >= MIN_WORD_SCORE and WORD_PATTERN.search(line.text) for line in block.lines)
-    is_distinctive = token.kind is not Kind.NUMBER and len(token.line.text) > 1
-    return has_word or is_distinctive or view is View.LABEL
+    if candidate.is_alone:
+        return _has_context(candidate) or view is View.LABEL
+    if token.kind is Kind.WAIST_LENGTH:
+        return "l" in token.text
+    return token.kind is Kind.LETTER and bool(TRAILING_SIZE_PATTERN.search(line.text))
 
 
 def _is_reliable(candidate: SizeCandidate) -> bool:
     block, token = candidate.block, candidate.token
-    if token.line.score < MIN_CERTAIN_SCORE:
+    is_bare_number = token.kind is Kind.NUMBER and not _has_clear_header(candidate)
+    is_supported = _has_context(candidate) and not is_bare_number
+    if token.line.score < (MIN_CERTAIN_SCORE if is_supported else MIN_UNSUPPORTED_SCORE):
         return False
-    if _has_clear_header(candidate):
+    if not is_bare_number:
         return True
-    if token.text in CARE_SYMBOL_TEXTS and CARE_PATTERN.search(block.folded_text):
+    if token.text in WASH_TEMPERATURES and CARE_PATTERN.search(block.folded_text):
         return False
-    if token.kind is not Kind.NUMBER:
-        return True
-    height_ratio = token.line.height / block.median_line_height
-    is_prominent = height_ratio >= (MIN_NUMBER_HEIGHT_RATIO if len(block.lines) <= MAX_SIZE_LABEL_LINE_COUNT else 1.2)
-    return is_prominent and block.photo.garment.view is not View.WHOLE
+    if len(token.text) == 1 and (block.photo.garment.view is View.WHOLE or not _has_context(candidate)):
+        return False
+    is_small_label = len(block.lines) <= MAX_SMALL_LABEL_LINE_COUNT
+    min_height_ratio = MIN_NUMBER_HEIGHT_RATIO if is_small_label else MIN_PROMINENT_HEIGHT_RATIO
+    return token.line.height >= min_height_ratio * block.median_line_height

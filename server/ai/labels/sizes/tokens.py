@@ -4,9 +4,10 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import lru_cache
 
 from ai.labels.layout import Line
-from ai.labels.vocabulary import ORIGIN_PATTERN, fold_text, load_data
+from ai.labels.vocabulary import CACHE_SIZE, ORIGIN_PATTERN, fold_text, invert_table, load_data
 
 
 class Kind(StrEnum):
@@ -25,40 +26,76 @@ class Kind(StrEnum):
     OTHER = auto()
 
 
-def _invert_table(table: dict[str, str]) -> dict[str, str]:
-    return {word: key for key, words in table.items() for word in words.split()}
-
-
 def _join_alternatives(words: Iterable[str]) -> str:
     return "(?:" + "|".join(sorted(words, key=len, reverse=True)).replace(" ", " ?") + ")"
 
 
 _WORDS = load_data("sizes.toml")
 SYSTEMS = list(_WORDS["systems"])
-SYSTEM_BY_WORD = _invert_table(_WORDS["systems"])
-LETTER_BY_WORD = _invert_table(_WORDS["letters"])
-LETTER_BY_TRANSLATION = _invert_table(_WORDS["translated_letters"])
+SYSTEM_BY_WORD = invert_table(_WORDS["systems"])
+LETTER_BY_WORD = invert_table(_WORDS["letters"])
+LETTER_BY_TRANSLATION = invert_table(_WORDS["translated_letters"])
 
 _KEYWORD = _join_alternatives(_WORDS["keywords"].split())
 _LETTER = _join_alternatives(LETTER_BY_WORD)
-_LONG_SYSTEM = "(?:eur|usa|mex|uk|us|eu|cn|size|talla|taille|taglia)"
+_AGE_UNIT = _join_alternatives(_WORDS["age_units"].split())
+# Headers that are unmistakable when joined to a letter size, as in "EURM" or "SIZEXL".
+_JOINED_SYSTEM = "(?:eur|usa|mex|uk|us|eu)"
+_JOINED_KEYWORD = "(?:size|talla|taille|taglia)"
 _END = r"(?![a-z])"
-_PATTERN_BY_KIND = {
-    # Chinese sizes (170/92A) and measurements of the body (83-85cm) accompany a size without being one.
-    Kind.IGNORED: r"1\d\d ?/ ?\d{2,3}[a-c]?(?!\d| ?cm)|\d\d-\d{2,3} ?cm|\b(?:regular|reg|slim|fit|long|short|tall|petites?|adult|youth|(?:wo)?men'?s|age)\b",
-    Kind.ONE_SIZE: _join_alternatives(_WORDS["one_size"]) + _END,
-    Kind.WAIST_LENGTH: r"w[ :]?[2-5]\d(?:[ /x-]*l[ :]?[23]\d)?(?!\d)|[2-5]\d ?w[ /x-]*[23]\d ?l|[2-5]\d ?[x×] ?[23]\d(?!\d)",
-    Kind.AGE: rf"\d\d?(?: ?[-/] ?\d\d?)?(?: ?{_join_alternatives(_WORDS['age_units'].split())}| ?y|[ma]){_END}",
-    Kind.HEIGHT: r"(?:1[0-7]\d|[5-9]\d) ?cm",
-    Kind.CODE: r"(?:[0-5]x|[01]xl|p(?:xs|s|m|l|xl)|(?:xs|m|l|xl)p|[2-5]t|t[0-6]|[12]?[02468][pwr]|[2-5]\d[rsl]|(?:[34][02468]|[7-9][05]|10[05])(?:dd|[b-g]))(?![a-z\d])",
-    Kind.LETTER: rf"(?:(?:x+|extra)[ -](?:small|large)|{_LETTER})(?={_LONG_SYSTEM}|[^a-z'&.]|\.?$)",
-    Kind.KEYWORD: rf"(?!tg$){_KEYWORD}{_END}|(?:size|talla|taille|taglia)(?=[a-z]{{1,3}}{_END})",
-    Kind.TRANSLATED_LETTER: _join_alternatives(LETTER_BY_TRANSLATION) + _END,
-    Kind.SYSTEM: rf"{_join_alternatives(SYSTEM_BY_WORD)}{_END}|{_LONG_SYSTEM}(?=(?:{_LETTER}|{_LONG_SYSTEM})+{_END})",
-    Kind.NUMBER: r"\d{1,3}(?:[.,]5| ?[12][/⁄][23](?!\d)|[-/]\d{1,3})?(?![\d%°]|[.,-]\d| [%°])",
-    Kind.OTHER: r"[^\W\d_]+|\d[\d.,-]*|[%°#$€£&]",
+# The first pattern that matches decides a token's kind.
+_PATTERNS_BY_KIND = {
+    Kind.IGNORED: [
+        r"1\d\d ?/ ?\d{2,3}[a-c]?(?!\d| ?cm)",  # A Chinese size: 170/92A.
+        r"\d\d-\d{2,3} ?cm",  # A measurement of the body.
+        r"^l ?3[0246]$",  # A leg length on its own.
+        r"(?:(?<=[.,]5)|(?<=\b[5-9])|(?<=\b1[01])|(?<=1/2)) ?[mbd]$",  # A shoe's width: 8.5 M.
+        rf"\b{_join_alternatives(_WORDS['qualifiers'].split())}\b",
+    ],
+    Kind.ONE_SIZE: [_join_alternatives(_WORDS["one_size"]) + _END],
+    Kind.WAIST_LENGTH: [
+        r"w[ :]?[2-5]\d(?:[ /x-]*l[ :]?[23]\d)?(?!\d)",  # W32 L34
+        r"[2-5]\d ?w[ /x-]*[23]\d ?l",  # 32W 34L
+        r"[2-5]\d ?[x×] ?[23]\d(?!\d)",  # 32x34
+    ],
+    Kind.AGE: [
+        rf"(?:\d\d? ?[-/] ?)?(?:1?\d|24|36)(?: ?{_AGE_UNIT}| ?y|[ma]){_END}",  # 5-6 years, 12M, 8A
+        rf"(?:\d\d?-\d\d?|12|18|24) m{_END}",
+    ],
+    Kind.HEIGHT: [r"(?:1[0-7]\d|[5-9]\d) ?cm"],
+    Kind.CODE: [
+        rf"(?:{code})(?![a-z\d])"
+        for code in (
+            "[0-5]x|[01]xl|[12][02468]w",  # Plus sizes.
+            "p(?:xs|s|m|l|xl)|(?:xs|m|l|xl)p|1?[02468]p",  # Petite sizes.
+            "[2-5]t|t[1-6]",  # American toddlers' and French numbered sizes.
+            r"[2-5]\d[rsl]|1?[02468]r",  # A size with its length.
+            "(?:[34][02468]|[7-9][05]|10[05])(?:dd|[b-g])",  # Bra sizes.
+        )
+    ],
+    Kind.LETTER: [
+        rf"(?:xs[/-]s|s[/-]m|m[/-]l|l[/-]xl|xl[/-]xxl){_END}",
+        r"(?:x+|extra)[ -](?:small|large)",
+        rf"{_LETTER}(?={_JOINED_SYSTEM}|[^a-z'&.]|\.?$)",
+    ],
+    Kind.KEYWORD: [rf"(?!tg$){_KEYWORD}{_END}", rf"{_JOINED_KEYWORD}(?=[a-z]{{1,3}}{_END})", r"^t(?=[. ]*[345]\d$)"],
+    Kind.TRANSLATED_LETTER: [_join_alternatives(LETTER_BY_TRANSLATION) + _END],
+    Kind.SYSTEM: [
+        _join_alternatives(SYSTEM_BY_WORD) + _END,
+        rf"{_JOINED_SYSTEM}(?=(?:{_LETTER}|{_JOINED_SYSTEM}){{1,5}}{_END})",
+    ],
+    # 38, 8.5, 42 2/3 or 14-16, and no part of a percentage, a temperature, a price or a code.
+    Kind.NUMBER: [r"\d{1,3}(?:[.,]5| ?[12][/⁄][23](?!\d)|[-/]\d{1,3})?(?![\d%°]|[.,/-]\d| [%°])"],
+    Kind.OTHER: [r"[^\W\d_]+|\d[\d.,/-]*|[%°#$€£&]"],
 }
-TOKEN_PATTERN = re.compile("|".join(f"(?P<{kind}>{pattern})" for kind, pattern in _PATTERN_BY_KIND.items()))
+TOKEN_PATTERN = re.compile(
+    "|".join(f"(?P<{kind}>{'|'.join(patterns)})" for kind, patterns in _PATTERNS_BY_KIND.items())
+)
+ORIGIN_SENTENCE_PATTERN = re.compile(ORIGIN_PATTERN.pattern + r".*?(?=(?<=[a-z]{4}) (x*[sl]|m)$|$)")
+# OCR reads the slash of a bilingual size as a letter: "LIG" for "L/G".
+MISREAD_SLASH_PATTERN = re.compile(
+    r"(?<=\bs)[il1](?=p\b)|(?<=\bm)[il1](?=m\b)|(?<=\bl)[il1](?=g\b)|(?<=\bx[sl])[il1](?=[te])"
+)
 
 
 @dataclass(frozen=True)
@@ -70,10 +107,16 @@ class Token:
 
 
 def tokenize_line(line: Line) -> list[Token]:
-    """Return the tokens before any "made in", each at the position that its characters have in the line."""
-    text = fold_text(line.text)
+    """Return the tokens outside any "made in" sentence, each at the position of its characters in the line."""
+    text = MISREAD_SLASH_PATTERN.sub("/", fold_text(line.text))
     tokens = []
-    for match in TOKEN_PATTERN.finditer(ORIGIN_PATTERN.split(text)[0]):
+    for match in TOKEN_PATTERN.finditer(ORIGIN_SENTENCE_PATTERN.sub(lambda sentence: " " * len(sentence[0]), text)):
         offset = ((match.start() + match.end()) / 2 / len(text) - 0.5) * line.width
         tokens.append(Token(Kind(str(match.lastgroup)), match[0], line, line.centre + offset * line.direction))
     return tokens
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def is_size_line(line: Line) -> bool:
+    tokens = tokenize_line(line)
+    return bool(tokens) and all(token.kind is not Kind.OTHER for token in tokens)

@@ -6,7 +6,7 @@ from functools import cache
 from itertools import accumulate
 from random import Random
 
-from ai.labels.brands.lexicon import load_lexicon
+from ai.labels.brands.lexicon import Brand, load_lexicon
 from ai.labels.brands.mentions import find_name_end
 from ai.normalization import normalize_key
 from ai.taxonomy import View
@@ -25,8 +25,9 @@ class SyntheticGarment:
     expected: ExpectedValues
 
 
-def generate_garment(random: Random) -> SyntheticGarment:
-    name_rows, tagline_rows, brands = _generate_brand(random) if random.random() < 0.75 else ([], [], [])
+def generate_garment(random: Random, has_rare_brand: bool) -> SyntheticGarment:
+    brand = _choose_brand(random, has_rare_brand)
+    name_rows, tagline_rows, brands = _print_name(random, brand.name) if random.random() < 0.85 else ([], [], [])
     size_rows, sizes = generate_size(random) if random.random() < 0.8 else ([], [])
     fibre_rows, fibres = generate_composition(random) if random.random() < 0.45 else ([], {})
     origin_rows = choose_phrase(random, "origins", random.uniform(0.7, 1.0)) if random.random() < 0.55 else []
@@ -37,12 +38,16 @@ def generate_garment(random: Random) -> SyntheticGarment:
         printings.append(_photograph_label(random, heading_rows + fibre_rows + _generate_care(random, brands)))
     if brands and random.random() < 0.15:
         model_rows = choose_phrase(random, "model_names", random.uniform(1, 2))
-        parts = random.sample([model_rows, name_rows, choose_phrase(random, "codes")], 3)
+        parts = random.sample(
+            [model_rows, name_rows, choose_phrase(random, "codes"), choose_phrase(random, "colours")], 3
+        )
         printings.append(_photograph_label(random, [row for part in parts for row in part]))
     if random.random() < 0.35:
         printings.append(Printing(name_rows, View.WHOLE, random.uniform(6, 14), random.gauss(0, 0.1)))
     if random.random() < 0.35:
-        print_rows = name_rows if brands and random.random() < 0.3 else choose_phrase(random, "slogans", 2)
+        print_rows = (
+            name_rows if brands and random.random() < brand.popularity - 0.3 else choose_phrase(random, "slogans", 2)
+        )
         for view in random.sample([View.WHOLE, View.WHOLE, View.DETAIL], random.randint(1, 2)):
             printings.append(Printing(print_rows, view, random.uniform(18, 90), random.gauss(0, 0.1)))
     return SyntheticGarment(
@@ -51,17 +56,18 @@ def generate_garment(random: Random) -> SyntheticGarment:
 
 
 @cache
-def _load_brand_distribution() -> tuple[list[str], list[float]]:
-    brands = load_lexicon().brand_by_key.values()
-    return [brand.name for brand in brands], list(
-        accumulate(POPULARITY_WEIGHT_RANGE**brand.popularity for brand in brands)
-    )
+def _load_brand_distribution() -> tuple[list[Brand], list[float]]:
+    brands = [brand for key, brand in load_lexicon().brand_by_key.items() if key.isascii()]
+    return brands, list(accumulate(POPULARITY_WEIGHT_RANGE**brand.popularity for brand in brands))
 
 
-def _generate_brand(random: Random) -> tuple[list[Row], list[Row], list[str]]:
-    """Return the rows of a name, the rows of its tagline, and the accepted values."""
-    names, cumulative_weights = _load_brand_distribution()
-    [name] = random.choices(names, cum_weights=cumulative_weights)
+def _choose_brand(random: Random, is_rare: bool) -> Brand:
+    brands, cumulative_weights = _load_brand_distribution()
+    return random.choices(brands, cum_weights=None if is_rare else cumulative_weights)[0]
+
+
+def _print_name(random: Random, name: str) -> tuple[list[Row], list[Row], list[str]]:
+    """Return the rows of `name`, the rows of its tagline, and the accepted values."""
     words = random.choice((str.upper, str.upper, str.lower, str))(name).split()
     height = random.uniform(1.2, 3.0)
     name_rows = [Row([" ".join(words)], height)]
