@@ -1109,6 +1109,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /price-changes/{id}/result:
+    post:
+      operationId: price_changes_result_create
+      description: Report whether the marketplace stored the price of a bulk change
+        or a like drop.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - price-changes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceChangeReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceChange'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /purchases:
     post:
       operationId: purchases_create
@@ -1157,6 +1192,431 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /reply-permits/{id}:
+    put:
+      operationId: reply_permits_update
+      description: Count a reply before the device sends it. A retry repeats the id,
+        and is not counted again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reply-permits
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: reply_permits_destroy
+      description: Stop counting a reply that the marketplace did not store.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reply-permits
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /saved-searches:
+    get:
+      operationId: saved_searches_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - saved-searches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedSearchList'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /saved-searches/{id}:
+    put:
+      operationId: saved_searches_update
+      description: Create or replace a search under an id that the client made. New
+        criteria clear its matches.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-searches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedSearchEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSearch'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: saved_searches_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-searches
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /saved-searches/{id}/results:
+    post:
+      operationId: saved_searches_results_create
+      description: Report a claimed search's results. Each new match is returned once,
+        for the device to notify.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-searches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SearchResultsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewMatches'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /saved-searches/claim:
+    post:
+      operationId: saved_searches_claim_create
+      description: Claim the searches that are due. Each is given out once in 30 minutes,
+        to one device.
+      tags:
+      - saved-searches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchClaim'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shops/{shop_id}/like-checks:
+    post:
+      operationId: shops_like_checks_create
+      description: Compare the shop's live listings with their rules, and return the
+        drops to write and report.
+      parameters:
+      - in: path
+        name: shop_id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        required: true
+      tags:
+      - shops
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LikeCheckRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeCheckResult'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shops/{shop_id}/price-changes:
+    get:
+      operationId: shops_price_changes_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: listingId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: path
+        name: shop_id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        required: true
+      - in: query
+        name: source
+        schema:
+          enum:
+          - bulk
+          - like
+          type: string
+          minLength: 1
+      tags:
+      - shops
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPriceChangeList'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: shops_price_changes_create
+      description: Ask to write one price of a bulk run. The device writes it only
+        if the returned `result` is `pending`.
+      parameters:
+      - in: path
+        name: shop_id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        required: true
+      tags:
+      - shops
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceChange'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shops/{shop_id}/price-rules:
+    get:
+      operationId: shops_price_rules_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: path
+        name: shop_id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        required: true
+      tags:
+      - shops
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPriceRuleList'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shops/{shop_id}/price-rules/{listing_id}:
+    put:
+      operationId: shops_price_rules_update
+      description: Create or change a listing's like drop.
+      parameters:
+      - in: path
+        name: listing_id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        required: true
+      - in: path
+        name: shop_id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        required: true
+      tags:
+      - shops
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceRuleEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceRule'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shops/{shop_id}/recent-reductions:
+    get:
+      operationId: shops_recent_reductions_retrieve
+      description: Return the listings that a shop tool has reduced in the last 7
+        days.
+      parameters:
+      - in: path
+        name: shop_id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        required: true
+      tags:
+      - shops
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecentReductions'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /trial:
     post:
       operationId: trial_create
@@ -1177,6 +1637,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /usage:
+    get:
+      operationId: usage_retrieve
+      description: Return today's use of each shop tool.
+      tags:
+      - usage
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Usage'
           description: ''
         default:
           description: ''
@@ -1415,6 +1896,30 @@ components:
       - month
       - year
       type: string
+    BulkChangeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client, and repeated in every retry of the change.
+        listingId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        oldPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+        newPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+      required:
+      - id
+      - listingId
+      - newPrice
+      - oldPrice
     Category:
       enum:
       - t_shirt
@@ -1440,6 +1945,39 @@ components:
       - bag
       - other
       type: string
+    ClaimedSearch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        keywords:
+          type: string
+          maxLength: 100
+        brand:
+          type: string
+          nullable: true
+          maxLength: 100
+        size:
+          type: string
+          nullable: true
+          maxLength: 50
+        maxPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+          nullable: true
+        checkId:
+          type: string
+          format: uuid
+      required:
+      - brand
+      - checkId
+      - id
+      - keywords
+      - maxPrice
+      - size
     Colour:
       enum:
       - black
@@ -1563,6 +2101,9 @@ components:
       - pushInProgress
       - pushNotReserved
       - pairingCodeInvalid
+      - dailyLimitReached
+      - priceRuleLimitReached
+      - savedSearchLimitReached
       type: string
     ExtensionSession:
       type: object
@@ -1872,6 +2413,57 @@ components:
       - photoId
       - region
       - value
+    LikeCheckRequest:
+      type: object
+      properties:
+        listings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListingSnapshotRequest'
+          maxItems: 2500
+        endedListingIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[A-Za-z0-9_-]{1,64}$
+          description: Sold or deleted listings.
+          maxItems: 2500
+      required:
+      - endedListingIds
+      - listings
+    LikeCheckResult:
+      type: object
+      properties:
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceChange'
+      required:
+      - changes
+    ListingSnapshotRequest:
+      type: object
+      properties:
+        listingId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+        likeCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        isActive:
+          type: boolean
+          description: False while the listing is reserved or hidden.
+      required:
+      - isActive
+      - likeCount
+      - listingId
+      - price
     MagicLinkRequest:
       type: object
       properties:
@@ -1897,6 +2489,15 @@ components:
           maxLength: 200
       required:
       - token
+    NewMatches:
+      type: object
+      properties:
+        newMatches:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchMatch'
+      required:
+      - newMatches
     PaginatedBatchSummaryList:
       type: object
       properties:
@@ -1930,6 +2531,45 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PairedExtension'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedPriceChangeList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceChange'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedPriceRuleList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceRule'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedSavedSearchList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedSearch'
         nextCursor:
           type: string
           nullable: true
@@ -2256,12 +2896,129 @@ components:
       - brand
       - isRough
       - sampleCount
+    PriceChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        listingId:
+          type: string
+          maxLength: 64
+        oldPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+        newPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+        source:
+          $ref: '#/components/schemas/PriceChangeSource'
+        at:
+          type: string
+          format: date-time
+          description: The time of the latest attempt.
+        result:
+          $ref: '#/components/schemas/PriceChangeResult'
+      required:
+      - at
+      - id
+      - listingId
+      - newPrice
+      - oldPrice
+      - result
+      - source
+    PriceChangeReportRequest:
+      type: object
+      properties:
+        isApplied:
+          type: boolean
+      required:
+      - isApplied
+    PriceChangeResult:
+      enum:
+      - pending
+      - ok
+      - failed
+      type: string
+    PriceChangeSource:
+      enum:
+      - bulk
+      - like
+      type: string
     PriceChoice:
       enum:
       - quick
       - fair
       - max
       type: string
+    PriceRule:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        listingId:
+          type: string
+          maxLength: 64
+        enabled:
+          type: boolean
+        dropPercent:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        floorPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+        lastLikeCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The highest count since the rule was switched on.
+        lastDropAt:
+          type: string
+          format: date-time
+          nullable: true
+        lastCheckedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - dropPercent
+      - enabled
+      - floorPrice
+      - id
+      - lastCheckedAt
+      - lastDropAt
+      - lastLikeCount
+      - listingId
+    PriceRuleEditRequest:
+      type: object
+      properties:
+        enabled:
+          type: boolean
+        dropPercent:
+          type: integer
+          maximum: 30
+          minimum: 5
+        floorPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+        likeCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The listing's live count.
+      required:
+      - dropPercent
+      - enabled
+      - floorPrice
+      - likeCount
     PurchaseRequest:
       type: object
       properties:
@@ -2360,6 +3117,15 @@ components:
       - remaining
       - remainingGenerations
       - resetsAt
+    RecentReductions:
+      type: object
+      properties:
+        listingIds:
+          type: array
+          items:
+            type: string
+      required:
+      - listingIds
     Region:
       type: object
       description: A rectangle in fractions of the original photo's width and height.
@@ -2381,6 +3147,187 @@ components:
       - left
       - top
       - width
+    SavedSearch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        keywords:
+          type: string
+          maxLength: 100
+        brand:
+          type: string
+          nullable: true
+          maxLength: 100
+        size:
+          type: string
+          nullable: true
+          maxLength: 50
+        maxPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+          nullable: true
+        enabled:
+          type: boolean
+        lastSeenItemId:
+          type: string
+          nullable: true
+          maxLength: 64
+        lastCheckedAt:
+          type: string
+          format: date-time
+          nullable: true
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchMatch'
+      required:
+      - brand
+      - enabled
+      - id
+      - keywords
+      - lastCheckedAt
+      - lastSeenItemId
+      - matches
+      - maxPrice
+      - size
+    SavedSearchEditRequest:
+      type: object
+      properties:
+        keywords:
+          type: string
+          maxLength: 100
+        brand:
+          type: string
+          nullable: true
+          maxLength: 100
+        size:
+          type: string
+          nullable: true
+          maxLength: 50
+        maxPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+          nullable: true
+        enabled:
+          type: boolean
+      required:
+      - enabled
+      - keywords
+    SavedSearchUsage:
+      type: object
+      properties:
+        count:
+          type: integer
+        limit:
+          type: integer
+      required:
+      - count
+      - limit
+    SearchClaim:
+      type: object
+      properties:
+        searches:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClaimedSearch'
+      required:
+      - searches
+    SearchMatch:
+      type: object
+      properties:
+        listingId:
+          type: string
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        title:
+          type: string
+          maxLength: 500
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        photoUrl:
+          type: string
+          nullable: true
+          maxLength: 2000
+        brand:
+          type: string
+          nullable: true
+          maxLength: 200
+        size:
+          type: string
+          nullable: true
+          maxLength: 200
+        listedAt:
+          type: string
+          format: date-time
+      required:
+      - brand
+      - currency
+      - listedAt
+      - listingId
+      - photoUrl
+      - price
+      - size
+      - title
+    SearchMatchRequest:
+      type: object
+      properties:
+        listingId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        title:
+          type: string
+          maxLength: 500
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        currency:
+          type: string
+          minLength: 1
+        photoUrl:
+          type: string
+          nullable: true
+          maxLength: 2000
+        brand:
+          type: string
+          nullable: true
+          maxLength: 200
+        size:
+          type: string
+          nullable: true
+          maxLength: 200
+        listedAt:
+          type: string
+          format: date-time
+      required:
+      - currency
+      - listedAt
+      - listingId
+      - price
+    SearchResultsRequest:
+      type: object
+      properties:
+        checkId:
+          type: string
+          format: uuid
+        listings:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchMatchRequest'
+          description: The results that meet the search.
+          maxItems: 200
+      required:
+      - checkId
+      - listings
     Session:
       type: object
       properties:
@@ -2419,6 +3366,42 @@ components:
       required:
       - period
       - plan
+    Usage:
+      type: object
+      properties:
+        bulkPrice:
+          $ref: '#/components/schemas/UsageCounter'
+        likeDrop:
+          $ref: '#/components/schemas/UsageCounter'
+        replySend:
+          $ref: '#/components/schemas/UsageCounter'
+        alertCheck:
+          $ref: '#/components/schemas/UsageCounter'
+        savedSearches:
+          $ref: '#/components/schemas/SavedSearchUsage'
+      required:
+      - alertCheck
+      - bulkPrice
+      - likeDrop
+      - replySend
+      - savedSearches
+    UsageCounter:
+      type: object
+      properties:
+        count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        limit:
+          type: integer
+          readOnly: true
+        resetsAt:
+          type: string
+          format: date-time
+      required:
+      - count
+      - limit
+      - resetsAt
     View:
       enum:
       - whole

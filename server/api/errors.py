@@ -59,6 +59,10 @@ class ErrorCode(StrEnum):
 
     PAIRING_CODE_INVALID = "pairingCodeInvalid", 400
 
+    DAILY_LIMIT_REACHED = "dailyLimitReached", 409
+    PRICE_RULE_LIMIT_REACHED = "priceRuleLimitReached", 409
+    SAVED_SEARCH_LIMIT_REACHED = "savedSearchLimitReached", 409
+
 
 class ApiError(Exception):
     """A refusal that services raise and the exception handler sends to the client."""

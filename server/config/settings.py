@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "listings",
     "pairing",
     "plans",
+    "shop",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -109,6 +110,7 @@ CELERY_BEAT_SCHEDULE = {
         "listings.tasks.delete_abandoned_batches": 3600,
         "accounts.tasks.delete_expired_credentials": 3600,
         "pairing.tasks.delete_expired_pairings": 3600,
+        "shop.tasks.delete_old_shop_records": 3600,
     }.items()
 }
 
@@ -132,10 +134,12 @@ RATE_LIMITS = {
     "admin_sign_in": "20/hour",
     "batch_creation": "1000/day",
     "event_stream": "60/minute",
+    "like_check": "600/hour",
     "magic_link_by_address": "5 per 15 minutes",
     "magic_link_by_client": "30/hour",
     "pairing_attempt": "10 per 10 minutes",
     "photo_upload": "4000/day",
+    "price_change": "2000/day",
     "purchase": "60/hour",
     "regeneration": "2000/day",
     "sign_in": "120/hour",
@@ -186,6 +190,8 @@ SPECTACULAR_SETTINGS = {
             "plans.catalogue.BillingPeriod",
             "plans.catalogue.PaidPlan",
             "plans.catalogue.Plan",
+            "shop.choices.PriceChangeResult",
+            "shop.choices.PriceChangeSource",
         )
     },
     "POSTPROCESSING_HOOKS": [

@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("listings.urls")),
     path("", include("pairing.urls")),
     path("", include("plans.urls")),
+    path("", include("shop.urls")),
 ]
 
 handler400 = "api.error_handlers.handle_bad_request"
