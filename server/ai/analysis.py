@@ -31,6 +31,7 @@ class GarmentAnalysis(StoredModel):
     mask_png: bytes
     """The garment probability as a greyscale PNG at the network's resolution, covering the whole photo."""
     mask_uncertainty: float
+    """The share of the garment's area on which two passes disagree or are unsure. 1 when only one pass ran."""
 
     @property
     def view(self) -> View:

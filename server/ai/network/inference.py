@@ -1,0 +1,89 @@
+"""Runs the garment network on a photo."""
+
+import math
+from enum import StrEnum
+from pathlib import Path
+from typing import TypeVar
+
+import cv2
+import numpy as np
+from PIL import Image
+from scipy.special import expit, softmax
+
+from ai.analysis import GarmentAnalysis
+from ai.network.arrays import Array, Size, get_size
+from ai.network.histogram import compute_lab_histogram
+from ai.network.masks import encode_mask, measure_uncertainty
+from ai.onnx_sessions import create_session
+from ai.taxonomy import Category, Colour, Pattern, View
+
+Key = TypeVar("Key", bound=StrEnum)
+
+MODEL_PATH = Path(__file__).with_name("garment.onnx")
+SIDE_MULTIPLE = 32
+"""The encoder's largest stride."""
+FIRST_PASS_PIXEL_COUNT = 192 * 256
+SECOND_PASS_PIXEL_COUNT = 288 * 384
+MAX_ASPECT_RATIO = 3
+MIN_GARMENT_PROBABILITY = 0.15
+"""Low, because rejecting a real garment loses its label, while accepting another picture costs one deletion."""
+DESCRIPTOR_NAMES = ("lab_histogram", "embedding", "features_stride_8", "features_stride_16", "features_stride_32")
+STORED_DECIMALS = 4
+
+
+def compute_input_size(photo_size: Size, pixel_count: int) -> Size:
+    """Return the valid input size of about `pixel_count` pixels that is nearest to the photo's proportions."""
+    aspect_ratio = min(max(photo_size[0] / photo_size[1], 1 / MAX_ASPECT_RATIO), MAX_ASPECT_RATIO)
+    height = math.sqrt(pixel_count / aspect_ratio)
+    return SIDE_MULTIPLE * round(height * aspect_ratio / SIDE_MULTIPLE), SIDE_MULTIPLE * round(height / SIDE_MULTIPLE)
+
+
+def round_values(values: Array) -> list[float]:
+    return [round(value, STORED_DECIMALS) for value in values.tolist()]
+
+
+def compute_probabilities(keys: type[Key], logits: Array) -> dict[Key, float]:
+    return dict(zip(keys, round_values(softmax(logits)), strict=True))
+
+
+class GarmentNetwork:
+    def __init__(self, model_path: Path = MODEL_PATH) -> None:
+        self._session = create_session(model_path)
+
+    def analyse_garment(self, image: Image.Image) -> GarmentAnalysis:
+        """Analyse an upright sRGB image."""
+        large_size = compute_input_size(image.size, SECOND_PASS_PIXEL_COUNT)
+        large_image = image.resize(large_size, Image.Resampling.HAMMING, reducing_gap=1.2)
+        small_size = compute_input_size(image.size, FIRST_PASS_PIXEL_COUNT)
+        small_image = large_image.resize(small_size, Image.Resampling.HAMMING)
+
+        outputs = self._run_model(small_image)
+        has_garment = softmax(outputs["has_garment"])[1] >= MIN_GARMENT_PROBABILITY
+        outputs["lab_histogram"] = compute_lab_histogram(np.asarray(small_image), expit(outputs["mask"]))
+        mask_uncertainty = 1.0
+        if has_garment and list(View)[outputs["view"].argmax()] is View.WHOLE:
+            outputs, mask_uncertainty = self._refine_whole_view(large_image, outputs)
+        return GarmentAnalysis(
+            has_garment=bool(has_garment),
+            view_probabilities=compute_probabilities(View, outputs["view"]),
+            category_probabilities=compute_probabilities(Category, outputs["category"]),
+            colour_probabilities=compute_probabilities(Colour, outputs["colour"]),
+            pattern_probabilities=compute_probabilities(Pattern, outputs["pattern"]),
+            descriptors={name: round_values(outputs[name]) for name in DESCRIPTOR_NAMES},
+            mask_png=encode_mask(expit(outputs["mask"])),
+            mask_uncertainty=round(mask_uncertainty, STORED_DECIMALS),
+        )
+
+    def _run_model(self, image: Image.Image) -> dict[str, Array]:
+        values = self._session.run(None, {"images": np.asarray(image)[None]})
+        return {output.name: value[0] for output, value in zip(self._session.get_outputs(), values, strict=True)}
+
+    def _refine_whole_view(self, large_image: Image.Image, first: dict[str, Array]) -> tuple[dict[str, Array], float]:
+        """Average the `first` pass with a larger, mirrored one. Return the outputs and the mask's uncertainty."""
+        second = self._run_model(large_image.transpose(Image.Transpose.FLIP_LEFT_RIGHT))
+        second_mask = np.fliplr(second["mask"])
+        first_mask = cv2.resize(first["mask"], get_size(second_mask), interpolation=cv2.INTER_CUBIC)
+        averages = {name: (first[name] + second[name]) / 2 for name in ("category", "colour", "pattern")}
+        # The larger pass locates the outline better, so it has twice the weight.
+        averages["mask"] = (first_mask + 2 * second_mask) / 3
+        return first | averages, measure_uncertainty([expit(first_mask), expit(second_mask)])

@@ -1,0 +1,1 @@
+"""Background replacement and exposure adjustment."""

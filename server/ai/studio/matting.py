@@ -1,0 +1,92 @@
+"""Turns the network's small mask into an opacity that follows the photo's own edges."""
+
+import cv2
+import numpy as np
+
+from ai.network.arrays import Array, Size, get_size
+
+MIN_PART_AREA_RATIO = 0.1
+"""Relative to the garment's area. The second shoe of a pair is above this, and a door handle is below it."""
+MAX_PINHOLE_AREA_RATIO = 0.0005
+WORKING_SIDE_PIXELS = 1024
+"""The outline is refined at this size. The distances below are in its pixels."""
+MAX_INWARD_SHIFT_PIXELS = 10
+MAX_OUTWARD_SHIFT_PIXELS = 1.5
+"""Small, because a dark garment's shadow and hanger have its colour."""
+SAMPLE_DISTANCE_PIXELS = 7
+"""Pixels nearer than this to the network's outline may lie on either side of the true one."""
+NEIGHBOURHOOD_SIGMA_PIXELS = 6
+RAMP_RADIUS_PIXELS = 3
+OUTLINE_SIGMA_PIXELS = 1.8
+COLOUR_MODEL_SCALE = 0.2
+NOISE_VARIANCE = 150
+"""In squared sRGB levels. A contrast below this says little about the side of the outline."""
+OPACITY_CURVE = np.interp(np.arange(256), (128, 184), (0, 255)).astype(np.uint8)
+"""Centred above 127, which moves the outline inside the pixels that mix in the old background's colour."""
+
+
+def find_small_regions(is_member: Array, max_area: float) -> Array:
+    _, region_indexes, statistics, _ = cv2.connectedComponentsWithStats(is_member.astype(np.uint8))
+    is_small: Array = is_member & (statistics[:, cv2.CC_STAT_AREA] < max_area)[region_indexes.astype(int)]
+    return is_small
+
+
+def remove_specks(probability: Array) -> Array:
+    """Remove the parts that are too small to belong to the garment, and fill its pinholes."""
+    is_garment = probability > 0.5
+    area = is_garment.sum()
+    is_speck = find_small_regions(is_garment, MIN_PART_AREA_RATIO * area)
+    is_pinhole = find_small_regions(~is_garment, MAX_PINHOLE_AREA_RATIO * area)
+    is_kept = (is_garment & ~is_speck | is_pinhole).astype(np.float32)
+    # The probability is retained only along the outline, where it gives the sub-pixel position.
+    kernel = np.ones((3, 3), np.uint8)
+    cleaned: Array = probability.clip(cv2.erode(is_kept, kernel), cv2.dilate(is_kept, kernel))
+    return cleaned
+
+
+def compute_outline_distance(probability: Array, size: Size) -> Array:
+    """Return each pixel's distance to the outline at `size`: positive inside the garment, negative outside."""
+    is_inside = (cv2.resize(probability, size, interpolation=cv2.INTER_CUBIC) > 0.5).astype(np.uint8)
+    return cv2.distanceTransform(is_inside, cv2.DIST_L2, 3) - cv2.distanceTransform(1 - is_inside, cv2.DIST_L2, 3)
+
+
+def estimate_local_colour(pixels: Array, is_sample: Array) -> tuple[Array, Array]:
+    """Return the mean colour and the colour variance of the samples around each pixel."""
+    sigma = NEIGHBOURHOOD_SIGMA_PIXELS * COLOUR_MODEL_SCALE
+    weights = is_sample.astype(np.float32)[..., None] + 1e-6
+    moments = np.dstack([pixels, np.vecdot(pixels, pixels)])
+    means = cv2.GaussianBlur(moments * weights, (0, 0), sigma) / cv2.GaussianBlur(weights, (0, 0), sigma)[..., None]
+    colour = means[..., :3]
+    return colour, means[..., 3] - np.vecdot(colour, colour)
+
+
+def compute_colour_evidence(pixels: Array, distance: Array) -> Array:
+    """Return 1 for pixels of the nearby garment's colour, -1 for the nearby background's, and 0 where they are alike.
+
+    This is a local linear discriminant, fitted at a low resolution and evaluated at that of `pixels`.
+    """
+    small_pixels = cv2.resize(pixels, None, fx=COLOUR_MODEL_SCALE, fy=COLOUR_MODEL_SCALE).astype(np.float32)
+    small_distance = cv2.resize(distance, get_size(small_pixels), interpolation=cv2.INTER_NEAREST_EXACT)
+    inside_colour, inside_variance = estimate_local_colour(small_pixels, small_distance > SAMPLE_DISTANCE_PIXELS)
+    outside_colour, outside_variance = estimate_local_colour(small_pixels, small_distance < 0)
+    difference = inside_colour - outside_colour
+    contrast = np.vecdot(difference, difference) + 1
+    reliability = contrast / (contrast + 4 * inside_variance + outside_variance + NOISE_VARIANCE)
+    slopes = 2 * difference / contrast[..., None]
+    offsets = -np.vecdot(slopes, inside_colour + outside_colour) / 2
+    size = get_size(pixels)
+    projection = cv2.transform(cv2.resize(slopes, size) * pixels, np.ones((1, 3))) + cv2.resize(offsets, size)
+    evidence: Array = projection.clip(-1, 1) * cv2.resize(reliability, size)
+    return evidence
+
+
+def compute_opacity(pixels: Array, probability: Array) -> Array:
+    """Return the garment's opacity, from 0 to 255, at the size of `pixels`."""
+    scale = WORKING_SIDE_PIXELS / max(probability.shape)
+    working_size = round(probability.shape[1] * scale), round(probability.shape[0] * scale)
+    distance = compute_outline_distance(remove_specks(probability), working_size)
+    shift = MAX_INWARD_SHIFT_PIXELS * compute_colour_evidence(cv2.resize(pixels, working_size), distance)
+    distance += np.minimum(shift, MAX_OUTWARD_SHIFT_PIXELS)
+    ramp = 127.5 * (1 + (distance / RAMP_RADIUS_PIXELS).clip(-1, 1))
+    coverage = cv2.GaussianBlur(ramp.astype(np.uint8), (0, 0), OUTLINE_SIGMA_PIXELS)
+    return cv2.LUT(cv2.resize(coverage, get_size(pixels)), OPACITY_CURVE)

@@ -1,0 +1,82 @@
+import numpy as np
+import pytest
+from PIL import Image
+
+from ai.results import StudioSkipReason
+from ai.studio import rendering
+from ai.studio.rendering import render_studio
+from ai.taxonomy import View
+from tests.ai.studio.scenes import (
+    BESIDE_GARMENT,
+    CENTRE,
+    HEIGHT,
+    RED,
+    WIDTH,
+    create_analysis,
+    create_pixels,
+    decode_result,
+)
+
+PHOTO = Image.fromarray(create_pixels())
+
+
+def render_pixels(**colours):
+    return decode_result(render_studio(Image.fromarray(create_pixels(**colours)), create_analysis())).astype(int)
+
+
+def test_background_becomes_neutral():
+    assert np.ptp(render_pixels()[BESIDE_GARMENT]) <= 2
+
+
+def test_well_exposed_garment_keeps_its_colour():
+    assert render_pixels()[CENTRE] == pytest.approx(RED, abs=2)
+
+
+def test_photo_and_mask_keep_the_size_of_the_original():
+    result = render_studio(PHOTO, create_analysis())
+
+    assert decode_result(result).shape[1::-1] == result.mask.size == (WIDTH, HEIGHT)
+
+
+def test_dark_photo_gets_brighter():
+    assert render_pixels(garment_colour=(70, 70, 70), background_colour=(110, 105, 100))[CENTRE].min() >= 76
+
+
+@pytest.mark.parametrize("level", [0, 120, 170, 190, 210, 230, 255])
+def test_backdrop_contrasts_with_a_neutral_garment(level):
+    pixels = render_pixels(garment_colour=(level, level, level))
+
+    assert abs(pixels[CENTRE] - pixels[BESIDE_GARMENT]).min() >= 25
+
+
+@pytest.mark.parametrize("view", [View.LABEL, View.DETAIL])
+def test_close_up_is_skipped(view):
+    result = render_studio(PHOTO, create_analysis(view=view))
+
+    assert (result.jpeg, result.skip_reason, result.mask) == (None, StudioSkipReason.NOT_WHOLE_VIEW, None)
+
+
+def test_photo_without_a_garment_is_skipped():
+    assert render_studio(PHOTO, create_analysis(has_garment=False)).skip_reason is StudioSkipReason.NO_GARMENT
+
+
+def test_shape_guard_refuses_an_uncertain_mask():
+    result = render_studio(PHOTO, create_analysis(mask_uncertainty=0.2))
+
+    assert (result.jpeg, result.skip_reason) == (None, StudioSkipReason.SHAPE_GUARD)
+
+
+def test_shape_guard_refuses_an_empty_mask():
+    assert render_studio(PHOTO, create_analysis(regions=())).skip_reason is StudioSkipReason.SHAPE_GUARD
+
+
+def test_refused_whole_view_still_has_a_mask():
+    assert np.asarray(render_studio(PHOTO, create_analysis(mask_uncertainty=0.2)).mask)[CENTRE] == 255
+
+
+def test_colour_guard_refuses_a_changed_colour(monkeypatch):
+    monkeypatch.setattr(rendering, "choose_gain", lambda *_: 2.0)
+
+    result = render_studio(PHOTO, create_analysis())
+
+    assert (result.jpeg, result.skip_reason) == (None, StudioSkipReason.COLOUR_GUARD)

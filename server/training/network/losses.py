@@ -1,0 +1,52 @@
+"""The loss of each output."""
+
+import torch
+from torch import Tensor
+from torch.nn import functional
+
+from ai.taxonomy import View
+from training.network.batches import UNKNOWN_INDEX, Batch
+from training.network.model import Outputs
+
+MASK_WEIGHT = 8
+EDGE_WEIGHT = 4
+CLOSE_UP_WEIGHT = 0.25
+"""A close-up shows little of the category and the colour, and its mask is never delivered."""
+EMBEDDING_TEMPERATURE = 0.1
+
+
+def compute_mask_losses(logits: Tensor, masks: Tensor) -> Tensor:
+    """Return each sample's cross-entropy, weighted towards the outline, plus its soft IoU loss."""
+    targets = functional.avg_pool2d(masks, 2)
+    neighbourhood = functional.interpolate(functional.avg_pool2d(targets, 4)[None], scale_factor=4, mode="bilinear")[0]
+    weights = 1 + EDGE_WEIGHT * 4 * neighbourhood * (1 - neighbourhood)
+    cross_entropy = functional.binary_cross_entropy_with_logits(logits, targets, weights, reduction="none")
+    probabilities = logits.sigmoid()
+    intersection = (probabilities * targets).mean((1, 2))
+    union = (probabilities + targets).mean((1, 2)) - intersection
+    return cross_entropy.mean((1, 2)) + 1 - (intersection + 0.02) / (union + 0.02)
+
+
+def compute_class_losses(logits: Tensor, targets: Tensor) -> Tensor:
+    return functional.cross_entropy(logits, targets, ignore_index=UNKNOWN_INDEX, reduction="none", label_smoothing=0.03)
+
+
+def compute_embedding_loss(embeddings: Tensor, garment_indexes: Tensor) -> Tensor:
+    """InfoNCE: among the batch's photos, each one has to select the other photo of its garment."""
+    is_self = torch.eye(len(embeddings), dtype=torch.bool)
+    is_pair = (garment_indexes[:, None] == garment_indexes) & (garment_indexes != UNKNOWN_INDEX) & ~is_self
+    similarities = (embeddings @ embeddings.T / EMBEDDING_TEMPERATURE).masked_fill(is_self, -torch.inf)
+    return -similarities.log_softmax(dim=1)[is_pair].sum() / is_pair.sum().clamp(min=1)
+
+
+def compute_losses(outputs: Outputs, batch: Batch) -> dict[str, Tensor]:
+    weights = torch.where(batch.view == list(View).index(View.WHOLE), 1, CLOSE_UP_WEIGHT)
+    return {
+        "mask": MASK_WEIGHT * (weights * compute_mask_losses(outputs.mask, batch.masks)).mean(),
+        "has_garment": compute_class_losses(outputs.has_garment, (batch.view != UNKNOWN_INDEX).long()).mean(),
+        "view": 0.5 * compute_class_losses(outputs.view, batch.view).mean(),
+        "category": (weights * compute_class_losses(outputs.category, batch.category)).mean(),
+        "colour": 0.7 * (weights * compute_class_losses(outputs.colour, batch.colour)).mean(),
+        "pattern": 0.5 * (weights * compute_class_losses(outputs.pattern, batch.pattern)).mean(),
+        "embedding": 0.3 * compute_embedding_loss(outputs.embedding, batch.garment_indexes),
+    }
