@@ -1,6 +1,6 @@
 import { findDraftId, getDraftStatus, listDrafts, pushDraft, updateDraft } from './drafts';
 import { isMarketplaceError } from './errors';
-import { getShop, listListings, searchListings, setPrice } from './listings';
+import { findOwnListing, getShop, listListings, searchListings, setPrice } from './listings';
 import { createSession, type SessionOptions } from './session';
 import { getThread, listThreads, sendReply } from './threads';
 import type { CookieStore, MarketplaceClient } from './types';
@@ -40,6 +40,7 @@ export function createMarketplaceClient(options: MarketplaceClientOptions): Mark
     getDraftStatus: (draftId) => getDraftStatus(session, draftId),
 
     listListings: (listOptions) => listListings(session, listOptions),
+    findListing: (listingId) => findOwnListing(session, listingId),
     setPrice: (request) => setPrice(session, request),
     searchListings: (query) => searchListings(session, query),
 

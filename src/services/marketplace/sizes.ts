@@ -51,3 +51,9 @@ export function findSizeOptions(group: SizeGroup, sizeText: string): AttributeOp
     ),
   );
 }
+
+/** Compares values only, for a listing's `sizeTitle`, whose systems are unknown. */
+export function matchesSize(sizeTitle: string, sizeText: string): boolean {
+  const titleValues = parseSizeValues(sizeTitle).map(({ value }) => value);
+  return parseSizeValues(sizeText).some(({ value }) => titleValues.includes(value));
+}

@@ -2,7 +2,7 @@ import { MarketplaceError } from './errors';
 import { readAllPages } from './paging';
 import { conversationSchema, conversationSummarySchema, messageSchema } from './schemas';
 import type { Session } from './session';
-import type { ReplyRequest, ReplyResult, Thread, ThreadSummary } from './types';
+import type { Message, ReplyRequest, ReplyResult, Thread, ThreadSummary } from './types';
 
 function getConversationPath(threadId: string): string {
   return `/conversations/${encodeURIComponent(threadId)}`;
@@ -35,17 +35,23 @@ export async function getThread(session: Session, threadId: string): Promise<Thr
   };
 }
 
-export function sendReply(session: Session, request: ReplyRequest): Promise<ReplyResult> {
-  const text = request.text.trim();
+/** Returns the seller's message with the reply's text that follows `afterMessageId`. */
+export function findSentReply(messages: Message[], reply: Omit<ReplyRequest, 'threadId'>): Message | undefined {
+  return messages
+    .slice(messages.findIndex(({ id }) => id === reply.afterMessageId) + 1)
+    .find((message) => message.type === 'text' && message.sender === 'seller' && message.text === reply.text.trim());
+}
 
+export function sendReply(session: Session, request: ReplyRequest): Promise<ReplyResult> {
   return session.enqueueWrite(async (): Promise<ReplyResult> => {
     const { messages } = await getThread(session, request.threadId);
-    const sentReply = messages
-      .slice(messages.findIndex(({ id }) => id === request.afterMessageId) + 1)
-      .find((message) => message.type === 'text' && message.sender === 'seller' && message.text === text);
+    const sentReply = findSentReply(messages, request);
     if (sentReply) return { outcome: 'alreadySent', message: sentReply };
 
     const path = `${getConversationPath(request.threadId)}/replies`;
-    return { outcome: 'sent', message: await session.write('POST', path, { text }, messageSchema) };
+    return {
+      outcome: 'sent',
+      message: await session.write('POST', path, { text: request.text.trim() }, messageSchema),
+    };
   });
 }

@@ -158,6 +158,8 @@ export interface MarketplaceClient {
 
   /** Returns the shop's active listings; with `includeInactive`, also its reserved, hidden and sold ones. */
   listListings(options?: { includeInactive?: boolean }): Promise<Listing[]>;
+  /** Returns one of the shop's own listings in any status, or null when it is deleted. */
+  findListing(listingId: string): Promise<Listing | null>;
   setPrice(request: SetPriceRequest): Promise<SetPriceResult>;
 
   /** Returns the threads in which the user is the seller, newest first. */

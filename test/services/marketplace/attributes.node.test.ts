@@ -1,5 +1,5 @@
 import { CATALOG } from '../../../dev/marketplace/data/catalog';
-import { findSizeOptions } from '../../../src/services/marketplace/sizes';
+import { findSizeOptions, matchesSize } from '../../../src/services/marketplace/sizes';
 import type { DraftFields } from '../../../src/services/marketplace/types';
 import { createPushRequest, createSignedInDevice } from './support';
 
@@ -58,4 +58,13 @@ describe('findSizeOptions', () => {
   test.each(['US 8', 'IT 42', 'FR 40', 'W32', '8Y', 'One size', ''])("finds no women's size for %j", (sizeText) => {
     expect(findSizeTitles('Women › Dresses', sizeText)).toEqual([]);
   });
+});
+
+test.each([
+  ['medium', true],
+  ['EU 38', true],
+  ['S', false],
+  ['3', false],
+])('matchesSize("M / 38 / 10", %j) is %s', (sizeText, expectedResult) => {
+  expect(matchesSize('M / 38 / 10', sizeText)).toBe(expectedResult);
 });

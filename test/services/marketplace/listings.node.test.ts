@@ -54,6 +54,13 @@ describe('listListings', () => {
   });
 });
 
+test('findListing returns the live like count', async () => {
+  const { client, controls } = await createSignedInDevice();
+  const { id, likeCount } = (await controls.getState()).listings[0]!;
+  await controls.addLike(id);
+  expect(await client.findListing(id)).toMatchObject({ likeCount: likeCount + 1 });
+});
+
 describe('searchListings', () => {
   test('sends every part of the query', async () => {
     const { client, controls } = await createSignedInDevice();
