@@ -1,4 +1,7 @@
+import type { Route } from '@playwright/test';
+
 import { readData } from '../src/services/api/client';
+import type { Schemas } from '../src/services/api/types';
 import {
   createReadyItem,
   enterPairingCode,
@@ -15,6 +18,15 @@ const VARIANTS = [
   { language: 'de', colorScheme: 'dark' },
   { language: 'fr', colorScheme: 'light' },
 ] as const;
+
+async function addForeignPushes(route: Route) {
+  const json = (await (await route.fetch()).json()) as Schemas['PaginatedItemList'];
+  const results = json.results.map((item, index) => ({
+    ...item,
+    push: { id: item.id, owner: 'extension', leaseExpiresAt: item.updatedAt, isLeaseExpired: index === 0 },
+  }));
+  await route.fulfill({ json: { ...json, results } });
+}
 
 for (const { language, colorScheme } of VARIANTS) {
   test.describe(language, () => {
@@ -45,11 +57,20 @@ for (const { language, colorScheme } of VARIANTS) {
       await popup.reload();
       await capturePopup('saved');
 
+      await popup.route(`${API_URL}/extension/items`, addForeignPushes);
+      await popup.getByRole('main').getByRole('button').first().click();
+      await capturePopup('other-browser');
+
       await popup.route(`${API_URL}/**`, (route) => route.abort());
       await popup.reload();
       await capturePopup('unreachable');
       await popup.getByRole('banner').getByRole('button').click();
       await capturePopup('unpair');
+
+      await popup.unrouteAll();
+      await popup.getByRole('dialog').getByRole('button').last().click();
+      await popup.getByRole('textbox').waitFor();
+      await capturePopup('unpaired');
     });
   });
 }

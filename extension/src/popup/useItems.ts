@@ -4,6 +4,7 @@ import { browser } from 'wxt/browser';
 import type { Item, Schemas } from '../../../src/services/api/types';
 import { listItems } from '../api';
 import type { PushCommand } from '../messages';
+import { setPushState } from '../pushStates';
 import { storedPushRecords, storedPushStates } from '../storage';
 
 export const ITEMS_QUERY_KEY = ['items'];
@@ -25,8 +26,11 @@ async function loadPage(cursor: string | undefined): Promise<{ entries: ItemEntr
   const [{ results, nextCursor }, records] = await Promise.all([listItems(cursor), storedPushRecords.getValue()]);
   const hasOwnPush = (item: Item): boolean => item.push !== null && item.push.id === records[item.id]?.pushId;
 
-  for (const item of results.filter(hasOwnPush)) {
-    if (states[item.id]?.status !== 'running') sendPushCommand({ type: 'reconcilePush', item });
+  for (const item of results) {
+    const status = states[item.id]?.status;
+    // A saved item is listed again when its draft is gone and the seller has reopened it in the app.
+    if (status === 'saved') await setPushState(item.id, undefined);
+    if (status !== 'running' && hasOwnPush(item)) sendPushCommand({ type: 'reconcilePush', item });
   }
   return { entries: results.map((item) => ({ item, foreignPush: hasOwnPush(item) ? null : item.push })), nextCursor };
 }
