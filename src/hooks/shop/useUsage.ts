@@ -16,3 +16,7 @@ export function useUsage(): UseQueryResult<Schemas['Usage']> {
     staleTime: 0,
   });
 }
+
+export function getRemainingCount({ count, limit }: Schemas['UsageCounter']): number {
+  return Math.max(limit - count, 0);
+}

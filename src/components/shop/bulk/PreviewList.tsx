@@ -1,0 +1,78 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BulkPreview, PreviewRow } from '../../../domain/bulkPrice';
+import { useListings } from '../../../hooks/shop/useListings';
+import { spacing } from '../../../theme/tokens';
+import { AppText } from '../../AppText';
+import { StatusPill } from '../../StatusPill';
+import { ListingRow } from '../ListingRow';
+import { PillRow } from '../PillRow';
+import { PriceTransition } from '../PriceTransition';
+import { RowCard } from '../RowCard';
+import { ShopList } from '../ShopList';
+import { PreviewSummary } from './PreviewSummary';
+
+/** A string is a section heading. */
+type ListEntry = PreviewRow | string;
+
+interface Props {
+  preview: BulkPreview;
+  currency: string;
+  onDeselect: (listingIds: string[]) => void;
+}
+
+function buildSection(heading: string, rows: PreviewRow[]): ListEntry[] {
+  return rows.length > 0 ? [heading, ...rows] : [];
+}
+
+export function PreviewList({ preview, currency, onDeselect }: Props): ReactElement {
+  const { t } = useTranslation('shop');
+  const { listingsById } = useListings();
+  const { todayRows, deferredRows, unchangedRows } = preview;
+  const entries = useMemo(
+    () => [
+      ...todayRows,
+      ...buildSection(t('bulk.preview.deferred', { count: deferredRows.length }), deferredRows),
+      ...buildSection(t('bulk.preview.unchanged', { count: unchangedRows.length }), unchangedRows),
+    ],
+    [t, todayRows, deferredRows, unchangedRows],
+  );
+
+  function renderEntry({ item }: { item: ListEntry }): ReactElement {
+    if (typeof item === 'string') {
+      return (
+        <AppText variant="section" role="heading" style={styles.heading}>
+          {item}
+        </AppText>
+      );
+    }
+    return (
+      <RowCard>
+        <ListingRow title={item.title} photoUrl={listingsById.get(item.listingId)?.photoUrl}>
+          <PriceTransition oldCents={item.oldPriceCents} newCents={item.newPriceCents} currency={currency} />
+          {item.flags.length > 0 && (
+            <PillRow>
+              {item.flags.map((flag) => (
+                <StatusPill key={flag} tone="warning" label={t(`bulk.flags.${flag}`)} />
+              ))}
+            </PillRow>
+          )}
+        </ListingRow>
+      </RowCard>
+    );
+  }
+
+  return (
+    <ShopList
+      data={entries}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.listingId)}
+      getItemType={(entry) => typeof entry}
+      renderItem={renderEntry}
+      ListHeaderComponent={<PreviewSummary preview={preview} currency={currency} onDeselect={onDeselect} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: spacing.md, paddingBottom: spacing.sm } });

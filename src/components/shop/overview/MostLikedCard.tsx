@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../../hooks/useServices';
+import type { Listing } from '../../../services/marketplace/types';
+import { getListingUrl } from '../../../services/marketplace/urls';
+import { spacing } from '../../../theme/tokens';
+import { AppText } from '../../AppText';
+import { Card } from '../../Card';
+import { Column, Row } from '../../Layout';
+import { SectionTitle } from '../../SectionTitle';
+import { Touchable } from '../../Touchable';
+import { ListingFacts } from '../ListingFacts';
+import { ListingThumbnail } from '../ListingThumbnail';
+
+const TILE_COUNT = 3;
+
+export function MostLikedCard({ listings }: { listings: Listing[] }): ReactElement | null {
+  const { t } = useTranslation('shop');
+  const navigation = useNavigation();
+  const { config } = useServices();
+  const mostLiked = listings
+    .filter(({ likeCount }) => likeCount > 0)
+    .sort((first, second) => second.likeCount - first.likeCount)
+    .slice(0, TILE_COUNT);
+  if (mostLiked.length === 0) return null;
+
+  function openListing({ id, title }: Listing): void {
+    navigation.navigate('MarketplacePage', { url: getListingUrl(config.marketplace, id), title });
+  }
+
+  return (
+    <Card>
+      <SectionTitle icon="flame-outline" title={t('mostLiked')} />
+      <Row style={styles.tiles}>
+        {mostLiked.map((listing) => (
+          <Touchable key={listing.id} onPress={() => openListing(listing)} style={styles.tile}>
+            <ListingThumbnail photoUrl={listing.photoUrl} size="100%" />
+            <Column>
+              <ListingFacts listing={listing} />
+              <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+                {listing.title}
+              </AppText>
+            </Column>
+          </Touchable>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'flex-start', marginHorizontal: -spacing.xs },
+  tile: { width: `${100 / TILE_COUNT}%`, gap: spacing.xs, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,23 @@
+import type { Cents } from './money';
+
+export const MIN_DROP_PERCENT = 5;
+export const MAX_DROP_PERCENT = 30;
+const DROP_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** Rounds half a cent up. `percent` has two decimals at most, so the product is an exact integer. */
+export function reduceByPercent(priceCents: Cents, percent: number): Cents {
+  return Math.round((priceCents * Math.round((100 - percent) * 100)) / 10_000);
+}
+
+/** Returns the price after each successive like drop, down to the floor. The server computes the actual drops. */
+export function listDropPrices(priceCents: Cents, dropPercent: number, floorCents: Cents): Cents[] {
+  const nextPriceCents = Math.max(reduceByPercent(priceCents, dropPercent), floorCents);
+  if (nextPriceCents >= priceCents) return [];
+  return [nextPriceCents, ...listDropPrices(nextPriceCents, dropPercent, floorCents)];
+}
+
+/** Returns the time from which a like can drop the price again, or null when it can at `now`. */
+export function getNextDropTime(lastDropAt: string | null | undefined, now: number): number | null {
+  const nextDropTime = lastDropAt ? Date.parse(lastDropAt) + DROP_INTERVAL_MS : now;
+  return nextDropTime > now ? nextDropTime : null;
+}
