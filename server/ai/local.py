@@ -10,6 +10,7 @@ from ai.analysis import PhotoAnalysis
 from ai.appearance import classify_appearance
 from ai.interface import ListingAI
 from ai.prices import suggest_prices
+from ai.replies import suggest_replies
 from ai.results import AnalysedPhoto, LabelReadings, PhotoGroup, StudioResult
 from ai.text import format_fibres, write_text
 
@@ -24,6 +25,7 @@ class LocalListingAI(ListingAI):
     format_fibres = staticmethod(format_fibres)
     write_text = staticmethod(write_text)
     suggest_prices = staticmethod(suggest_prices)
+    suggest_replies = staticmethod(suggest_replies)
 
     def analyse_photo(self, image: Image.Image) -> PhotoAnalysis:
         return self._photo_analyser.analyse_photo(image)

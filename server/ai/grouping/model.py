@@ -1,30 +1,53 @@
-"""The score of a partition: the sum of the log-likelihoods from appearance, capture times and order."""
+"""The most probable partition of a batch, given its photos' appearance, capture times and order."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 import numpy as np
 
+from ai.grouping.framing import estimate_whole_probabilities
 from ai.grouping.group_features import compute_group_features, sum_pairs
-from ai.grouping.pair_features import compute_pair_features, get_whole_probabilities
-from ai.grouping.parameters import GroupingParameters, apply_weights
-from ai.grouping.sequence import compute_sequence_statistics, score_sequence
+from ai.grouping.group_sizes import SizePrior
+from ai.grouping.initial_partitions import cluster_around_whole_views, split_into_runs
+from ai.grouping.pair_features import compute_pair_features
+from ai.grouping.parameters import GroupingParameters, Weights, apply_weights
+from ai.grouping.search import ScoreTerm, Solution, optimise_partition
+from ai.grouping.sequence import SequenceLikelihood
 from ai.grouping.times import score_time_gaps
 from ai.network.arrays import Array
 from ai.results import AnalysedPhoto
 
 
-class BatchModel:
-    def __init__(self, photos: Sequence[AnalysedPhoto], parameters: GroupingParameters) -> None:
-        analyses = [photo.analysis for photo in photos]
-        self.affinities = apply_weights(parameters.pair_weights, compute_pair_features(analyses))
-        self.time_scores = score_time_gaps([photo.captured_at for photo in photos])
-        self._whole_probabilities = get_whole_probabilities(analyses)
-        self._group_weights = parameters.group_weights
+@dataclass(frozen=True)
+class GroupLikelihood:
+    """The evidence that is a plain sum over the groups: appearance and capture times."""
+
+    affinities: Array
+    whole_probabilities: Array
+    time_scores: Array
+    group_weights: Weights
 
     def compute_statistics(self, groups: Array) -> Array:
-        features = compute_group_features(groups, self.affinities, self._whole_probabilities)
-        scores = apply_weights(self._group_weights, features) + sum_pairs(groups, self.time_scores)
-        return np.column_stack([scores, compute_sequence_statistics(groups, self._whole_probabilities)])
+        features = compute_group_features(groups, self.affinities, self.whole_probabilities)
+        return np.asarray(apply_weights(self.group_weights, features) + sum_pairs(groups, self.time_scores))
 
     def compute_score(self, totals: Array) -> Array:
-        return np.asarray(totals[..., 0] + score_sequence(totals[..., 1:]))
+        return totals
+
+
+def find_best_partition(photos: Sequence[AnalysedPhoto], parameters: GroupingParameters) -> Solution:
+    analyses = [photo.analysis for photo in photos]
+    whole_probabilities = estimate_whole_probabilities(analyses, parameters.framing_weights)
+    pair_features = compute_pair_features(analyses, whole_probabilities, parameters.descriptor_means)
+    affinities = apply_weights(parameters.pair_weights, pair_features)
+    time_scores = score_time_gaps([photo.captured_at for photo in photos])
+    terms: list[ScoreTerm] = [
+        GroupLikelihood(affinities, whole_probabilities, time_scores, parameters.group_weights),
+        SequenceLikelihood(whole_probabilities),
+        SizePrior(),
+    ]
+    return max(
+        optimise_partition(terms, split_into_runs(affinities + time_scores, whole_probabilities)),
+        optimise_partition(terms, cluster_around_whole_views(affinities, whole_probabilities)),
+        key=lambda solution: solution.score,
+    )

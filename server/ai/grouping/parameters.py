@@ -10,13 +10,21 @@ from ai.network.arrays import Array
 
 PARAMETERS_PATH = Path(__file__).with_name("parameters.json")
 
+Features = dict[str, Array]
+"""Arrays of one shape, by feature name."""
+
 Weights = dict[str, float]
 """The coefficients of a linear model, by feature name."""
 
+DescriptorMeans = dict[str, list[list[float]]]
+"""By descriptor name, its mean vector over whole views and its mean vector over close-ups."""
+
 
 class GroupingParameters(BaseModel):
+    framing_weights: Weights
     pair_weights: Weights
     group_weights: Weights
+    descriptor_means: DescriptorMeans
 
 
 @cache
@@ -24,5 +32,5 @@ def load_parameters() -> GroupingParameters:
     return GroupingParameters.model_validate_json(PARAMETERS_PATH.read_bytes())
 
 
-def apply_weights(weights: Weights, features: dict[str, Array]) -> Array:
+def apply_weights(weights: Weights, features: Features) -> Array:
     return np.asarray(sum(weights[name] * values for name, values in features.items()))

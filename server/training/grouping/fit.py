@@ -1,49 +1,102 @@
-"""Two logistic regressions: one on pairs of photos, and one on edits of the correct partitions."""
-
-from functools import partial
+"""Three logistic regressions: on photos, on pairs of photos, and on edits of the correct partitions."""
 
 import numpy as np
 import pandas as pd
+from scipy.optimize import minimize
+from scipy.special import logit
 from sklearn.linear_model import LogisticRegression
 
+from ai.analysis import PhotoAnalysis
+from ai.grouping.framing import compute_framing_features, estimate_whole_probabilities
 from ai.grouping.group_features import compute_group_features
-from ai.grouping.pair_features import compute_pair_features, get_whole_probabilities
-from ai.grouping.parameters import GroupingParameters, Weights, apply_weights
-from ai.grouping.search import create_partition, list_edits
+from ai.grouping.group_sizes import SizePrior
+from ai.grouping.pair_features import DESCRIPTOR_NAMES, compute_pair_features, compute_view_weights, stack_descriptors
+from ai.grouping.parameters import DescriptorMeans, GroupingParameters, Weights, apply_weights
+from ai.grouping.search import Edits, create_partition
 from ai.network.arrays import Array
+from ai.taxonomy import View
 from evaluation.arrangements import Batch
 
+INVERSE_REGULARISATION = 3
 STORED_DECIMALS = 3
 
 
+class TrainingBatch:
+    def __init__(self, batch: Batch, framing_weights: Weights, descriptor_means: DescriptorMeans) -> None:
+        analyses = [photo.analysis for photo in batch]
+        self._partition = create_partition(np.array([photo.garment_id for photo in batch]))
+        self._whole_probabilities = estimate_whole_probabilities(analyses, framing_weights)
+        self._pair_features = compute_pair_features(analyses, self._whole_probabilities, descriptor_means)
+
+    def list_pairs(self) -> pd.DataFrame:
+        matrices = self._pair_features | {"is_same_garment": self._partition.T @ self._partition}
+        return pd.DataFrame({name: matrix[np.triu_indices_from(matrix, 1)] for name, matrix in matrices.items()})
+
+    def list_edit_changes(self, pair_weights: Weights) -> pd.DataFrame:
+        """Return each edit's change to the group features of the correct partition."""
+        affinities = apply_weights(pair_weights, self._pair_features)
+
+        def tabulate_features(groups: Array) -> pd.DataFrame:
+            return pd.DataFrame(compute_group_features(groups, affinities, self._whole_probabilities))
+
+        changes = Edits(self._partition).compute_changes(lambda groups: tabulate_features(groups).to_numpy())
+        return pd.DataFrame(changes, columns=tabulate_features(self._partition).columns)
+
+    def list_prior_changes(self) -> Array:
+        prior = SizePrior()
+        totals = prior.compute_statistics(self._partition).sum(axis=0)
+        changes = Edits(self._partition).compute_changes(prior.compute_statistics)
+        return np.asarray(prior.compute_score(totals + changes) - prior.compute_score(totals))
+
+
 def fit_parameters(batches: list[Batch]) -> GroupingParameters:
-    pairs = pd.concat(map(_list_pairs, batches))
-    pair_weights = _fit_weights(pairs.drop(columns="is_same_garment"), pairs["is_same_garment"].to_numpy())
-    # Every edit of a correct partition must lower the score, and its reversal must raise it.
-    changes = pd.concat(_list_edit_changes(batch, pair_weights) for batch in batches)
-    group_weights = _fit_weights(pd.concat([changes, -changes]), np.repeat([False, True], len(changes)))
-    return GroupingParameters(pair_weights=pair_weights, group_weights=group_weights)
-
-
-def _list_pairs(batch: Batch) -> pd.DataFrame:
-    garment_ids = np.array([photo.garment_id for photo in batch])
-    matrices = compute_pair_features([photo.analysis for photo in batch])
-    matrices["is_same_garment"] = np.equal.outer(garment_ids, garment_ids)
-    return pd.DataFrame({name: matrix[np.triu_indices(len(batch), 1)] for name, matrix in matrices.items()})
-
-
-def _list_edit_changes(batch: Batch, pair_weights: Weights) -> pd.DataFrame:
-    analyses = [photo.analysis for photo in batch]
-    compute_features = partial(
-        compute_group_features,
-        affinities=apply_weights(pair_weights, compute_pair_features(analyses)),
-        whole_probabilities=get_whole_probabilities(analyses),
+    analyses = [photo.analysis for batch in batches for photo in batch]
+    is_whole = np.array([photo.view is View.WHOLE for batch in batches for photo in batch])
+    framing_weights = _fit_weights(pd.DataFrame(compute_framing_features(analyses)), is_whole)
+    descriptor_means = _compute_descriptor_means(analyses, framing_weights)
+    training_batches = [TrainingBatch(batch, framing_weights, descriptor_means) for batch in batches]
+    pair_weights = _fit_pair_weights(training_batches)
+    return GroupingParameters(
+        framing_weights=framing_weights,
+        pair_weights=pair_weights,
+        group_weights=_fit_group_weights(training_batches, pair_weights),
+        descriptor_means=descriptor_means,
     )
-    partition = create_partition(np.array([photo.garment_id for photo in batch]))
-    changes = list_edits(partition).compute_changes(lambda groups: pd.DataFrame(compute_features(groups)).to_numpy())
-    return pd.DataFrame(changes, columns=list(compute_features(partition)))
+
+
+def _compute_descriptor_means(analyses: list[PhotoAnalysis], framing_weights: Weights) -> DescriptorMeans:
+    view_weights = compute_view_weights(estimate_whole_probabilities(analyses, framing_weights))
+    view_weights /= view_weights.sum(axis=1, keepdims=True)
+    return {
+        name: (view_weights @ stack_descriptors(analyses, name)).round(STORED_DECIMALS).tolist()
+        for name in DESCRIPTOR_NAMES
+    }
+
+
+def _fit_pair_weights(batches: list[TrainingBatch]) -> Weights:
+    pairs = pd.concat(batch.list_pairs() for batch in batches)
+    is_same_garment = pairs.pop("is_same_garment").to_numpy()
+    weights = _fit_weights(pairs, is_same_garment)
+    # Without the prior odds, which depend on the batch's size, the model gives a log-likelihood ratio.
+    return weights | {"bias": round(weights["bias"] - logit(is_same_garment.mean()), STORED_DECIMALS)}
+
+
+def _fit_group_weights(batches: list[TrainingBatch], pair_weights: Weights) -> Weights:
+    """Fit the weights so that every edit of a correct partition lowers its score, the size prior included."""
+    changes = pd.concat(batch.list_edit_changes(pair_weights) for batch in batches)
+    prior_changes = np.concatenate([batch.list_prior_changes() for batch in batches])
+
+    def compute_loss(coefficients: Array) -> float:
+        gains = changes.to_numpy() @ coefficients + prior_changes
+        return float(np.logaddexp(0, gains).sum() + coefficients @ coefficients / (2 * INVERSE_REGULARISATION))
+
+    return _name_coefficients(changes, minimize(compute_loss, np.zeros(len(changes.columns))).x)
 
 
 def _fit_weights(features: pd.DataFrame, targets: Array) -> Weights:
-    regression = LogisticRegression(fit_intercept=False, solver="newton-cholesky").fit(features, targets)
-    return dict(zip(features.columns, regression.coef_[0].round(STORED_DECIMALS).tolist(), strict=True))
+    regression = LogisticRegression(C=INVERSE_REGULARISATION, fit_intercept=False, solver="newton-cholesky")
+    return _name_coefficients(features, regression.fit(features, targets).coef_[0])
+
+
+def _name_coefficients(features: pd.DataFrame, coefficients: Array) -> Weights:
+    return dict(zip(features.columns, coefficients.round(STORED_DECIMALS).tolist(), strict=True))
