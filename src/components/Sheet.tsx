@@ -16,6 +16,8 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
 const MAX_HEIGHT_RATIO = 0.85;
+/** Without these, the sheet's pan gesture takes horizontal drags from sliders and chip rows on Android. */
+const PAN_THRESHOLDS: [number, number] = [-10, 10];
 
 export const IsInSheetContext = createContext(false);
 
@@ -63,6 +65,8 @@ export function Sheet({ isOpen, onClose, title, children }: Props): ReactElement
       ref={modalRef}
       onDismiss={handleDismiss}
       accessible={false}
+      activeOffsetY={PAN_THRESHOLDS}
+      failOffsetX={PAN_THRESHOLDS}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
