@@ -26,7 +26,12 @@ def classify_appearance(analyses: Sequence[PhotoAnalysis]) -> Appearance:
     category, _ = _select_label([garment.category_probabilities for garment in garments], category_weights)
     colour, _ = _select_label([garment.colour_probabilities for garment in garments], fabric_weights)
     pattern, probability = _select_label([garment.pattern_probabilities for garment in garments], fabric_weights)
-    return Appearance(category, colour, pattern if probability >= MIN_PATTERN_PROBABILITY else None)
+    has_only_labels = all(garment.view is View.LABEL for garment in garments)
+    return Appearance(
+        category=None if has_only_labels else category,
+        colour=colour,
+        pattern=pattern if probability >= MIN_PATTERN_PROBABILITY else None,
+    )
 
 
 def _weigh_photo(garment: GarmentAnalysis, view_weights: Mapping[View, float]) -> float:

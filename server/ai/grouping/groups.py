@@ -12,6 +12,8 @@ from ai.results import AnalysedPhoto, PhotoGroup
 
 # A group is uncertain when another partition is at least e^-3, or 5 %, as probable.
 MIN_CERTAIN_MARGIN = 3.0
+# A second order gives two similar garments a second chance to be neighbours, so it has to fit clearly better.
+MIN_TIME_ORDER_GAIN = 5.0
 
 
 def group_photos(photos: Sequence[AnalysedPhoto], parameters: GroupingParameters | None = None) -> list[PhotoGroup]:
@@ -19,12 +21,20 @@ def group_photos(photos: Sequence[AnalysedPhoto], parameters: GroupingParameters
     garment_indexes = [index for index, photo in enumerate(photos) if photo.analysis.garment.has_garment]
     groups = [PhotoGroup([index], is_uncertain=True) for index in range(len(photos)) if index not in garment_indexes]
     if garment_indexes:
-        # The seller may have picked the photos garment by garment, or in no order at all.
-        time_order = sort_by_time([photos[index].captured_at for index in garment_indexes])
-        orders = np.unique([garment_indexes, np.take(garment_indexes, time_order)], axis=0)
-        results = [_group_in_order(photos, order, parameters or load_parameters()) for order in orders.tolist()]
-        groups += max(results, key=lambda result: result[0])[1]
+        groups += _group_garment_photos(photos, garment_indexes, parameters or load_parameters())
     return sorted(groups, key=lambda group: min(group.photo_indexes))
+
+
+def _group_garment_photos(
+    photos: Sequence[AnalysedPhoto], picked_order: list[int], parameters: GroupingParameters
+) -> list[PhotoGroup]:
+    """A seller who picks the photos in no order has usually still taken them garment by garment."""
+    score, groups = _group_in_order(photos, picked_order, parameters)
+    time_order = [picked_order[rank] for rank in sort_by_time([photos[index].captured_at for index in picked_order])]
+    if time_order == picked_order:
+        return groups
+    time_order_score, time_order_groups = _group_in_order(photos, time_order, parameters)
+    return time_order_groups if time_order_score > score + MIN_TIME_ORDER_GAIN else groups
 
 
 def _group_in_order(

@@ -17,9 +17,11 @@ MAX_TIME_SCORE = 3.0
 
 
 def sort_by_time(times: Sequence[datetime | None]) -> list[int]:
-    """Return the indexes in the order of capture. A photo without a time keeps its position."""
-    timed_indexes = (index for _, index in _list_timestamps(times))
-    return [index if time is None else next(timed_indexes) for index, time in enumerate(times)]
+    """Return the indexes in the order of capture. A photo without a time stays behind its predecessor."""
+    timestamps = [-np.inf]
+    for time in times:
+        timestamps.append(timestamps[-1] if time is None else time.timestamp())
+    return sorted(range(len(times)), key=lambda index: timestamps[index + 1])
 
 
 def score_time_gaps(times: Sequence[datetime | None]) -> Array:

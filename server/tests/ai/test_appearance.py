@@ -1,0 +1,36 @@
+import pytest
+
+from ai.appearance import classify_appearance
+from ai.results import Appearance
+from ai.taxonomy import Category, Colour, Pattern, View
+from tests.support.analyses import create_analysis, create_probabilities
+
+
+@pytest.mark.parametrize("photo_count", [0, 2])
+def test_item_without_a_garment_has_empty_fields(photo_count):
+    assert classify_appearance([create_analysis(has_garment=False)] * photo_count) == Appearance()
+
+
+def test_one_whole_view_outweighs_the_colour_of_several_close_ups():
+    whole_view = create_analysis(colour_probabilities=create_probabilities(Colour.BLACK))
+    label = create_analysis(View.LABEL, colour_probabilities=create_probabilities(Colour.GREY))
+
+    assert classify_appearance([label, label, label, whole_view]).colour is Colour.BLACK
+
+
+def test_confident_whole_view_decides_the_category():
+    front = create_analysis(category_probabilities=create_probabilities(Category.SHIRT, 0.9))
+    back = create_analysis(category_probabilities=create_probabilities(Category.SWEATER, 0.4))
+
+    assert classify_appearance([back, front]).category is Category.SHIRT
+
+
+def test_label_alone_gives_no_category():
+    assert classify_appearance([create_analysis(View.LABEL)]).category is None
+
+
+@pytest.mark.parametrize(("probability", "expected"), [(0.9, Pattern.STRIPED), (0.5, None)])
+def test_pattern_is_stated_only_when_it_is_probable(probability, expected):
+    analysis = create_analysis(pattern_probabilities=create_probabilities(Pattern.STRIPED, probability))
+
+    assert classify_appearance([analysis]).pattern is expected
