@@ -1,6 +1,6 @@
 import type { BrowserContext, Page, Route } from '@playwright/test';
 
-import { getAuthorizationHeaders, readData, type ApiClient } from '../src/services/api/client';
+import { getAuthorizationHeaders, readData } from '../src/services/api/client';
 import {
   createReadyItem,
   enterPairingCode,
@@ -10,6 +10,7 @@ import {
   test,
 } from './support/extension';
 import { expect } from './support/fixtures';
+import { fetchItem, JUMPER_PHOTOS } from './support/items';
 import { getButton } from './support/locators';
 import { signIn } from './support/signIn';
 import { API_URL, MARKETPLACE_URL } from './support/stack';
@@ -41,10 +42,6 @@ function pauseRequest(computer: BrowserContext, url: string) {
   return new Promise<Route>((resolve) => void computer.route(url, resolve, { times: 1 }));
 }
 
-function getItem(api: ApiClient, id: string) {
-  return readData(api.GET('/items/{id}', { params: { path: { id } } }));
-}
-
 test('Pairing code expires', async ({ page, seller, apiToken, computer }) => {
   const code = await readCodeFromApp(page, seller.email);
   const headers = getAuthorizationHeaders(apiToken);
@@ -67,7 +64,7 @@ test('From pairing to a saved draft, with the popup closed on the way', async ({
   computer,
   marketplace,
 }) => {
-  const item = await createReadyItem(api, JUMPER, ['01-jumper-front.jpg', '02-jumper-back.jpg', '03-jumper-label.jpg']);
+  const item = await createReadyItem(api, JUMPER, JUMPER_PHOTOS);
   const code = await readCodeFromApp(page, seller.email);
   await signInToWebsite(computer, seller.marketplaceLogin);
   // The seller last visited the website over an hour ago.
@@ -83,7 +80,7 @@ test('From pairing to a saved draft, with the popup closed on the way', async ({
   await popup.close();
   await pausedUpload.continue();
 
-  await expect.poll(() => getItem(api, item.id)).toMatchObject({ status: 'pushed' });
+  await expect.poll(() => fetchItem(api, item)).toMatchObject({ status: 'pushed' });
   expect(await readData(api.GET('/quota'))).toMatchObject({ remaining: 2 });
   expect(await marketplace.getState()).toMatchObject({
     publishCallCount: 0,
@@ -91,7 +88,7 @@ test('From pairing to a saved draft, with the popup closed on the way', async ({
     requestLog: expect.not.arrayContaining([expect.stringContaining('PUT')]),
     drafts: [
       {
-        id: (await getItem(api, item.id)).marketplaceDraftId,
+        id: (await fetchItem(api, item)).marketplaceDraftId,
         title: JUMPER.title,
         description: 'Warm and <b>soft</b>.\n\n#wool',
         priceCents: 1250,
@@ -114,7 +111,7 @@ test('The extension asks for the website sign-in before it reserves a listing', 
   await getButton(popup, 'Save as draft').click();
 
   await expect(popup.getByRole('alert')).toHaveText('Sign in to Loopstall in this browser first.');
-  expect(await getItem(api, item.id)).toMatchObject({ status: 'ready' });
+  expect(await fetchItem(api, item)).toMatchObject({ status: 'ready' });
 });
 
 test.describe('The extension, signed in to the website,', () => {
@@ -131,7 +128,7 @@ test.describe('The extension, signed in to the website,', () => {
 
     await getButton(popup, 'Save as draft').click();
     await expect(popup.getByRole('alert')).toHaveText('Confirm your phone number.');
-    expect(await getItem(api, item.id)).toMatchObject({ status: 'pushFailed' });
+    expect(await fetchItem(api, item)).toMatchObject({ status: 'pushFailed' });
 
     await marketplace.injectFault('emptyDraft');
     await marketplace.injectFault('lostResponse');
@@ -150,7 +147,7 @@ test.describe('The extension, signed in to the website,', () => {
 
     await popup.reload();
 
-    await expect.poll(() => getItem(api, item.id)).toMatchObject({ status: 'pushed' });
+    await expect.poll(() => fetchItem(api, item)).toMatchObject({ status: 'pushed' });
     expect((await marketplace.getState()).drafts).toHaveLength(1);
   });
 

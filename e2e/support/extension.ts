@@ -1,15 +1,16 @@
 import { execSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { chromium, type BrowserContext, type Page } from '@playwright/test';
 
-import { getEnvironment, ROOT_DIRECTORY, SAMPLE_PHOTO_DIRECTORY } from '../../dev/stack/stack';
+import { getEnvironment, ROOT_DIRECTORY } from '../../dev/stack/stack';
 import { readData, type ApiClient } from '../../src/services/api/client';
 import type { Schemas } from '../../src/services/api/types';
 import { launchOptions } from './browser';
 import { expect, test as baseTest } from './fixtures';
+import { createReadyItems } from './items';
 import { MARKETPLACE_URL, stack } from './stack';
 
 /** `computer` is the seller's desktop browser, with the built extension installed. */
@@ -77,33 +78,8 @@ export async function createReadyItem(
   edits: Schemas['PatchedItemEditRequest'] = {},
   fileNames = ['01-jumper-front.jpg'],
 ) {
-  const batchId = crypto.randomUUID();
-  const itemId = crypto.randomUUID();
-  const batchParams = { path: { id: batchId } };
-  const itemParams = { path: { id: itemId } };
-  await readData(api.POST('/batches', { body: { id: batchId } }));
-
-  const photoIds = [];
-  for (const [order, fileName] of fileNames.entries()) {
-    const body = { file: new Blob([readFileSync(path.join(SAMPLE_PHOTO_DIRECTORY, fileName))]), batchId, order };
-    const form = new FormData();
-    for (const [name, value] of Object.entries(body)) form.append(name, value instanceof Blob ? value : String(value));
-    const params = { path: { id: crypto.randomUUID() } };
-    photoIds.push((await readData(api.PUT('/photos/{id}', { params, body, bodySerializer: () => form }))).id);
-  }
-
-  await readData(api.POST('/batches/{id}/group', { params: batchParams }));
-  await expect
-    .poll(() => readData(api.GET('/batches/{id}', { params: batchParams })))
-    .toMatchObject({ status: 'grouped' });
-  await readData(
-    api.PUT('/batches/{id}/groups', { params: batchParams, body: { groups: [{ id: itemId, photoIds }] } }),
-  );
-  await readData(
-    api.POST('/batches/{id}/generate', { params: batchParams, body: { itemIds: [itemId], department: 'women' } }),
-  );
-  await expect.poll(() => readData(api.GET('/items/{id}', { params: itemParams }))).toMatchObject({ status: 'ready' });
-
+  const [item] = await createReadyItems(api, [fileNames]);
+  const params = { path: { id: item.id } };
   // With the studio off, no pending photo can delay a push.
-  return readData(api.PATCH('/items/{id}', { params: itemParams, body: { isStudioEnabled: false, ...edits } }));
+  return readData(api.PATCH('/items/{id}', { params, body: { isStudioEnabled: false, ...edits } }));
 }
