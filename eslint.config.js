@@ -44,6 +44,6 @@ module.exports = defineConfig(
       '@typescript-eslint/unbound-method': 'off',
     },
   },
-  // Playwright's fixtures take a callback named `use`, which is not React's hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures must destructure their first argument, and their `use` callback is not React's hook.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
 );
