@@ -77,6 +77,8 @@ def find_shares(block: Block) -> Iterator[Share]:
 def _is_fibre_first(rows: list[list[Token]]) -> bool:
     """Tell whether most rows read "cotton 95%" and not "95% cotton"."""
     value_rows = [[token.value for token in row if isinstance(token.value, int | str)] for row in rows]
+    # The label as a whole breaks the tie between rows that wrap.
+    value_rows.append(list(chain(*value_rows)))
     return sum(isinstance(values[-1], int) - isinstance(values[0], int) for values in value_rows if values) > 0
 
 

@@ -4,11 +4,11 @@ import cmath
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
-from itertools import combinations
 from statistics import median
 
 from ai.analysis import PhotoAnalysis, TextLine
-from ai.labels.vocabulary import fold_text
+from ai.labels.vocabulary import CARE_PATTERN, ORIGIN_PATTERN, fold_text
+from ai.ocr.clustering import group_neighbours
 from ai.results import Reading, Region, Value
 from ai.taxonomy import View
 
@@ -64,6 +64,11 @@ class Block:
     def median_line_height(self) -> float:
         return median(line.height for line in self.lines)
 
+    @cached_property
+    def has_label_text(self) -> bool:
+        """The block says what only labels say, so it is no print, whatever view its photo seems to be."""
+        return bool(ORIGIN_PATTERN.search(self.folded_text) or CARE_PATTERN.search(self.folded_text))
+
     @property
     def photo_side(self) -> int:
         return max(self.photo.width, self.photo.height)
@@ -89,7 +94,7 @@ def find_blocks(analyses: Sequence[PhotoAnalysis]) -> list[Block]:
     return [
         Block(photo_index, analysis, _arrange_rows(lines))
         for photo_index, analysis in enumerate(analyses)
-        for lines in _group_neighbours([_convert_line(line) for line in analysis.text_lines])
+        for lines in group_neighbours([_convert_line(line) for line in analysis.text_lines], _are_neighbours)
     ]
 
 
@@ -102,15 +107,6 @@ def _convert_line(line: TextLine) -> Line:
     width, angle = cmath.polar(top_right - top_left)
     centre = (top_left + bottom_right) / 2
     return Line(line.text, line.score, centre, cmath.rect(1, angle), width, abs(bottom_right - top_right))
-
-
-def _group_neighbours(lines: list[Line]) -> list[list[Line]]:
-    groups = {line: [line] for line in lines}
-    for first, second in combinations(lines, 2):
-        if groups[first] is not groups[second] and _are_neighbours(first, second):
-            merged_group = groups[first] + groups[second]
-            groups.update(dict.fromkeys(merged_group, merged_group))
-    return [group for line, group in groups.items() if line is group[0]]
 
 
 def _are_neighbours(first: Line, second: Line) -> bool:

@@ -69,4 +69,5 @@ INSTRUCTIONS = WordList(
 DESCRIPTORS = WordList(_VOCABULARY["descriptors"])
 PLACES = WordList(_VOCABULARY["places"])
 SLOGAN_WORDS = frozenset(_VOCABULARY["slogans"].split())
+CARE_PATTERN = re.compile(r"\b(wash|lav[ae][rg]|wasch|bleach|tumble|dry ?clean)|\d ?%")
 ORIGIN_PATTERN = re.compile(r"\b(made ?in|fabriquee? ?(en|au|a)|hecho ?en|fabricado ?(en|em|na|no)|fait ?(en|au))")

@@ -11,6 +11,8 @@ from numpy.typing import NDArray
 
 UNIT_CORNERS = np.array([(-0.5, -0.5), (0.5, -0.5), (0.5, 0.5), (-0.5, 0.5)])
 MIN_COVERED_RATIO = 0.6
+# Bounds the memory of a large crop. This many samples along a pixel's side prevent aliasing.
+MAX_OVERSAMPLING = 3.5
 # A larger gain turns the noise of plain fabric into strokes.
 MAX_CONTRAST_GAIN = 3.0
 # A slight blur joins the threads of woven letters into strokes.
@@ -91,10 +93,11 @@ def enclose_boxes(boxes: list[Box], angle: float) -> Box:
 
 def crop_box(pixels: MatLike, box: Box, size: tuple[int, int], blur_pixels: float = WEAVE_BLUR_PIXELS) -> MatLike:
     """Return the content of `box`, upright, resized to `size` (width, height) and with its contrast stretched."""
-    transform = np.column_stack([*box.axes, box.corners[0]])
-    native_size = (math.ceil(box.width), math.ceil(box.height))
+    sampling_step = max(1.0, box.height / size[1] / MAX_OVERSAMPLING)
+    transform = np.column_stack([*(box.axes * sampling_step), box.corners[0]])
+    sampled_size = (math.ceil(box.width / sampling_step), math.ceil(box.height / sampling_step))
     flags = cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP
-    crop = cv2.warpAffine(pixels, transform, native_size, flags=flags, borderMode=cv2.BORDER_REPLICATE)
+    crop = cv2.warpAffine(pixels, transform, sampled_size, flags=flags, borderMode=cv2.BORDER_REPLICATE)
     crop = cv2.resize(crop, size, interpolation=cv2.INTER_AREA if size[1] < box.height else cv2.INTER_CUBIC)
     if blur_pixels:
         crop = cv2.GaussianBlur(crop, (0, 0), blur_pixels)

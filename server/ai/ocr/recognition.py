@@ -25,10 +25,10 @@ MIN_LINE_ELONGATION = 1.8
 MAX_NAME_ELONGATION = 7.0
 # Shorter texts, such as "XS", also read well upside down.
 MIN_WORD_LENGTH = 3
-MIN_COLUMN_ELONGATION = 1.3
+CELLS_PER_COLUMN_WIDTH = 1.25
 CELL_COUNTS = range(2, 9)
 # What the model sees in patterns and stitches: punctuation, one character that no size uses, or a repeated one.
-NOISE_PATTERN = re.compile(r"[^\w&]*|[^\d&SMLGPDFEWTsml]|(.)\1\1+")
+NOISE_PATTERN = re.compile(r"[^\w&]*|[^02-9&SMLGPDFEWTsml]|(.)\1\1+")
 
 
 @dataclass(frozen=True)
@@ -89,8 +89,8 @@ class LineRecogniser:
         """Return the legible text of `box`: one line, or the cells of a table's column."""
         lines = [self._recognise_best(_list_directions(box, label_angle), MIN_UPRIGHT_SCORE)]
         column = box.align_with(label_angle)
-        cell_count = len(lines[0].text)
-        if column.height > MIN_COLUMN_ELONGATION * column.width and cell_count in CELL_COUNTS and not lines[0].is_word:
+        cell_count = max(len(lines[0].text), round(CELLS_PER_COLUMN_WIDTH * column.height / column.width))
+        if column.height > MIN_LINE_ELONGATION * column.width and cell_count in CELL_COUNTS and not lines[0].is_word:
             # Read sideways, a column of single letters gives wrong characters, but the right number of them.
             lines = [self._recognise_box(cell) for cell in column.split_rows(cell_count)]
         lines = [self._verify_line(line) for line in lines if line.score >= MIN_VERIFIED_SCORE]

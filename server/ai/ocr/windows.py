@@ -1,16 +1,14 @@
 """Chooses the parts of a photo in which to detect text again, deskewed and enlarged."""
 
 import math
-from itertools import combinations
 from statistics import median
 
-from scipy.cluster.hierarchy import DisjointSet
-
 from ai.ocr.boxes import Box, enclose_boxes
+from ai.ocr.clustering import group_neighbours
 from ai.ocr.detection import Detection
 
 # Lengths are in pixels of the detector's input, so that they suit photos of any resolution.
-CLUSTER_MARGIN_PIXELS = 14
+MAX_CLUSTER_GAP_PIXELS = 28
 MIN_WINDOW_MARGIN_PIXELS = 30
 # A size tab is sewn this far from the brand's name.
 WINDOW_MARGIN_LINE_HEIGHTS = 2.2
@@ -24,13 +22,14 @@ MAX_WINDOW_PIXEL_COUNT = 448 * 448
 
 def cluster_detections(detections: list[Detection], overview_scale: float) -> list[list[Detection]]:
     """Group the lines of each label, with the most text-like group first. A weak detection stays alone."""
-    margin = CLUSTER_MARGIN_PIXELS / overview_scale
-    clusters = DisjointSet(range(len(detections)))
-    boxes = {index: item.box.add_margin(margin) for index, item in enumerate(detections) if not item.is_weak}
-    for first, second in combinations(boxes, 2):
-        if not clusters.connected(first, second) and boxes[first].compute_overlap_area(boxes[second]) > 0:
-            clusters.merge(first, second)
-    groups = [[detections[index] for index in sorted(indexes)] for indexes in clusters.subsets()]
+    max_gap = MAX_CLUSTER_GAP_PIXELS / overview_scale
+
+    def are_neighbours(first: Detection, second: Detection) -> bool:
+        if first.is_weak or second.is_weak:
+            return False
+        return first.box.add_margin(max_gap).compute_overlap_area(second.box) > 0
+
+    groups = group_neighbours(detections, are_neighbours)
     return sorted(groups, key=lambda group: sum(detection.text_likeness for detection in group), reverse=True)
 
 

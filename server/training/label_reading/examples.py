@@ -13,6 +13,7 @@ from ai.labels.brands.selection import Candidate, find_candidates
 from ai.labels.layout import find_blocks
 from ai.normalization import normalize_key
 from ai.results import Fibres
+from evaluation.seller_photos import load_garments
 
 MIN_SPELLING_SIMILARITY = 90
 
@@ -38,35 +39,30 @@ class Example:
 
     def find_brand_candidates(self, is_brand_listed: bool) -> list[Candidate]:
         """Find the candidates with the whole lexicon, or as if the lexicon lacked this garment's brand."""
-        lexicon = load_lexicon() if is_brand_listed else ReducedLexicon(self.expected)
+        lexicon = load_lexicon() if is_brand_listed else ReducedLexicon(self.expected.brands)
         return find_candidates(find_blocks(self.analyses), lexicon)
 
 
 class ReducedLexicon(Lexicon):
-    """The lexicon without one garment's brand, its ranges and its other spellings."""
+    """A view of the lexicon without one garment's brand, its ranges and its other spellings."""
 
-    def __init__(self, expected: ExpectedValues) -> None:
-        super().__init__(load_lexicon().brand_by_key)
-        self._removed_keys = list(map(normalize_key, expected.brands))
-
-    def _is_removed(self, name: str) -> bool:
-        key = normalize_key(name)
-        return any(
-            removed in key or fuzz.ratio(removed, key) >= MIN_SPELLING_SIMILARITY for removed in self._removed_keys
-        )
+    def __init__(self, removed_names: list[str]) -> None:
+        self._removed_keys = list(map(normalize_key, removed_names))
 
     def find_exact(self, key: str) -> Brand | None:
-        brand = super().find_exact(key)
-        return None if brand and self._is_removed(brand.name) else brand
+        brand = load_lexicon().find_exact(key)
+        return None if brand and self._is_removed(brand) else brand
 
     def find_similar(self, key: str) -> list[tuple[Brand, int]]:
-        return [(brand, distance) for brand, distance in super().find_similar(key) if not self._is_removed(brand.name)]
+        return [(brand, edits) for brand, edits in load_lexicon().find_similar(key) if not self._is_removed(brand)]
+
+    def _is_removed(self, brand: Brand) -> bool:
+        key = normalize_key(brand.name)
+        return any(other in key or fuzz.ratio(other, key) >= MIN_SPELLING_SIMILARITY for other in self._removed_keys)
 
 
-def load_examples(photo_set_directory: Path, analysis_directory: Path) -> Iterator[Example]:
-    """Yield the garments of `garments.json`, with the stored analysis of each photo."""
-    for garment in json.loads((photo_set_directory / "garments.json").read_text(encoding="utf-8")):
-        paths = [analysis_directory / f"{photo['file']}.json" for photo in garment["photos"]]
-        analyses = [PhotoAnalysis.model_validate_json(path.read_bytes()) for path in paths]
-        expected = ExpectedValues(garment["brand"] or [], garment["size"] or [], garment["fibres"] or {})
-        yield Example(garment["id"], garment["seller"], analyses, expected)
+def load_examples(data_directory: Path, cache_directory: Path) -> Iterator[Example]:
+    records = json.loads((data_directory / "garments.json").read_text(encoding="utf-8"))
+    for record, garment in zip(records, load_garments(data_directory, cache_directory), strict=True):
+        expected = ExpectedValues(record["brand"] or [], record["size"] or [], record["fibres"] or {})
+        yield Example(record["id"], record["seller"], [photo.analysis for photo in garment.photos], expected)

@@ -1,10 +1,8 @@
 """Fits the weights of the brand model on simulated labels and on real garments."""
 
-import argparse
 import json
 from collections.abc import Iterable
 from dataclasses import dataclass
-from pathlib import Path
 
 import numpy as np
 from scipy.optimize import minimize
@@ -12,15 +10,16 @@ from sklearn.feature_extraction import DictVectorizer
 
 from ai.labels.brands.features import Features
 from ai.labels.brands.selection import WEIGHTS_PATH, Weights
+from evaluation.seller_photos import create_argument_parser
 from training.label_reading.examples import Example, load_examples
 from training.label_reading.synthetic.simulated_ocr import simulate_examples
 
-SIMULATED_GARMENT_COUNT = 9000
+SIMULATED_GARMENT_COUNT = 5000
 LISTED_SEED, UNLISTED_SEED = 1, 2
 # About this share of real garments have a brand that the lexicon lacks.
 UNLISTED_BRAND_RATIO = 0.35
 REAL_SAMPLE_WEIGHT = 8.0
-L2_PENALTY = 1.0
+L2_PENALTY = 2.0
 
 
 @dataclass(frozen=True)
@@ -74,11 +73,8 @@ def fit_weights(samples: list[Sample]) -> Weights:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("photo_set_directory", type=Path, help="holds garments.json and photos/")
-    parser.add_argument("analysis_directory", type=Path, help="caches the analysis of each photo")
-    arguments = parser.parse_args()
-    examples = load_examples(arguments.photo_set_directory, arguments.analysis_directory)
+    arguments = create_argument_parser(__doc__).parse_args()
+    examples = load_examples(arguments.data_directory, arguments.cache_directory)
     weights = fit_weights(create_simulated_samples() + create_real_samples(examples))
     WEIGHTS_PATH.write_text(json.dumps(weights, indent=2) + "\n", encoding="utf-8")
 

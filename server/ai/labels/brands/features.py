@@ -25,6 +25,7 @@ Features = dict[str, float]
 # Two readings with this similarity are of the same printed text.
 MIN_VARIANT_SIMILARITY = 75
 MIN_CONTAINED_KEY_LENGTH = 4
+MIN_SIZE_SCORE = 0.85
 CONNECTIVES = frozenset(["&", "+", "and", "by", "de", "for", "of", "the"])
 # The lines of one name differ less in height than a name and its tagline.
 MIN_SAME_FONT_HEIGHT_RATIO = 0.75
@@ -66,7 +67,7 @@ def _describe_text(mention: Mention) -> Features:
         "place_ratio": max(PLACES.compute_coverage(mention.text), PLACES.compute_coverage("".join(words[-2:]))),
         "has_slogan_word": any(word in SLOGAN_WORDS for word in words),
         "has_size_line": any(map(is_size_line, mention.lines)),
-        "has_code_punctuation": any(sign in join_text(mention.lines) for sign in ":#%/,"),
+        "has_code_punctuation": any(sign in join_text(mention.lines) for sign in ":#%/,$€£"),
         "has_other_name_word": any(key.isalpha() and key not in FILLER_WORDS for key in other_keys),
         "has_other_instruction": INSTRUCTIONS.compute_coverage(" ".join(mention.other_words)) > 0,
         "other_word_count": _rescale(len(other_keys), 0, 4),
@@ -76,7 +77,6 @@ def _describe_text(mention: Mention) -> Features:
 def _describe_lexicon_match(mention: Mention) -> Features:
     return {
         "popularity": mention.brand.popularity if mention.brand else 0.0,
-        "high_popularity": _rescale(mention.brand.popularity, 0.45, 0.8) if mention.brand else 0.0,
         "edit_ratio": _rescale(mention.edit_distance / len(mention.text_key), 0, 0.25),
         "is_cut_off": mention.edit_distance > 0 and mention.text_key in mention.key,
     }
@@ -93,7 +93,6 @@ def _describe_layout(mention: Mention) -> Features:
         "is_multiline": len(mention.lines) > 1,
         "font_difference": _rescale(height_ratio, 0.9, 0.6),
         "has_same_font_neighbour": any(_is_same_font(line, other) for line in mention.lines for other in other_names),
-        "has_name_above": any(mention.lines[0].get_offset(line.centre).imag < 0 for line in other_names),
         "other_name_count": _rescale(len(other_names), 0, 5),
     }
 
@@ -101,7 +100,7 @@ def _describe_layout(mention: Mention) -> Features:
 @lru_cache(maxsize=CACHE_SIZE)
 def _is_name_line(line: Line) -> bool:
     coverage = sum(word_list.compute_coverage(line.text) for word_list in (INSTRUCTIONS, DESCRIPTORS, PLACES))
-    is_place = normalize_key(line.text) in PLACES.words
+    is_place = normalize_key(line.text) in PLACES.words or ORIGIN_PATTERN.search(line.text.casefold())
     return sum(map(str.isalpha, line.text)) > 2 and coverage < 0.5 and not is_place and not is_size_line(line)
 
 
@@ -119,10 +118,15 @@ def _describe_block(mention: Mention) -> Features:
         "whole_view": block.get_view_probability(View.WHOLE),
         "largeness": (1 - label_probability) * _rescale(photo_ratio, 0.015, 0.05),
         "smallness": _rescale(photo_ratio, 0.025, 0.005),
-        "block_has_size": any(is_size_line(line) for line in block.lines if line not in mention.lines),
-        "block_has_origin": bool(ORIGIN_PATTERN.search(block.folded_text)),
+        "block_has_size": _has_size_nearby(mention),
+        "block_has_label_text": block.has_label_text,
         "block_line_count": _rescale(len(block.lines), 4, 16),
     }
+
+
+def _has_size_nearby(mention: Mention) -> bool:
+    other_lines = [line for line in mention.block.lines if line not in mention.lines]
+    return any(is_size_line(line) and line.score >= MIN_SIZE_SCORE for line in other_lines)
 
 
 def _describe_agreement(mention: Mention, mentions: list[Mention], blocks: list[Block]) -> Features:
@@ -131,10 +135,12 @@ def _describe_agreement(mention: Mention, mentions: list[Mention], blocks: list[
     rivals = [other for other in mentions if other.key != key]
     listed_rivals = [other for other in rivals if other.brand and len(other.key) >= MIN_CONTAINED_KEY_LENGTH]
     overlapping_rivals = [other for other in listed_rivals if set(other.lines) & set(mention.lines)]
+    print_likelihood = max(map(_get_print_likelihood, [mention, *variants]))
     domains = [normalize_key(name) for block in blocks for name in WEB_ADDRESS_PATTERN.findall(block.folded_text)]
     return {
         "photo_count": _rescale(len({other.block.photo_index for other in variants}), 1, 3),
-        "is_printed_outside": max(map(_get_print_likelihood, [mention, *variants])),
+        "is_print": print_likelihood,
+        "is_logo_print": print_likelihood * (_rescale(mention.brand.popularity, 0.3, 0.55) if mention.brand else 0.0),
         "is_read_twice": any(other.text_key == key and other.lines[0] not in mention.lines for other in variants),
         "is_misread_twice": mention.edit_distance > 0
         and any(other.text_key == mention.text_key and other.block is not mention.block for other in variants),
@@ -145,7 +151,6 @@ def _describe_agreement(mention: Mention, mentions: list[Mention], blocks: list[
         "has_longer_variant": any(key in other.text_key != key and len(other.lines) == 1 for other in variants),
         "has_web_address": any(domain == key or (len(key) > 3 and key in domain) for domain in domains),
         "is_inside_listed_name": any(mention.text_key in other.text_key != mention.text_key for other in listed_rivals),
-        "overlapping_popularity": max(map(_get_standalone_popularity, overlapping_rivals), default=0.0),
         "similar_name_length": max(
             (
                 _rescale(len(other.key) / other.edit_distance, 3, 10)
@@ -159,14 +164,7 @@ def _describe_agreement(mention: Mention, mentions: list[Mention], blocks: list[
 
 def _get_print_likelihood(mention: Mention) -> float:
     """In a whole view, a label's text is tiny."""
+    if mention.block.has_label_text or _has_size_nearby(mention):
+        return 0.0
     size = _rescale(mention.height / mention.block.photo_side, 0.012, 0.03)
     return size * mention.block.get_view_probability(View.WHOLE)
-
-
-def _get_standalone_popularity(mention: Mention) -> float:
-    return mention.brand.popularity if mention.brand and not mention.other_words else 0.0
-
-
-def are_related(first: Mention, second: Mention) -> bool:
-    """Tell whether one name contains the other, as "Polo Ralph Lauren" does "Ralph Lauren"."""
-    return first.key in second.key or second.key in first.key

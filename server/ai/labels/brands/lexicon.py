@@ -5,13 +5,14 @@ import math
 from collections import Counter
 from collections.abc import Mapping
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
+from itertools import chain, groupby
 
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 from wordfreq import get_frequency_dict
 
-from ai.labels.vocabulary import DATA_DIRECTORY
+from ai.labels.vocabulary import CACHE_SIZE, DATA_DIRECTORY
 
 LEXICON_PATH = DATA_DIRECTORY / "brands.csv"
 WORD_LANGUAGES = ("en", "fr", "es", "de", "it", "pt")
@@ -31,7 +32,7 @@ class Brand:
 class Lexicon:
     def __init__(self, brand_by_key: Mapping[str, Brand]) -> None:
         self.brand_by_key = brand_by_key
-        self._keys = list(brand_by_key)
+        self._keys_by_length = {length: list(keys) for length, keys in groupby(sorted(brand_by_key, key=len), key=len)}
 
     def find_exact(self, key: str) -> Brand | None:
         return self.brand_by_key.get(key)
@@ -41,7 +42,9 @@ class Lexicon:
         if len(key) < MIN_MISREAD_KEY_LENGTH:
             return []
         max_distance = 1 + (len(key) - MIN_MISREAD_KEY_LENGTH) // LETTERS_PER_MISREADING
-        matches = process.extract(key, self._keys, scorer=Levenshtein.distance, score_cutoff=max_distance)
+        lengths = range(len(key) - max_distance, len(key) + max_distance + 1)
+        keys = list(chain.from_iterable(self._keys_by_length.get(length, []) for length in lengths))
+        matches = process.extract(key, keys, scorer=Levenshtein.distance, score_cutoff=max_distance)
         return [(self.brand_by_key[match], int(distance)) for match, distance, _ in matches if distance > 0]
 
 
@@ -51,12 +54,14 @@ def load_lexicon() -> Lexicon:
         return Lexicon({row["key"]: Brand(row["name"], float(row["popularity"])) for row in csv.DictReader(file)})
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def get_zipf_frequency(word: str) -> float:
     """Return log10 of the word's occurrences in a billion words of its commonest language, or 0 below 3."""
     frequency = max(get_frequency_dict(language, "small").get(word, 0.0) for language in WORD_LANGUAGES)
     return math.log10(frequency) + 9 if frequency else 0.0
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def is_word_fragment(text: str) -> bool:
     """Tell whether `text` is no word, but the start or end of one: what a fold leaves of a name."""
     return not get_zipf_frequency(text) and (f" {text}" in _join_common_words() or f"{text} " in _join_common_words())

@@ -8,7 +8,7 @@ from functools import cached_property
 from ai.labels.brands.lexicon import Brand, Lexicon
 from ai.labels.layout import Block, Line, join_text
 from ai.labels.sizes.tokens import LETTER_BY_WORD, is_size_line
-from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, PLACES
+from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, ORIGIN_PATTERN, PLACES, fold_text
 from ai.normalization import normalize_key
 
 MAX_NAME_LINE_COUNT = 3
@@ -121,4 +121,9 @@ def find_name_end(words: list[str]) -> int:
 
 def _may_be_name(text: str) -> bool:
     has_enough_letters = sum(map(str.isalpha, text)) >= MIN_UNLISTED_LETTER_COUNT
-    return has_enough_letters and INSTRUCTIONS.compute_coverage(text) <= MAX_UNLISTED_INSTRUCTION_COVERAGE
+    is_origin = ORIGIN_PATTERN.search(fold_text(text))
+    return (
+        has_enough_letters
+        and not is_origin
+        and INSTRUCTIONS.compute_coverage(text) <= MAX_UNLISTED_INSTRUCTION_COVERAGE
+    )

@@ -5,7 +5,7 @@ import math
 from collections import defaultdict
 from functools import cache
 
-from ai.labels.brands.features import Features, are_related, compute_features
+from ai.labels.brands.features import Features, compute_features
 from ai.labels.brands.lexicon import Lexicon, load_lexicon
 from ai.labels.brands.mentions import Mention, find_mentions
 from ai.labels.layout import Block
@@ -16,8 +16,8 @@ Weights = dict[str, float]
 Candidate = tuple[Mention, Features]
 
 WEIGHTS_PATH = DATA_DIRECTORY / "brand_weights.json"
-# A wrong brand costs a seller about twice as much as an empty field.
-MIN_CERTAIN_PROBABILITY = 0.65
+# A wrong brand costs a seller more than an empty field.
+MIN_CERTAIN_PROBABILITY = 0.6
 MIN_SUGGESTION_PROBABILITY = 0.15
 
 
@@ -54,7 +54,10 @@ def choose_brand(candidates: list[Candidate], weights: Weights) -> Reading[str] 
 
 
 def _supports_name(mention: Mention, best: Mention) -> bool:
-    return mention.stem == best.stem or bool(mention.brand and best.brand and are_related(mention, best))
+    """Tell whether `mention` is the name of `best`, a listed range or parent of it, or a cut-off reading of it."""
+    is_related = bool(mention.brand and best.brand) and (mention.key in best.key or best.key in mention.key)
+    is_cut_off = mention.block is not best.block and mention.text_key in best.key
+    return mention.stem == best.stem or is_related or is_cut_off
 
 
 def _add_match_terms(mention: Mention, features: Features) -> Features:

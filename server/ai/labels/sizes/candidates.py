@@ -39,6 +39,7 @@ class SizeCandidate:
     header: Token | None
     is_alone: bool
     """The token's line holds nothing but size tokens."""
+    is_beside_table: bool
 
     @property
     def system(self) -> str | None:
@@ -79,7 +80,7 @@ def find_size_candidates(block: Block) -> Iterator[SizeCandidate]:
             header = _find_inline_header(tokens, index)
             if is_alone and header is None:
                 header = _find_table_header(token, table_headers)
-            candidate = SizeCandidate(block, token, header, is_alone)
+            candidate = SizeCandidate(block, token, header, is_alone, is_beside_table=len(table_headers) > 1)
             if token.kind is not Kind.NUMBER or _is_plausible_number(candidate):
                 yield candidate
 

@@ -6,6 +6,7 @@ from collections import Counter
 from ai.labels.layout import Block
 from ai.labels.sizes.candidates import SizeCandidate, find_size_candidates
 from ai.labels.sizes.tokens import SYSTEMS, Kind
+from ai.labels.vocabulary import CARE_PATTERN
 from ai.normalization import normalize_key
 from ai.results import Reading
 from ai.taxonomy import View
@@ -33,11 +34,11 @@ MIN_PROMINENT_HEIGHT_RATIO = 1.2
 MAX_WHOLE_VIEW_HEIGHT_RATIO = 0.03
 # Alone, these are more often a seam, an eyelet or the dry-cleaning symbol than a size.
 AMBIGUOUS_TEXTS = frozenset(["0", "1", "11", "p"])
+UNMISTAKABLE_SYSTEM_WORDS = frozenset(["eu", "eur", "uk", "us", "usa"])
 WASH_TEMPERATURES = frozenset(["30", "40", "50", "60"])
-CARE_PATTERN = re.compile(r"wash|lav[aeo]|wasch|iron|bleach|dry|%")
 WORD_PATTERN = re.compile(r"[^\W\d_]{3}|\w[&.]\w|^[A-Z]{2}$")
 # Sizes that are unmistakable at the end of a line with other words.
-TRAILING_SIZE_PATTERN = re.compile(r"\b(X{1,3}[SL]|[2-5]XL|S/P|M/M|L/G)(/\w+)*$")
+TRAILING_SIZE_PATTERN = re.compile(r"\b(X{1,3}[SL]|[2-5]XL|S/P|M/M|L[/I]G)(/\w+)*$")
 
 
 def read_size(blocks: list[Block]) -> Reading[str] | None:
@@ -50,21 +51,23 @@ def read_size(blocks: list[Block]) -> Reading[str] | None:
     finalists = [candidate for candidate in finalists if _get_rank(candidate) == best_rank]
     votes = Counter[str]()
     for candidate in finalists:
-        # Noise and the remains of a covered size are short, so a longer text has more votes.
-        votes[candidate.value] += len(candidate.token.text)
+        votes[candidate.value] += _count_votes(candidate)
     best = max(finalists, key=lambda candidate: (votes[candidate.value], candidate.token.line.height))
     has_majority = votes[best.value] > votes.total() / 2
     return best.block.create_reading(best.value, bool(reliable_candidates) and has_majority, [best.token.line])
 
 
-def _get_rank(candidate: SizeCandidate) -> tuple[bool, int, int, bool]:
-    system_rank = SYSTEMS.index(candidate.system) if candidate.system else len(SYSTEMS)
-    return (
-        not _has_context(candidate),
-        KIND_PREFERENCE.index(candidate.token.kind),
-        system_rank,
-        candidate.header is None,
-    )
+def _get_rank(candidate: SizeCandidate) -> tuple[bool, int, int]:
+    """Candidates of one rank should agree. Numbers differ between systems, so each system has its own rank."""
+    system_rank = 0
+    if candidate.token.kind is Kind.NUMBER:
+        system_rank = SYSTEMS.index(candidate.system) if candidate.system else len(SYSTEMS) + (candidate.header is None)
+    return not _has_context(candidate), KIND_PREFERENCE.index(candidate.token.kind), system_rank
+
+
+def _count_votes(candidate: SizeCandidate) -> int:
+    """Noise and the remains of a covered size are short and have no header. The preferred system breaks a tie."""
+    return 2 * (len(candidate.token.text) + _has_clear_header(candidate)) + (candidate.system == SYSTEMS[0])
 
 
 def _has_clear_header(candidate: SizeCandidate) -> bool:
@@ -72,9 +75,11 @@ def _has_clear_header(candidate: SizeCandidate) -> bool:
     header = candidate.header
     if header is None:
         return False
-    if len(header.text) == 1 and candidate.token.kind is not Kind.NUMBER:
-        return False
-    return candidate.is_alone or header.kind is Kind.KEYWORD or candidate.system in ("EU", "UK", "US")
+    if header.kind is Kind.KEYWORD:
+        return True
+    if candidate.token.kind is Kind.NUMBER:
+        return candidate.is_alone or header.text in UNMISTAKABLE_SYSTEM_WORDS
+    return candidate.is_alone and len(header.text) > 1
 
 
 def _has_context(candidate: SizeCandidate) -> bool:
@@ -91,14 +96,22 @@ def _is_on_label(candidate: SizeCandidate) -> bool:
     if _has_clear_header(candidate) or token.kind is Kind.ONE_SIZE:
         return candidate.system != "other"
     view = block.photo.garment.view
-    is_print = view is View.WHOLE and line.height > MAX_WHOLE_VIEW_HEIGHT_RATIO * block.photo_side
-    if is_print or line.height < MIN_LINE_HEIGHT_PIXELS or normalize_key(line.text) in AMBIGUOUS_TEXTS:
+    if _is_print(candidate) or line.height < MIN_LINE_HEIGHT_PIXELS or normalize_key(line.text) in AMBIGUOUS_TEXTS:
+        return False
+    if token.kind is Kind.NUMBER and line.score < MIN_CERTAIN_SCORE:
         return False
     if candidate.is_alone:
         return _has_context(candidate) or view is View.LABEL
     if token.kind is Kind.WAIST_LENGTH:
         return "l" in token.text
     return token.kind is Kind.LETTER and bool(TRAILING_SIZE_PATTERN.search(line.text))
+
+
+def _is_print(candidate: SizeCandidate) -> bool:
+    block, token = candidate.block, candidate.token
+    is_number_or_initial = token.kind is not Kind.LETTER or len(token.line.text) == 1
+    is_large = token.line.height > MAX_WHOLE_VIEW_HEIGHT_RATIO * block.photo_side
+    return is_number_or_initial and is_large and block.photo.garment.view is View.WHOLE and not block.has_label_text
 
 
 def _is_reliable(candidate: SizeCandidate) -> bool:
@@ -109,7 +122,7 @@ def _is_reliable(candidate: SizeCandidate) -> bool:
         return False
     if not is_bare_number:
         return True
-    if token.text in WASH_TEMPERATURES and CARE_PATTERN.search(block.folded_text):
+    if candidate.is_beside_table or (token.text in WASH_TEMPERATURES and CARE_PATTERN.search(block.folded_text)):
         return False
     if len(token.text) == 1 and (block.photo.garment.view is View.WHOLE or not _has_context(candidate)):
         return False

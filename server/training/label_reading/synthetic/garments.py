@@ -17,6 +17,23 @@ from training.label_reading.synthetic.sizes import generate_size
 
 # The most popular brand is drawn this many times as often as the least popular.
 POPULARITY_WEIGHT_RANGE = 400
+MIN_LOGO_POPULARITY = 0.25
+HANG_TAG_GROUPS = ("model_names", "codes", "colours")
+EVENT_PROBABILITIES = {
+    "slogan": 0.17,
+    "background_text": 0.08,
+    "brand_label": 0.8,
+    "tagline": 0.45,
+    "size": 0.8,
+    "separate_size_label": 0.3,
+    "origin": 0.55,
+    "composition": 0.4,
+    "care_label": 0.15,
+    "brand_on_care_label": 0.25,
+    "web_address": 0.15,
+    "hang_tag": 0.15,
+    "brand_in_whole_view": 0.3,
+}
 
 
 @dataclass(frozen=True)
@@ -27,32 +44,40 @@ class SyntheticGarment:
 
 def generate_garment(random: Random, has_rare_brand: bool) -> SyntheticGarment:
     brand = _choose_brand(random, has_rare_brand)
-    name_rows, tagline_rows, brands = _print_name(random, brand.name) if random.random() < 0.85 else ([], [], [])
-    size_rows, sizes = generate_size(random) if random.random() < 0.8 else ([], [])
-    fibre_rows, fibres = generate_composition(random) if random.random() < 0.45 else ([], {})
-    origin_rows = choose_phrase(random, "origins", random.uniform(0.7, 1.0)) if random.random() < 0.55 else []
-    neck_rows = name_rows + tagline_rows + size_rows + origin_rows
-    printings = [_photograph_label(random, neck_rows)]
-    if fibres or random.random() < 0.2:
-        heading_rows = [Row(row.cells, random.uniform(1, 1.5)) for row in name_rows] if random.random() < 0.3 else []
-        printings.append(_photograph_label(random, heading_rows + fibre_rows + _generate_care(random, brands)))
-    if brands and random.random() < 0.15:
-        model_rows = choose_phrase(random, "model_names", random.uniform(1, 2))
-        parts = random.sample(
-            [model_rows, name_rows, choose_phrase(random, "codes"), choose_phrase(random, "colours")], 3
-        )
-        printings.append(_photograph_label(random, [row for part in parts for row in part]))
-    if random.random() < 0.35:
+    name_rows, tagline_rows, brands = _print_name(random, brand.name)
+    has_logo = random.random() < (brand.popularity - MIN_LOGO_POPULARITY) / 2
+    printings = _photograph_print(random, name_rows) if has_logo else []
+    if not has_logo and _occurs(random, "slogan"):
+        printings += _photograph_print(random, choose_phrase(random, "slogans", 2))
+    if _occurs(random, "background_text"):
+        printings.append(Printing(choose_phrase(random, "backgrounds"), View.WHOLE, random.uniform(12, 40), 0))
+    if not _occurs(random, "brand_label"):
+        name_rows, tagline_rows, brands = [], [], brands if has_logo else []
+    size_rows, sizes = generate_size(random) if _occurs(random, "size") else ([], [])
+    fibre_rows, fibres = generate_composition(random) if _occurs(random, "composition") else ([], {})
+    origin_rows = choose_phrase(random, "origins", random.uniform(0.7, 1.0)) if _occurs(random, "origin") else []
+    labels = [name_rows + tagline_rows + size_rows + origin_rows]
+    if _occurs(random, "separate_size_label"):
+        labels = [name_rows + tagline_rows, size_rows + origin_rows]
+    if fibres or _occurs(random, "care_label"):
+        heading_rows = [Row(row.cells, 1.3) for row in name_rows] if _occurs(random, "brand_on_care_label") else []
+        labels.append(heading_rows + fibre_rows + _generate_care(random, brands))
+    if name_rows and _occurs(random, "hang_tag"):
+        parts = [name_rows, *(choose_phrase(random, group, random.uniform(1, 1.5)) for group in HANG_TAG_GROUPS)]
+        labels.append([row for part in random.sample(parts, len(parts) - 1) for row in part])
+    printings += [_photograph_label(random, rows) for rows in labels if rows]
+    if name_rows and _occurs(random, "brand_in_whole_view"):
         printings.append(Printing(name_rows, View.WHOLE, random.uniform(6, 14), random.gauss(0, 0.1)))
-    if random.random() < 0.35:
-        print_rows = (
-            name_rows if brands and random.random() < brand.popularity - 0.3 else choose_phrase(random, "slogans", 2)
-        )
-        for view in random.sample([View.WHOLE, View.WHOLE, View.DETAIL], random.randint(1, 2)):
-            printings.append(Printing(print_rows, view, random.uniform(18, 90), random.gauss(0, 0.1)))
-    return SyntheticGarment(
-        [printing for printing in printings if printing.rows], ExpectedValues(brands, sizes, fibres)
-    )
+    return SyntheticGarment(printings, ExpectedValues(brands, sizes, fibres))
+
+
+def _occurs(random: Random, event: str) -> bool:
+    return random.random() < EVENT_PROBABILITIES[event]
+
+
+def _photograph_print(random: Random, rows: list[Row]) -> list[Printing]:
+    views = random.sample([View.WHOLE, View.WHOLE, View.DETAIL], random.randint(1, 2))
+    return [Printing(rows, view, random.uniform(18, 90), random.gauss(0, 0.1)) for view in views]
 
 
 @cache
@@ -76,7 +101,7 @@ def _print_name(random: Random, name: str) -> tuple[list[Row], list[Row], list[s
         second_height = height * random.choice((1, 1, random.uniform(0.5, 1.4)))
         name_rows = [Row([" ".join(words[:index])], height), Row([" ".join(words[index:])], second_height)]
     accepted_names = [name, " ".join(words[: find_name_end(words)]) or name]
-    if random.random() < 0.55:
+    if not _occurs(random, "tagline"):
         return name_rows, [], accepted_names
     tagline_rows = choose_phrase(random, "taglines", height * random.uniform(0.35, 0.75))
     full_name = f"{name} {tagline_rows[0].cells[0]}"
@@ -87,7 +112,7 @@ def _print_name(random: Random, name: str) -> tuple[list[Row], list[Row], list[s
 def _generate_care(random: Random, brands: list[str]) -> list[Row]:
     groups = ["care"] * random.randint(1, 5) + ["origins"] * random.randint(0, 1) + ["codes"] * random.randint(0, 3)
     rows = [row for group in groups for row in choose_phrase(random, group)]
-    if brands and random.random() < 0.15:
+    if brands and _occurs(random, "web_address"):
         rows.append(Row([f"www.{normalize_key(brands[0])}.com"]))
     return rows
 

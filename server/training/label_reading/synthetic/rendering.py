@@ -1,6 +1,7 @@
 """Renders a synthetic label as a photo: on fabric, folded, rotated, unevenly lit and blurred."""
 
 import math
+from collections.abc import Iterator
 from pathlib import Path
 from random import Random
 
@@ -8,8 +9,12 @@ import cv2
 import numpy as np
 from PIL import Image, ImageDraw, ImageFont
 
+from ai.ocr.reader import TextReader
 from ai.taxonomy import View
+from training.label_reading.examples import Example
+from training.label_reading.synthetic.garments import generate_garment
 from training.label_reading.synthetic.printing import PHOTO_CENTRE, PHOTO_HEIGHT, PHOTO_WIDTH, Printing
+from training.label_reading.synthetic.simulated_ocr import SYNTHETIC_SELLER, create_analysis
 
 PHOTO_SIZE = (PHOTO_WIDTH, PHOTO_HEIGHT)
 FONT_SIZE_LINE_HEIGHTS = 0.8
@@ -21,6 +26,18 @@ GROUND_AND_INK_COLOURS = (
     ("midnightblue", "goldenrod"),
     ("wheat", "darkred"),
 )
+
+
+def render_examples(count: int, seed: int, font_paths: list[Path]) -> Iterator[Example]:
+    """Yield synthetic garments whose photos the real OCR has read."""
+    random, reader = Random(seed), TextReader()
+    for index in range(count):
+        garment = generate_garment(random, has_rare_brand=False)
+        analyses = [
+            create_analysis(random, reader.read_lines(render_printing(random, printing, font_paths)), printing.view)
+            for printing in garment.printings
+        ]
+        yield Example(f"rendered-{index}", SYNTHETIC_SELLER, analyses, garment.expected)
 
 
 def render_printing(random: Random, printing: Printing, font_paths: list[Path]) -> Image.Image:

@@ -9,6 +9,8 @@ FRENCH_LETTERS = ("TP", "P", "M", "G", "TG", "TTG")
 SPANISH_LETTERS = ("ECH", "CH", "M", "G", "EG", "EEG")
 SIZE_WORDS = ("X-SMALL", "SMALL", "Medium", "LARGE", "X-Large", "XX-LARGE")
 KEYWORDS = ("SIZE", "Size:", "TAILLE", "Talla", "TG.", "Gr.", "Tam.", "Maat")
+FIRST_CLOTHING_SIZES = {"eu": 34, "fr": 36, "uk": 6, "us": 2, "mex": 24, "waist": 26}
+FIRST_SHOE_SIZES = {"shoe_eu": 39, "shoe_uk": 6, "shoe_us": 7, "shoe_cm": 25}
 # Each layout has its accepted values. "|" separates rows or values, and ";" the cells of a row.
 LAYOUTS = (
     *[("{letter}", "{letter}")] * 8,
@@ -64,8 +66,8 @@ def generate_size(random: Random) -> tuple[list[Row], list[str]]:
         "next_age": age + 1,
         "height": 86 + 6 * age,
     }
-    values |= {name: first + 2 * step for name, first in dict(eu=34, fr=36, uk=6, us=2, mex=24, waist=26).items()}
-    values |= {name: first + step for name, first in dict(shoe_eu=39, shoe_uk=6, shoe_us=7, shoe_cm=25).items()}
+    values |= {name: first + 2 * step for name, first in FIRST_CLOTHING_SIZES.items()}
+    values |= {name: first + step for name, first in FIRST_SHOE_SIZES.items()}
     text, accepted_values = (template.format(**values) for template in random.choice(LAYOUTS))
     relative_height = 1.0 if ";" in text else random.uniform(0.9, 1.8)
     return [Row(row.split(";"), relative_height) for row in text.split("|")], accepted_values.split("|")

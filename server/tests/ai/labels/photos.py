@@ -1,0 +1,30 @@
+from ai.analysis import GarmentAnalysis, PhotoAnalysis, TextLine
+from ai.taxonomy import View
+
+
+def create_photo(*rows, view=View.LABEL):
+    """Return a 1500x2000 photo with centred rows from y=800. A row is a text or (text, height); ";" separates cells."""
+    lines, top = [], 800
+    for row in rows:
+        text, height = (row, 50) if isinstance(row, str) else row
+        cells = text.split(";")
+        for index, cell in enumerate(cells):
+            centre, half_width = 750 + 150 * (index - (len(cells) - 1) / 2), len(cell) * height / 4
+            left, right, bottom = centre - half_width, centre + half_width, top + height
+            corners = [(left, top), (right, top), (right, bottom), (left, bottom)]
+            lines.append(TextLine(text=cell, score=0.99, corners=corners))
+        top += height + 5
+    garment = GarmentAnalysis.model_construct(view_probabilities=dict.fromkeys(View, 0.05) | {view: 0.9})
+    return PhotoAnalysis(width=1500, height=2000, text_lines=lines, garment=garment)
+
+
+def rotate_upside_down(photo):
+    lines = [
+        line.model_copy(update={"corners": [(photo.width - x, photo.height - y) for x, y in line.corners]})
+        for line in reversed(photo.text_lines)
+    ]
+    return photo.model_copy(update={"text_lines": lines})
+
+
+def get_filled_value(reading):
+    return reading.value if reading and reading.is_certain else None

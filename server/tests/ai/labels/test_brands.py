@@ -1,0 +1,64 @@
+import pytest
+
+from ai.labels.readings import read_labels
+from ai.taxonomy import View
+from tests.ai.labels.photos import create_photo, get_filled_value
+
+
+def create_neck_label(*name_rows):
+    return create_photo(*[(row, 110) if isinstance(row, str) else row for row in name_rows], "M", "MADE IN PORTUGAL")
+
+
+@pytest.mark.parametrize(
+    ("name_rows", "expected"),
+    [
+        pytest.param(["LEVIS"], "Levi's", id="lexicon spelling"),
+        pytest.param(["MNG"], "Mango", id="alias"),
+        pytest.param(["RIVERISLAND"], "River Island", id="joined"),
+        pytest.param(["BERSHKR"], "Bershka", id="one misread letter"),
+        pytest.param(["THE", "NORTH", "FACE"], "The North Face", id="three lines"),
+        pytest.param(["MARLOWEN"], "Marlowen", id="unlisted"),
+        pytest.param(["MARLOWEN", ("PARIS", 50)], "Marlowen", id="city below"),
+        pytest.param(["MARLOWEN", ("made to wander", 45)], "Marlowen", id="tagline below"),
+        pytest.param(["HOLLIS", "VERDANT"], "Hollis Verdant", id="unlisted on two lines"),
+        pytest.param(["MANGO HARBOUR"], "Mango Harbour", id="listed word in a longer name"),
+    ],
+)
+def test_brand_is_read_from_a_neck_label(name_rows, expected):
+    assert get_filled_value(read_labels([create_neck_label(*name_rows)]).brand) == expected
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        ["DRY CLEAN", "ONLY"],
+        ["KEEP AWAY FROM FIRE"],
+        ["MADE IN", "BANGLADESH"],
+        [("FASHION", 110), "S"],
+        ["100% COTTON", "Lavar con colores similares", "RN 12345"],
+    ],
+)
+def test_label_without_a_name_gives_no_brand(rows):
+    assert get_filled_value(read_labels([create_photo(*rows)]).brand) is None
+
+
+def test_slogan_print_is_no_brand():
+    photo = create_photo(("WANDERLUST", 140), view=View.WHOLE)
+
+    assert get_filled_value(read_labels([photo, photo]).brand) is None
+
+
+def test_logo_print_of_a_popular_brand_is_read():
+    assert get_filled_value(read_labels([create_photo(("adidas", 140), view=View.WHOLE)]).brand) == "adidas"
+
+
+def test_unlisted_name_on_a_label_outranks_a_listed_print():
+    photos = [create_photo(("METALLICA", 140), view=View.WHOLE), create_neck_label("MARLOWEN")]
+
+    assert read_labels(photos).brand.value == "Marlowen"
+
+
+def test_web_address_on_a_care_label_names_the_brand():
+    photo = create_photo("100% COTTON", "MACHINE WASH", "www.pullandbear.com")
+
+    assert get_filled_value(read_labels([photo]).brand) == "Pull & Bear"

@@ -1,0 +1,16 @@
+import pytest
+
+from training.label_reading.lexicon import build_lexicon
+
+
+def create_row(name, listing_count):
+    return {"brand": name, "listing_count": str(listing_count), "catalogue_item_count": "0", "is_shop_chain": "0"}
+
+
+def test_most_listed_spelling_names_the_brand():
+    assert build_lexicon([create_row("levis", 5), create_row("Levi's", 5000)])["levis"].name == "Levi's"
+
+
+@pytest.mark.parametrize("name", ["Vintage", "Made in Italy", "sans marque"])
+def test_value_that_names_no_brand_is_dropped(name):
+    assert build_lexicon([create_row(name, 5000)]) == build_lexicon([])
