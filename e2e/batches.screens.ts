@@ -47,7 +47,7 @@ test('From Home to Generate', async ({ app }) => {
 
   await getButton(app, 'Item 1, photo 2').click();
   await captureScreen(app, 'batches/grouping-photo-actions');
-  await getButton(app, 'View full screen').click();
+  await getButton(app, /View full screen/).click();
   await captureScreen(app, 'batches/grouping-viewer');
   await app.keyboard.press('Escape');
 
@@ -142,6 +142,7 @@ test.describe(() => {
     await captureEnlarged(app, 'batches/picker-empty-small');
 
     await pickPhotos(app, getSamplePhotos(6), 'Aus der Galerie wählen');
+    await expect(getVisibleText(app, '6 von 6 Fotos hochgeladen')).toBeVisible();
     await captureEnlarged(app, 'batches/picker-small');
 
     await getButton(app, 'Fotos gruppieren').click();

@@ -18,20 +18,25 @@ function deleteFiles(pathPrefix: string): Promise<void> {
   return fileStore('readwrite', (store) => promisifyRequest(store.delete(range)));
 }
 
+async function fetchBlob(uri: string): Promise<Blob> {
+  const response = await fetch(uri);
+  return response.blob();
+}
+
 async function encodeVariant(source: Blob, variant: LocalVariant): Promise<Blob> {
   const bitmap = await createImageBitmap(source);
   const { width, height } = getVariantSize(bitmap, variant);
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  // toBlob would wait for idle time, which takes seconds while a spinner runs.
+  return fetchBlob(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
 }
 
 /** Keeps the files in IndexedDB, so that the upload queue survives a reload. */
 export const previewPhotoFiles: PhotoFiles = {
   async importPhoto(key, pickedUri) {
-    const response = await fetch(pickedUri);
-    await set(getPath(key, 'imported'), await response.blob(), fileStore);
+    await set(getPath(key, 'imported'), await fetchBlob(pickedUri), fileStore);
   },
 
   async resizePhoto(key) {

@@ -15,7 +15,7 @@ async function readCaptureTime(uri: string): Promise<string | null> {
 
 /** expo-image-picker opens the browser's file chooser, but reads no EXIF data there. */
 export const previewPhotoPicker: PhotoPicker = {
-  isAccessDenied: (source) => Promise.resolve(isDenied(source)),
+  getAccess: (source) => Promise.resolve(isDenied(source) ? 'denied' : 'granted'),
   requestAccess: (source) => Promise.resolve(!isDenied(source)),
   async pickPhotos(source, limit) {
     const photos = await photoPicker.pickPhotos(source, limit);

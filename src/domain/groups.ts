@@ -24,6 +24,14 @@ export function hasSamePhotos(first: Group, second: Group): boolean {
   return first.photoIds.length === second.photoIds.length && first.photoIds.every((id) => second.photoIds.includes(id));
 }
 
+/** Returns every other group. The two beside `group` come first, because most misplaced photos belong to them. */
+export function listTargetGroups(groups: Group[], group: Group): Group[] {
+  const groupIndex = groups.indexOf(group);
+  const adjacentGroups = groups.filter((_, index) => Math.abs(index - groupIndex) === 1);
+  const distantGroups = groups.filter((_, index) => Math.abs(index - groupIndex) > 1);
+  return [...adjacentGroups, ...distantGroups];
+}
+
 /** Drops the groups that this leaves empty. */
 function filterPhotos(groups: Group[], shouldKeep: (photoId: string) => boolean): Group[] {
   return groups

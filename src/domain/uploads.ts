@@ -44,9 +44,9 @@ export function filterByStatus(uploads: Upload[], status: UploadStatus): Upload[
   return uploads.filter(({ state }) => state.status === status);
 }
 
-/** Counts the photos that the server has or may still accept. */
-export function countUsablePhotos(uploads: Upload[]): number {
-  return uploads.length - filterByStatus(uploads, 'refused').length;
+/** Returns the uploads that the server has or may still accept. */
+export function filterUsable(uploads: Upload[]): Upload[] {
+  return uploads.filter(({ state }) => state.status !== 'refused');
 }
 
 /** A removed photo counts towards the server's limits until it is deleted, and an item keeps photos in arrival order. */

@@ -36,7 +36,6 @@ export const DraggablePhoto = memo(function DraggablePhoto({
   const drag = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId(`drag-${photoId}`)
         .activateAfterLongPress(DRAG_DELAY_MS)
         .onStart(({ absoluteX, absoluteY }) => {
           pointer.set({ x: absoluteX, y: absoluteY });
@@ -48,7 +47,7 @@ export const DraggablePhoto = memo(function DraggablePhoto({
   );
 
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
+    <GestureDetector gesture={drag}>
       <Touchable aria-label={label} onPress={() => onPress(photoId)}>
         <View style={[styles.photo, isDragged && styles.dragged]}>
           <PhotoThumbnail photoId={photoId} size="100%">

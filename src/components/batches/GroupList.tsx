@@ -62,6 +62,7 @@ export function GroupList({
       <ScrollView
         {...dropTargets.scrollViewProps}
         testID="group-list"
+        scrollEnabled={!drag.draggedPhotoId}
         style={disabled && styles.disabled}
         contentContainerStyle={styles.list}
       >

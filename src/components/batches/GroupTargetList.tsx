@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canAddPhotos, movePhotos, type Group } from '../../domain/groups';
+import { canAddPhotos, listTargetGroups, movePhotos, type Group } from '../../domain/groups';
 import { AppText } from '../AppText';
 import { Column } from '../Layout';
 import { OptionRow } from '../OptionRow';
@@ -28,13 +28,12 @@ export function GroupTargetList({ groups, group, prompt, photoIds, onChange, chi
     <Column gap="sm">
       <AppText color="secondaryText">{prompt}</AppText>
       {children}
-      {groups.map((target, index) => {
-        if (target.id === group.id) return null;
+      {listTargetGroups(groups, group).map((target) => {
         const hasCapacity = canAddPhotos(target, photoIds.length);
         return (
           <OptionRow
             key={target.id}
-            label={t('itemName', { number: index + 1 })}
+            label={t('itemName', { number: groups.indexOf(target) + 1 })}
             description={hasCapacity ? t('photoCount', { count: target.photoIds.length }) : t('errors:api.itemFull')}
             disabled={!hasCapacity}
             onPress={() => onChange(movePhotos(groups, photoIds, target.id))}

@@ -41,8 +41,13 @@ export function PhotoActions({ photoId, onView, ...actionProps }: Props): ReactE
 
   return (
     <Column gap="sm">
-      <PhotoThumbnail photoId={photoId} size="100%" aspectRatio={16 / 9} />
-      <MenuRow icon="expand-outline" label={t('actions.view')} onPress={() => onView(photoIndex)} />
+      <OptionRow
+        label={t('actions.view')}
+        description={t('actions.viewDescription')}
+        onPress={() => onView(photoIndex)}
+      >
+        <PhotoThumbnail photoId={photoId} size={72} aspectRatio={3 / 4} />
+      </OptionRow>
       {photoIndex > 0 && (
         <MenuRow
           icon="star-outline"

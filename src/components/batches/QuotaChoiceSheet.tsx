@@ -74,7 +74,7 @@ export function QuotaChoiceSheet({ groups, limit, onGenerate, onOpenPlans, isOpe
 }
 
 const useStyles = defineStyles(({ colors, radii, spacing }) => ({
-  grid: { flexWrap: 'wrap', margin: -spacing.xs },
+  grid: { flexWrap: 'wrap', marginHorizontal: -spacing.xs, marginBottom: spacing.xs },
   cell: { width: '25%', padding: 2 },
   frame: { padding: 3, borderRadius: radii.sm },
   selectedFrame: { backgroundColor: colors.primary },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countUsablePhotos, filterByStatus, isUploadPending, type Upload } from '../../domain/uploads';
+import { filterByStatus, filterUsable, isUploadPending, type Upload } from '../../domain/uploads';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { removeUpload, retryFailedUploads } from '../../store/batches/uploadActions';
 import { AppText } from '../AppText';
@@ -22,7 +22,7 @@ export function UploadBar({ uploads, isSubmitting, onSubmit }: Props): ReactElem
   const isOnline = useIsOnline();
   const failedUploads = filterByStatus(uploads, 'failed');
   const uploadedCount = filterByStatus(uploads, 'uploaded').length;
-  const usableCount = countUsablePhotos(uploads);
+  const usableCount = filterUsable(uploads).length;
   const hasPendingUploads = uploads.some(isUploadPending);
   const progress = t('picker.progress', { done: uploadedCount, count: usableCount });
 

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
-import { filterByStatus } from '../../domain/uploads';
+import { filterByStatus, filterUsable } from '../../domain/uploads';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getBatchStage, getResumeRoute, type BatchStage, type RecentBatch } from '../../store/batches/recentBatches';
@@ -35,7 +36,7 @@ const STAGE_APPEARANCES: Record<BatchStage, { tone: Tone; icon: IconName }> = {
 };
 
 function getTitle(batch: RecentBatch, t: TFunction<['home', 'batches']>): string {
-  if (batch.kind === 'local') return t('batches:photoCount', { count: batch.uploads.length });
+  if (batch.kind === 'local') return t('batches:photoCount', { count: filterUsable(batch.uploads).length });
   const { itemCount, itemCounts, photoCount } = batch.summary;
   const photoText = t('batches:photoCount', { count: photoCount });
   if (itemCount === 0) return photoText;
@@ -50,8 +51,13 @@ interface Props {
   onDelete: (batch: RecentBatch) => void;
 }
 
+/** The list builds a new `batch` object whenever any upload progresses. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return shallow(previous.batch, next.batch) && previous.onDelete === next.onDelete;
+}
+
 /** A press resumes the batch at its current step. */
-export function BatchCard({ batch, onDelete }: Props): ReactElement {
+export const BatchCard = memo(function BatchCard({ batch, onDelete }: Props): ReactElement {
   const { t } = useTranslation(['home', 'batches']);
   const navigation = useNavigation();
   const date = useFormatters().formatDateTime(batch.createdAt);
@@ -75,7 +81,7 @@ export function BatchCard({ batch, onDelete }: Props): ReactElement {
           <ProgressBar
             label={stageLabel}
             value={filterByStatus(batch.uploads, 'uploaded').length}
-            max={batch.uploads.length}
+            max={filterUsable(batch.uploads).length}
           />
         )}
       </Card>
@@ -91,7 +97,7 @@ export function BatchCard({ batch, onDelete }: Props): ReactElement {
       </View>
     </View>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   texts: { marginRight: MIN_TOUCH_SIZE - spacing.md },

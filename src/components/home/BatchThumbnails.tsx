@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { filterUsable } from '../../domain/uploads';
 import type { RecentBatch } from '../../store/batches/recentBatches';
 import { defineStyles } from '../../theme/defineStyles';
 import { AppText } from '../AppText';
@@ -16,7 +17,7 @@ function renderThumbnails(batch: RecentBatch): ReactElement[] {
   if (batch.kind === 'remote') {
     return batch.summary.thumbnailPhotoIds.map((id) => <PhotoThumbnail key={id} photoId={id} size={CELL_WIDTH} />);
   }
-  return batch.uploads
+  return filterUsable(batch.uploads)
     .slice(0, THUMBNAIL_COUNT)
     .map((upload) => <UploadThumbnail key={upload.id} upload={upload} size={CELL_WIDTH} />);
 }
@@ -26,7 +27,7 @@ export function BatchThumbnails({ batch }: { batch: RecentBatch }): ReactElement
   const styles = useStyles();
   const thumbnails = renderThumbnails(batch);
   const totalCount =
-    batch.kind === 'local' ? batch.uploads.length : batch.summary.itemCount || batch.summary.photoCount;
+    batch.kind === 'local' ? filterUsable(batch.uploads).length : batch.summary.itemCount || batch.summary.photoCount;
   const hiddenCount = totalCount - thumbnails.length;
 
   return (

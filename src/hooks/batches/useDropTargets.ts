@@ -7,7 +7,9 @@ export interface DropTargets {
   /** Spread these on the scroll view that holds the groups. */
   scrollViewProps: ScrollViewProps & { ref: (scrollView: ScrollView | null) => void };
   setGroupView: (groupId: string, view: HostInstance | null) => void;
+  /** Call these at the start and the end of a drag. */
   measureViews: () => Promise<void>;
+  clearMeasurements: () => void;
   findTarget: (pointerY: number) => string | null;
   scrollNearEdge: (pointerY: number, elapsedMs: number) => void;
 }
@@ -32,7 +34,8 @@ function createDropTargets(): DropTargets {
       },
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }) {
-        scrollOffset = nativeEvent.contentOffset.y;
+        // During a drag, these events only repeat what `scrollNearEdge` did, a few frames late.
+        if (!geometry) scrollOffset = nativeEvent.contentOffset.y;
       },
       onContentSizeChange(_width, height) {
         contentHeight = height;
@@ -45,7 +48,6 @@ function createDropTargets(): DropTargets {
     },
 
     async measureViews() {
-      geometry = null;
       const viewportView = scrollView?.getNativeScrollRef();
       if (!viewportView) return;
       const viewport = await measureRange(viewportView);
@@ -57,6 +59,10 @@ function createDropTargets(): DropTargets {
         }),
       );
       geometry = { viewport, groupRanges };
+    },
+
+    clearMeasurements() {
+      geometry = null;
     },
 
     findTarget: (pointerY) => geometry && findDropTarget(geometry, pointerY, scrollOffset),

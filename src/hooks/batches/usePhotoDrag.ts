@@ -4,6 +4,9 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { DropTargets } from './useDropTargets';
 
+/** In dp. A photo that is lifted near an edge must not scroll the list until the finger moves. */
+const MIN_SCROLL_TRAVEL = 12;
+
 /** What a photo's gesture reports to. Its identity is stable, so that a drag does not render every photo again. */
 export interface DragControls {
   /** In window coordinates. */
@@ -33,10 +36,15 @@ export function usePhotoDrag(targets: DropTargets, onDrop: (photoId: string, tar
   // A finger that rests near an edge sends no events, so scrolling runs on frames.
   useEffect(() => {
     if (!draggedPhotoId) return;
+    const measurement = targets.measureViews();
+    const startY = pointer.get().y;
+    let hasMoved = false;
     let previousTime: number | undefined;
+
     let frameId = requestAnimationFrame(function handleFrame(time) {
       const { y } = pointer.get();
-      targets.scrollNearEdge(y, time - (previousTime ?? time));
+      hasMoved ||= Math.abs(y - startY) > MIN_SCROLL_TRAVEL;
+      if (hasMoved) targets.scrollNearEdge(y, time - (previousTime ?? time));
       setTargetId(targets.findTarget(y));
       previousTime = time;
       frameId = requestAnimationFrame(handleFrame);
@@ -44,6 +52,7 @@ export function usePhotoDrag(targets: DropTargets, onDrop: (photoId: string, tar
     return () => {
       cancelAnimationFrame(frameId);
       setTargetId(null);
+      void measurement.then(targets.clearMeasurements);
     };
   }, [draggedPhotoId, pointer, targets]);
 
@@ -56,7 +65,6 @@ export function usePhotoDrag(targets: DropTargets, onDrop: (photoId: string, tar
       pointer,
       startDrag(photoId) {
         void impactAsync(ImpactFeedbackStyle.Medium);
-        void targets.measureViews();
         setDraggedPhotoId(photoId);
       },
       endDrag(photoId, pointerY) {

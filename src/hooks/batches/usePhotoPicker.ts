@@ -26,9 +26,11 @@ export function usePhotoPicker({ limit, onPick }: PhotoPickerOptions): PhotoPick
 
   useEffect(() => {
     function readPermissions(): void {
-      void Promise.all([photoPicker.isAccessDenied('library'), photoPicker.isAccessDenied('camera')]).then(
-        ([library, camera]) => setIsDenied({ library, camera }),
-      );
+      for (const source of ['library', 'camera'] as const) {
+        void photoPicker.getAccess(source).then((access) => {
+          if (access !== 'undecided') setIsDenied((previous) => ({ ...previous, [source]: access === 'denied' }));
+        });
+      }
     }
     readPermissions();
     // The seller may return from the system settings with other permissions.

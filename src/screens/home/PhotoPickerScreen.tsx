@@ -9,11 +9,12 @@ import { PickerIntro } from '../../components/batches/PickerIntro';
 import { UploadBar } from '../../components/batches/UploadBar';
 import { UploadGrid } from '../../components/batches/UploadGrid';
 import { UploadProblems } from '../../components/batches/UploadProblems';
+import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { MAX_PHOTOS_PER_BATCH } from '../../domain/batchLimits';
-import { countUsablePhotos } from '../../domain/uploads';
+import { filterUsable } from '../../domain/uploads';
 import { usePhotoPicker } from '../../hooks/batches/usePhotoPicker';
 import { useErrorToast } from '../../hooks/useErrorMessage';
 import { useServices } from '../../hooks/useServices';
@@ -28,7 +29,7 @@ export function PhotoPickerScreen({ navigation, route }: ScreenProps<'PhotoPicke
   const showError = useErrorToast();
   const [batchId] = useState(() => route.params?.batchId ?? randomUUID());
   const uploads = useUploadStore(useShallow((state) => selectBatchUploads(state, batchId)));
-  const photoCount = countUsablePhotos(uploads);
+  const photoCount = filterUsable(uploads).length;
   const picker = usePhotoPicker({
     limit: MAX_PHOTOS_PER_BATCH - photoCount,
     onPick: (photos) => enqueuePhotos(services, { batchId, itemId: null }, photos),
@@ -51,7 +52,7 @@ export function PhotoPickerScreen({ navigation, route }: ScreenProps<'PhotoPicke
         title={t('picker.title')}
         subtitle={photoCount > 0 ? t('picker.subtitle', { count: photoCount, limit: MAX_PHOTOS_PER_BATCH }) : undefined}
       />
-      {uploads.length === 0 && !isSubmitting && <PickerIntro picker={picker} />}
+      {uploads.length === 0 && (isSubmitting ? <LoadingState /> : <PickerIntro picker={picker} />)}
       {uploads.length > 0 && (
         <>
           <UploadGrid uploads={uploads}>

@@ -4,6 +4,9 @@ import { parseCaptureTime } from '../../domain/captureTime';
 
 export type PhotoSource = 'library' | 'camera';
 
+/** `undecided` means that the system would ask the seller. */
+export type PhotoAccess = 'granted' | 'denied' | 'undecided';
+
 export interface PickedPhoto {
   /** A temporary copy, which the system may delete. */
   uri: string;
@@ -11,8 +14,8 @@ export interface PickedPhoto {
 }
 
 export interface PhotoPicker {
-  /** Shows no prompt, and returns false when the seller has not been asked yet. */
-  isAccessDenied(source: PhotoSource): Promise<boolean>;
+  /** Shows no prompt. */
+  getAccess(source: PhotoSource): Promise<PhotoAccess>;
   /** Returns whether access is granted. */
   requestAccess(source: PhotoSource): Promise<boolean>;
   /** Returns the photos in the order of selection, and none after a cancellation. Some pickers ignore `limit`. */
@@ -38,11 +41,13 @@ function launchPicker(source: PhotoSource, limit: number): Promise<ImagePicker.I
 }
 
 export const photoPicker: PhotoPicker = {
-  async isAccessDenied(source) {
-    const { status } = await (source === 'camera'
+  async getAccess(source) {
+    const { granted, canAskAgain } = await (source === 'camera'
       ? ImagePicker.getCameraPermissionsAsync()
       : ImagePicker.getMediaLibraryPermissionsAsync());
-    return status === ImagePicker.PermissionStatus.DENIED;
+    if (granted) return 'granted';
+    // The status is of no use here: Android also reports an expired "Only this time" grant as denied.
+    return canAskAgain ? 'undecided' : 'denied';
   },
 
   async requestAccess(source) {

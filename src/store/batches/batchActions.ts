@@ -4,6 +4,7 @@ import { isApiError } from '../../services/api/errors';
 import { queryKeys } from '../../services/api/queryKeys';
 import type { Batch } from '../../services/api/types';
 import type { Services } from '../../services/services';
+import { cacheItem } from '../items/itemCache';
 import { discardLayout } from './groupLayoutStore';
 import { discardUploads } from './uploadActions';
 import { getUploads, setUploadStates, useUploadStore } from './uploadStore';
@@ -11,6 +12,7 @@ import { getUploads, setUploadStates, useUploadStore } from './uploadStore';
 /** Caches a batch that a write returned. */
 export function cacheBatch({ queryClient }: Services, batch: Batch): void {
   const queryKey = queryKeys.getBatchKey(batch.id);
+  for (const item of batch.items) cacheItem(queryClient, item);
   queryClient.setQueryData(queryKey, batch);
   // The event for a later change can arrive before the write's response.
   void queryClient.invalidateQueries({ queryKey });
@@ -53,7 +55,7 @@ export async function submitBatch(services: Services, batchId: string): Promise<
   }
 
   await requestGrouping(services, batchId);
-  await discardUploads(services, uploads);
+  void discardUploads(services, uploads);
   return true;
 }
 
@@ -63,6 +65,7 @@ export async function deleteBatch(services: Services, batchId: string): Promise<
   await readData(api.DELETE('/batches/{id}', { params: { path: { id: batchId } } })).catch((error: unknown) => {
     if (!isApiError(error, 'notFound')) throw error;
   });
+  queryClient.removeQueries({ queryKey: queryKeys.getBatchKey(batchId) });
   discardLayout(batchId);
   await discardUploads(services, listUploads(batchId));
   await queryClient.invalidateQueries({ queryKey: queryKeys.batchList });

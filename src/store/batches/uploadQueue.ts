@@ -27,8 +27,9 @@ export function startUploadQueue(services: Services, accountId: string): () => v
     runningSteps.delete(upload.id);
     if (signal.aborted) return;
 
-    if (nextState) setUploadStates([upload], nextState);
-    else if (step === 'send' && isRemoved(upload.id)) startSteps();
+    const needsDeletion = step !== 'delete' && isRemoved(upload.id);
+    if (needsDeletion) startSteps();
+    else if (nextState) setUploadStates([upload], nextState);
     else await discardUploads(services, [upload]);
   }
 

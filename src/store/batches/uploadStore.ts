@@ -27,12 +27,9 @@ export function getUploads(): Upload[] {
   return useUploadStore.getState().uploads;
 }
 
-/** A removed upload stays removed, whatever the result of a step that was running for it. */
 export function setUploadStates(changedUploads: Pick<Upload, 'id'>[], state: UploadState): void {
   const ids = new Set(changedUploads.map(({ id }) => id));
   useUploadStore.setState({
-    uploads: getUploads().map((upload) =>
-      ids.has(upload.id) && upload.state.status !== 'removed' ? { ...upload, state } : upload,
-    ),
+    uploads: getUploads().map((upload) => (ids.has(upload.id) ? { ...upload, state } : upload)),
   });
 }
