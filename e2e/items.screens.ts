@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { readData } from '../src/services/api/client';
-import type { Batch, Item } from '../src/services/api/types';
+import type { Item } from '../src/services/api/types';
 import { createBatch } from '../test/support/items';
 import { expect, test } from './support/fixtures';
 import {
@@ -10,13 +9,15 @@ import {
   getField,
   JEANS_PHOTOS,
   JUMPER_PHOTOS,
+  markColourGuardSkip,
   openItem,
+  overrideItem,
+  overrideResponse,
   T_SHIRT_PHOTOS,
 } from './support/items';
 import { getButton, getVisibleText, openTab } from './support/locators';
 import { captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
 import { signIn } from './support/signIn';
-import { API_URL } from './support/stack';
 
 const GARMENTS = [DRESS_PHOTOS, JEANS_PHOTOS, JUMPER_PHOTOS, T_SHIRT_PHOTOS];
 
@@ -25,11 +26,6 @@ async function scrollToCard(page: Page, name: string) {
     heading.style.scrollMarginTop = '32px';
     heading.scrollIntoView();
   });
-}
-
-/** For states that the sample photos do not cause. */
-async function replaceResponse(page: Page, route: string, json: Item | Batch) {
-  await page.route(API_URL + route, async (request) => request.fulfill({ response: await request.fetch(), json }));
 }
 
 test('Items and editor', async ({ app, api }) => {
@@ -53,6 +49,10 @@ test('Items and editor', async ({ app, api }) => {
   await getButton(app, 'Close').click();
   await getButton(app, 'Copy and share').click();
   await captureScreen(app, 'items/editor-export');
+  await getButton(app, 'Close').click();
+
+  await getButton(app, /^Price/).click();
+  await captureScreen(app, 'items/editor-price');
   await getButton(app, 'Close').click();
 
   await getField(app, 'Title').fill('STUNNING DRESS');
@@ -99,10 +99,7 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
   await signIn(page, seller.email);
   await page.locator('iframe').waitFor();
 
-  async function showItem(changes: Partial<Item>) {
-    await replaceResponse(page, `/items/${item.id}`, { ...item, ...changes });
-    await readData(api.PATCH('/items/{id}', { params: { path: { id: item.id } }, body: {} }));
-  }
+  const showItem = (changes: Partial<Item>) => overrideItem(page, api, item, changes);
 
   const blankItem = { ...item, title: '', priceChosen: null };
   const batchItems: Item[] = [
@@ -111,7 +108,7 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
     { ...blankItem, id: 'failed', status: 'failed', generationError: 'timeout' },
     { ...blankItem, id: 'ungenerated', status: 'draftLocal' },
   ];
-  await replaceResponse(page, `/batches/${item.batchId}`, createBatch(batchItems, { id: item.batchId }));
+  await overrideResponse(page, `/batches/${item.batchId}`, createBatch(batchItems, { id: item.batchId }));
   await page.goto(`/batches/${item.batchId}`);
   await expect(page.getByText('Writing your listings')).toBeVisible();
   await captureScreen(page, 'items/batch-generating');
@@ -119,13 +116,13 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
   await captureScreen(page, 'items/batch-failed');
 
   await openItem(page, item.title);
-  const skippedPhoto = {
-    ...item.photos[0]!,
-    studioStatus: 'skipped',
-    studioSkipReason: 'colourGuard',
-    isStudioShown: false,
-  } as const;
-  await showItem({ photos: [skippedPhoto], labelReadings: [], brand: null, size: null, material: null });
+  await showItem({
+    photos: [markColourGuardSkip(item.photos[0]!)],
+    labelReadings: [],
+    brand: null,
+    size: null,
+    material: null,
+  });
   await expect(page.getByText('Studio skipped to protect colour')).toBeVisible();
   await captureScreen(page, 'items/editor-studio-skipped');
   await scrollToCard(page, 'Details');

@@ -1,15 +1,12 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
-/** Short enough to look immediate, and long enough to merge the events of one request for 20 items. */
-const COALESCING_DELAY_MS = 100;
-
 export interface InvalidationQueue {
   enqueueKey: (queryKey: QueryKey) => void;
   clearQueue: () => void;
 }
 
-/** Invalidates a key once for a burst of changes. */
-export function createInvalidationQueue(queryClient: QueryClient): InvalidationQueue {
+/** Invalidates a key once for all the changes within `delayMs`. */
+export function createInvalidationQueue(queryClient: QueryClient, delayMs: number): InvalidationQueue {
   const timersByHash = new Map<string, ReturnType<typeof setTimeout>>();
 
   function enqueueKey(queryKey: QueryKey): void {
@@ -21,7 +18,7 @@ export function createInvalidationQueue(queryClient: QueryClient): InvalidationQ
       // the change. It would cancel any later one, so that a steady stream of events lets no response through.
       if (queryClient.isFetching({ queryKey }) > 0) enqueueKey(queryKey);
       else void queryClient.invalidateQueries({ queryKey });
-    }, COALESCING_DELAY_MS);
+    }, delayMs);
     timersByHash.set(hash, timer);
   }
 

@@ -1,4 +1,4 @@
-import type { Batch, Item, Photo } from '../../src/services/api/types';
+import type { Batch, Item, Photo, Schemas } from '../../src/services/api/types';
 
 export function createPhoto(overrides: Partial<Photo> = {}): Photo {
   return {
@@ -59,6 +59,10 @@ export function createItem(overrides: Partial<Item> = {}): Item {
     errorMessage: null,
     ...overrides,
   };
+}
+
+export function createPush(overrides: Partial<Schemas['Push']> = {}): Schemas['Push'] {
+  return { id: 'push-1', owner: 'app', leaseExpiresAt: '2027-01-01T10:05:00Z', isLeaseExpired: false, ...overrides };
 }
 
 export function createBatch(items: Item[], overrides: Partial<Batch> = {}): Batch {

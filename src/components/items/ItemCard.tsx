@@ -8,12 +8,13 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
+import { EmptyFieldsHint } from './EmptyFieldsHint';
+import { GenerationRetryButton, PushButton } from './ItemButtons';
 import { ItemCover } from './ItemCover';
 import { ItemHeadline } from './ItemHeadline';
 import { ItemNotice } from './ItemNotice';
 import { ItemPrice } from './ItemPrice';
 import { ItemStatePill } from './ItemStatePill';
-import { GenerationRetryButton, PushButton } from './ItemButtons';
 
 const COVER_WIDTH = 92;
 
@@ -30,8 +31,9 @@ export const ItemCard = memo(function ItemCard({ itemId }: { itemId: string }): 
         <ItemCover item={item} size={COVER_WIDTH} />
         <Column fill gap="sm" style={styles.texts}>
           <Row gap="xs">
-            <Column fill>
+            <Column fill gap="xs">
               <ItemHeadline item={item} titleVariant="bodyStrong" />
+              <EmptyFieldsHint view={view} />
             </Column>
             <Icon name="chevron-forward" size={18} color="secondaryText" />
           </Row>

@@ -2,30 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePairedExtensions } from '../../hooks/account/usePairing';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useMarketplaceLinkStore } from '../../store/marketplaceLinkStore';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Row } from '../Layout';
-import { Notice } from '../Notice';
+import { MenuRow } from '../MenuRow';
 
-/** Shows `children`, the controls that push, unless no shop is linked: then it offers both ways to save a draft. */
-export function ShopGate({ children }: PropsWithChildren): ReactElement {
+function NoShopPrompt(): ReactElement {
   const { t } = useTranslation('items');
   const navigation = useNavigation();
   const marketplace = useServices().config.marketplace.name;
-  const isOnline = useIsOnline();
-  const isLinked = useMarketplaceLinkStore((link) => link.status !== 'none');
-  if (isLinked || !isOnline) return <>{children}</>;
+  const isPaired = !!usePairedExtensions().data?.length;
+  if (isPaired)
+    return <MenuRow icon="desktop-outline" label={t('noShop.paired')} description={t('noShop.pairedHint')} />;
 
   return (
     <>
-      <Notice icon="desktop-outline" message={t('noShop.message', { marketplace })} />
+      <AppText variant="small" color="secondaryText" align="center">
+        {t('noShop.message', { marketplace })}
+      </AppText>
       <Row gap="sm">
         <Button
           fill
           size="small"
           variant="outline"
+          icon="desktop-outline"
           label={t('noShop.pair')}
           onPress={() => navigation.navigate('ExtensionPairing')}
         />
@@ -38,4 +42,11 @@ export function ShopGate({ children }: PropsWithChildren): ReactElement {
       </Row>
     </>
   );
+}
+
+/** Shows `children`, the controls that push. Without a linked shop, it says how else to save a draft. */
+export function ShopGate({ children }: PropsWithChildren): ReactElement {
+  const isOnline = useIsOnline();
+  const isLinked = useMarketplaceLinkStore((link) => link.status !== 'none');
+  return isLinked || !isOnline ? <>{children}</> : <NoShopPrompt />;
 }

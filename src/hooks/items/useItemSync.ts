@@ -1,8 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { queryKeys } from '../../services/api/queryKeys';
 import { useEditStore } from '../../store/items/editStore';
+import { fetchEditableItems } from '../../store/items/itemLists';
 import { startThumbnailPrefetch } from '../../store/items/itemPhotos';
 import { reconcilePushes } from '../../store/items/reconcilePushes';
 import { sendAllEdits } from '../../store/items/sendEdits';
@@ -45,10 +47,15 @@ function usePushReconciliation(): void {
   }, [services, isOnline, shop]);
 }
 
+function useOfflinePrefetch(): void {
+  const services = useServices();
+  useEffect(() => startThumbnailPrefetch(services), [services]);
+  useQuery({ queryKey: queryKeys.editableItems, queryFn: () => fetchEditableItems(services), notifyOnChangeProps: [] });
+}
+
 /** The background work for the signed-in account's items. */
 export function useItemSync(): void {
-  const services = useServices();
   useEditSending();
   usePushReconciliation();
-  useEffect(() => startThumbnailPrefetch(services), [services]);
+  useOfflinePrefetch();
 }

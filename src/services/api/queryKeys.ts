@@ -5,6 +5,7 @@ export const queryKeys = {
   entitlement: ['entitlement'],
   pairedExtensions: ['pairedExtensions'],
   batchList: ['batchList'],
+  editableItems: ['editableItems'],
   /** The prefix of every filtered item list. */
   itemLists: ['itemLists'],
   /** The prefixes of `getBatchKey` and `getItemKey`. */

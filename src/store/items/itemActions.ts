@@ -40,4 +40,5 @@ export async function deleteItem(services: Services, item: Item): Promise<void> 
     (batch) => batch && { ...batch, items: batch.items.filter(({ id }) => id !== item.id) },
   );
   invalidateItemAggregates(queryClient, item.batchId);
+  void queryClient.invalidateQueries({ queryKey: queryKeys.editableItems });
 }

@@ -3,9 +3,13 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 import { matchesSearch } from '../../domain/textSearch';
 import { readData } from '../../services/api/client';
 import { queryKeys } from '../../services/api/queryKeys';
+import type { paths } from '../../services/api/schema.generated';
 import type { Batch, Item } from '../../services/api/types';
 import type { Services } from '../../services/services';
 import { cacheItem, getCachedItem } from './itemCache';
+
+/** Three full batches. */
+const PREFETCHED_ITEM_COUNT = 60;
 
 export const STATUS_FILTERS = ['all', 'ready', 'pushed', 'failed', 'ungenerated'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
@@ -34,15 +38,22 @@ export function getItemListKey(filter: ItemFilter): QueryKey {
   return [...queryKeys.itemLists, filter];
 }
 
-export async function fetchItemPage(
+async function fetchItems(
   { api, queryClient }: Services,
-  filter: ItemFilter,
-  cursor?: string,
+  query: paths['/items']['get']['parameters']['query'],
 ): Promise<ItemPage> {
-  const query = { search: filter.search, status: STATUSES_BY_FILTER[filter.status], cursor };
   const { results, nextCursor } = await readData(api.GET('/items', { params: { query } }));
   for (const item of results) cacheItem(queryClient, item);
   return { itemIds: results.map(({ id }) => id), nextCursor };
+}
+
+export function fetchItemPage(services: Services, filter: ItemFilter, cursor?: string): Promise<ItemPage> {
+  return fetchItems(services, { search: filter.search, status: STATUSES_BY_FILTER[filter.status], cursor });
+}
+
+/** Loads the newest items that the seller can edit, so that they are on the phone when it goes offline. */
+export function fetchEditableItems(services: Services): Promise<ItemPage> {
+  return fetchItems(services, { status: ['ready', 'pushFailed'], limit: PREFETCHED_ITEM_COUNT });
 }
 
 function matchesFilter(item: Item, { search, status }: ItemFilter): boolean {
@@ -56,7 +67,12 @@ export function listCachedItemIds(queryClient: QueryClient, filter: ItemFilter):
   const batchItems = queryClient
     .getQueriesData<Batch>({ queryKey: queryKeys.batches })
     .flatMap(([, batch]) => batch?.items ?? []);
-  const itemIds = new Set([...pages.flatMap((page) => page.itemIds), ...batchItems.map(({ id }) => id)]);
+  const editableItemIds = queryClient.getQueryData<ItemPage>(queryKeys.editableItems)?.itemIds ?? [];
+  const itemIds = new Set([
+    ...editableItemIds,
+    ...pages.flatMap((page) => page.itemIds),
+    ...batchItems.map(({ id }) => id),
+  ]);
 
   return [...itemIds]
     .flatMap((itemId) => getCachedItem(queryClient, itemId) ?? [])

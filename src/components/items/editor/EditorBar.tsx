@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -10,13 +10,15 @@ import { BottomBar } from '../../BottomBar';
 import { Button } from '../../Button';
 import { Row } from '../../Layout';
 import { OfflineNotice } from '../../OfflineNotice';
+import { Sheet } from '../../Sheet';
 import { GenerationRetryButton, PushButton } from '../ItemButtons';
 import { ItemNotice } from '../ItemNotice';
-import { ItemPrice } from '../ItemPrice';
 import { ShopGate } from '../ShopGate';
 import { DraftButton, PushConfirmationButtons } from './DraftButtons';
+import { PriceButton } from './PriceButton';
+import { PriceFields } from './PriceFields';
 
-function MainAction({ view }: { view: ItemView }): ReactElement | null {
+function MainAction({ view, onEditPrice }: { view: ItemView; onEditPrice: () => void }): ReactElement | null {
   const { t } = useTranslation('items');
   const openItem = useItemNavigation();
   const { item, state } = view;
@@ -45,7 +47,7 @@ function MainAction({ view }: { view: ItemView }): ReactElement | null {
       return (
         <ShopGate>
           <Row gap="lg">
-            <ItemPrice item={item} variant="figure" />
+            <PriceButton item={item} onPress={onEditPrice} />
             <PushButton view={view} fill />
           </Row>
         </ShopGate>
@@ -53,26 +55,36 @@ function MainAction({ view }: { view: ItemView }): ReactElement | null {
   }
 }
 
-export function EditorBar({ view }: { view: ItemView }): ReactElement {
+/** Notices would cover the focused field, and neither multiline fields nor the decimal pad have a Done key. */
+function KeyboardActions({ view }: { view: ItemView }): ReactElement {
   const { t } = useTranslation();
+  return (
+    <Row gap="sm">
+      <Button variant="outline" size="small" label={t('done')} onPress={() => Keyboard.dismiss()} />
+      <PushButton view={view} size="small" fill />
+    </Row>
+  );
+}
+
+export function EditorBar({ view }: { view: ItemView }): ReactElement {
+  const { t } = useTranslation('editor');
   const isOnline = useIsOnline();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [isPricing, setIsPricing] = useState(false);
 
-  // Above the keyboard, notices would cover the focused field. Multiline fields and the decimal pad have no Done key.
-  if (isKeyboardVisible) {
-    return (
-      <BottomBar>
-        <Row gap="sm">
-          <Button variant="outline" size="small" label={t('done')} onPress={() => Keyboard.dismiss()} />
-          <PushButton view={view} size="small" fill />
-        </Row>
-      </BottomBar>
-    );
-  }
   return (
     <BottomBar>
-      {isOnline ? <ItemNotice view={view} /> : <OfflineNotice />}
-      <MainAction view={view} />
+      {isKeyboardVisible ? (
+        <KeyboardActions view={view} />
+      ) : (
+        <>
+          {isOnline ? <ItemNotice view={view} /> : <OfflineNotice />}
+          <MainAction view={view} onEditPrice={() => setIsPricing(true)} />
+        </>
+      )}
+      <Sheet title={t('price.heading')} isOpen={isPricing} onClose={() => setIsPricing(false)}>
+        <PriceFields item={view.item} />
+      </Sheet>
     </BottomBar>
   );
 }

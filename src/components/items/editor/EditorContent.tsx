@@ -11,9 +11,10 @@ import { ConditionCard } from './ConditionCard';
 import { DeletionCard, ReopeningCard } from './ConfirmedActionCards';
 import { DetailsCard } from './DetailsCard';
 import { DraftCard } from './DraftCard';
+import { FormCard } from './FormCard';
 import { ListingCard } from './ListingCard';
 import { ListingSummaryCard } from './ListingSummaryCard';
-import { PriceCard } from './PriceCard';
+import { PriceFields } from './PriceFields';
 
 export function EditableContent({ view: { item, unsentEdits } }: { view: ItemView }): ReactElement {
   const { t } = useTranslation('editor');
@@ -32,7 +33,9 @@ export function EditableContent({ view: { item, unsentEdits } }: { view: ItemVie
           <ListingCard item={item} />
           <DetailsCard item={item} />
           <ConditionCard item={item} />
-          <PriceCard item={item} />
+          <FormCard icon="pricetag-outline" title={t('price.heading')}>
+            <PriceFields item={item} />
+          </FormCard>
         </>
       )}
       <DeletionCard item={item} />

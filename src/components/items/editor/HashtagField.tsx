@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatHashtags, MAX_HASHTAG_COUNT, parseHashtags } from '../../../domain/hashtags';
+import { useRefusalMessage } from '../../../hooks/items/useRefusalMessage';
 import type { Item } from '../../../services/api/types';
 import { editItem } from '../../../store/items/editStore';
 import { defineStyles } from '../../../theme/defineStyles';
@@ -12,6 +13,7 @@ import { TextField } from '../../TextField';
 export function HashtagField({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('editor');
   const styles = useStyles();
+  const refusalMessage = useRefusalMessage(item.id, 'hashtags');
   const [typedText, setTypedText] = useState<string | null>(null);
   const savedText = formatHashtags(item.hashtags);
   const text =
@@ -32,7 +34,9 @@ export function HashtagField({ item }: { item: Item }): ReactElement {
       submitBehavior="blurAndSubmit"
       autoCapitalize="none"
       autoCorrect={false}
-      error={parseHashtags(text).hasExcess ? t('listing.tooManyHashtags', { count: MAX_HASHTAG_COUNT }) : undefined}
+      error={
+        parseHashtags(text).hasExcess ? t('listing.tooManyHashtags', { count: MAX_HASHTAG_COUNT }) : refusalMessage
+      }
       style={styles.input}
     />
   );

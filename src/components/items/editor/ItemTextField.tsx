@@ -2,9 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useRefusalMessage } from '../../../hooks/items/useRefusalMessage';
 import type { Item } from '../../../services/api/types';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '../../../services/marketplace/draftText';
-import { editItem, findUnsentEdits, useEditStore } from '../../../store/items/editStore';
+import { editItem } from '../../../store/items/editStore';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { Field } from '../../Field';
 import { InputBox } from '../../InputBox';
@@ -32,7 +33,7 @@ interface Props extends TextFieldProps {
 /** Stores each keystroke as an edit of `field`. */
 export function ItemTextField({ item, field, label, hint, error, aside, style, ...inputProps }: Props): ReactElement {
   const { t } = useTranslation('editor');
-  const isRefused = useEditStore((state) => findUnsentEdits(item.id, state)?.refusedFields.includes(field));
+  const errorMessage = useRefusalMessage(item.id, field) ?? error;
   const [typedText, setTypedText] = useState<string | null>(null);
   const value = item[field] ?? '';
   const maxLength = MAX_LENGTHS[field];
@@ -49,7 +50,7 @@ export function ItemTextField({ item, field, label, hint, error, aside, style, .
     <Field
       label={label}
       hint={value.length > COUNTER_THRESHOLD_RATIO * maxLength ? counter : hint}
-      error={isRefused ? t('refused.field') : error}
+      error={errorMessage}
     >
       <Row gap="sm">
         <Column fill>
@@ -59,7 +60,7 @@ export function ItemTextField({ item, field, label, hint, error, aside, style, .
             value={typedText?.trim() === value.trim() ? typedText : value}
             onChangeText={handleChange}
             maxLength={maxLength}
-            hasError={isRefused || !!error}
+            hasError={!!errorMessage}
             // Every field wraps, so that a long title or composition is visible whole.
             multiline
             scrollEnabled={false}

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Item, Schemas } from '../../../services/api/types';
 import { editItem } from '../../../store/items/editStore';
 import { useMarketplaceLinkStore } from '../../../store/marketplaceLinkStore';
-import { useAccount } from '../../../hooks/useAccount';
 import { AppText } from '../../AppText';
 import { Column } from '../../Layout';
 import { Notice } from '../../Notice';
 import { CustomPriceField } from './CustomPriceField';
-import { FormCard } from './FormCard';
 import { PriceChips } from './PriceChips';
 
 const SAMPLE_COUNT_SIGNIFICANT_DIGITS = 2;
@@ -61,10 +60,10 @@ function CurrencyNotice({ item }: { item: Item }): ReactElement | null {
   );
 }
 
-export function PriceCard({ item }: { item: Item }): ReactElement {
+export function PriceFields({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('editor');
   return (
-    <FormCard icon="pricetag-outline" title={t('price.heading')}>
+    <>
       <CurrencyNotice item={item} />
       {item.priceBasis ? (
         <Column gap="sm">
@@ -75,6 +74,6 @@ export function PriceCard({ item }: { item: Item }): ReactElement {
         <Notice message={t('price.noData', { currency: item.currency })} />
       )}
       <CustomPriceField item={item} />
-    </FormCard>
+    </>
   );
 }

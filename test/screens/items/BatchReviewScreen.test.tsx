@@ -1,0 +1,149 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { ItemHeadline } from '../../../src/components/items/ItemHeadline';
+import { useLiveUpdates } from '../../../src/hooks/useLiveUpdates';
+import type { ScreenProps } from '../../../src/navigation/routes';
+import { BatchReviewScreen } from '../../../src/screens/items/BatchReviewScreen';
+import { subscribeToEvents } from '../../../src/services/api/events';
+import type { Item } from '../../../src/services/api/types';
+import { MarketplaceError } from '../../../src/services/marketplace/errors';
+import type { PushResult } from '../../../src/services/marketplace/types';
+import { createErrorResponse, FREE_QUOTA } from '../../support/fakeServer';
+import { createItemServices, createPushDraft, REFUSAL } from '../../support/itemRoutes';
+import { createBatch, createItem } from '../../support/items';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton, waitForListLayout } from './support';
+
+jest.mock('../../../src/services/api/events', () => ({ subscribeToEvents: jest.fn(() => jest.fn()) }));
+// Records which rows render.
+jest.mock('../../../src/components/items/ItemHeadline', () => {
+  const original = jest.requireActual<{ ItemHeadline: () => unknown }>('../../../src/components/items/ItemHeadline');
+  return { ItemHeadline: jest.fn(original.ItemHeadline) };
+});
+
+function LiveBatchReview(props: ScreenProps<'BatchReview'>) {
+  useLiveUpdates();
+  return <BatchReviewScreen {...props} />;
+}
+
+/** The items get the ids "item-1", "item-2" and so on. */
+async function openBatch(...itemFields: Partial<Item>[]) {
+  const context = await createItemServices(
+    itemFields.map((fields, index) => createItem({ id: `item-${index + 1}`, ...fields })),
+  );
+  await renderScreen(LiveBatchReview, context.services, { batchId: 'batch-1' });
+  await screen.findByText('3 of 3 free listings left');
+  await waitForListLayout();
+  return context;
+}
+
+function announceChange(itemId: string) {
+  const [{ onEvent }] = jest.mocked(subscribeToEvents).mock.lastCall!;
+  onEvent({ type: 'itemChanged', itemId, batchId: 'batch-1' });
+}
+
+test('an event renders only the row of its item', async () => {
+  const { updateItem } = await openBatch({}, { status: 'generating' }, { status: 'generating' });
+  jest.mocked(ItemHeadline).mockClear();
+
+  updateItem({ status: 'ready', title: 'Green jumper' }, 'item-2');
+  announceChange('item-2');
+
+  await screen.findByText('Green jumper');
+  const renderedIds = jest.mocked(ItemHeadline).mock.calls.map(([{ item }]) => item.id);
+  expect(new Set(renderedIds)).toEqual(new Set(['item-2']));
+});
+
+test('retries a failed generation', async () => {
+  const { server, updateItem } = await openBatch({ status: 'failed', generationError: 'timeout' });
+  server.setHandler('POST /items/item-1/generate', () => updateItem({ status: 'generating' }));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Generating…')).toBeVisible();
+});
+
+test('a retry beyond the quota opens Plans', async () => {
+  const { server } = await openBatch({ status: 'failed' });
+  server.setHandler('POST /items/item-1/generate', () => createErrorResponse(402, 'quotaExceeded'));
+  server.setHandler('GET /quota', () => ({ ...FREE_QUOTA, plan: 'starter', remaining: 0, remainingGenerations: 0 }));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('{"reason":"generationsUsed"}')).toBeVisible();
+});
+
+test('opens Grouping for the items that are not generated', async () => {
+  await openBatch({}, { status: 'draftLocal' });
+
+  await pressButton('Generate the remaining item');
+
+  expect(await screen.findByText('Opened Grouping')).toBeVisible();
+});
+
+test('links to an overflow batch', async () => {
+  const { services, server } = await createItemServices();
+  server.setHandler('GET /batches/batch-1', () => createBatch([createItem()], { overflowBatchIds: ['batch-2'] }));
+  server.setHandler('GET /batches/batch-2', () => createBatch([createItem({ id: 'item-2' })], { status: 'grouped' }));
+  await renderScreen(BatchReviewScreen, services, { batchId: 'batch-1' });
+
+  await pressButton(/1 more item in the next batch/);
+
+  expect(await screen.findByText('{"batchId":"batch-2"}')).toBeVisible();
+});
+
+test('names the empty fields that buyers filter by', async () => {
+  await openBatch({ size: null, material: null });
+
+  expect(screen.getByText('Missing: Size')).toBeVisible();
+});
+
+describe('Save all as drafts', () => {
+  test('skips an incomplete item and continues after a refusal', async () => {
+    const { marketplace, getItem } = await openBatch({ priceChosen: null }, {}, {});
+    marketplace.pushDraft.mockImplementationOnce(createPushDraft(REFUSAL));
+
+    await pressButton('Save all as drafts');
+
+    await screen.findByText('1 of 3 saved as a draft');
+    expect(['item-1', 'item-2', 'item-3'].map((id) => getItem(id).status)).toEqual(['ready', 'pushFailed', 'pushed']);
+  });
+
+  test('stops and opens Plans when the quota runs out', async () => {
+    const { server, marketplace } = await openBatch({}, {}, {});
+    server.setHandler('POST /items/item-2/push', () => createErrorResponse(402, 'quotaExceeded'));
+
+    await pressButton('Save all as drafts');
+
+    await screen.findByText('Opened Plans');
+    expect(marketplace.pushDraft).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['blocked', /turning requests away/],
+    ['sessionExpired', /sign-in has expired/],
+    ['rateLimited', /asked for a pause/],
+  ] as const)('stops when the marketplace reports %s', async (kind, expectedMessage) => {
+    const { marketplace } = await openBatch({}, {});
+    marketplace.pushDraft.mockRejectedValue(new MarketplaceError(kind, kind));
+
+    await pressButton('Save all as drafts');
+
+    await screen.findAllByText(expectedMessage);
+    await screen.findByText('Save all as drafts');
+    expect(marketplace.pushDraft).toHaveBeenCalledTimes(1);
+  });
+
+  test('stops after the current item on request', async () => {
+    const { marketplace } = await openBatch({}, {});
+    let finishPush: (result: PushResult) => void;
+    marketplace.pushDraft.mockReturnValueOnce(new Promise((resolve) => (finishPush = resolve)));
+    await pressButton('Save all as drafts');
+
+    await pressButton('Stop');
+    act(() => finishPush({ draftId: 'draft-1', unfilledFields: [] }));
+
+    await waitFor(() => expect(screen.queryByText(/Saving draft/)).toBeNull());
+    expect(marketplace.pushDraft).toHaveBeenCalledTimes(1);
+  });
+});
