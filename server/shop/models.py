@@ -47,6 +47,7 @@ class PriceRule(models.Model):
     created_at = models.DateTimeField(auto_now_add=True)
 
     enabled = models.BooleanField(default=False)
+    enabled_at = models.DateTimeField(default=timezone.now)
     drop_percent = models.PositiveSmallIntegerField()
     floor_price = models.DecimalField(max_digits=7, decimal_places=2)
     last_like_count = models.PositiveIntegerField(help_text="The highest count since the rule was switched on.")

@@ -122,6 +122,7 @@ class Migration(migrations.Migration):
                 ("listing_id", models.CharField(max_length=64)),
                 ("created_at", models.DateTimeField(auto_now_add=True)),
                 ("enabled", models.BooleanField(default=False)),
+                ("enabled_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("drop_percent", models.PositiveSmallIntegerField()),
                 ("floor_price", models.DecimalField(decimal_places=2, max_digits=7)),
                 (

@@ -85,7 +85,11 @@ def _get_next_price(rule: PriceRule, listing: ListingSnapshot) -> Decimal | None
 
 
 def _is_still_due(change: PriceChange, rule: PriceRule, listing: ListingSnapshot) -> bool:
-    return listing.price == change.old_price and _get_next_price(rule, listing) == change.new_price
+    return (
+        change.at >= rule.enabled_at
+        and listing.price == change.old_price
+        and _get_next_price(rule, listing) == change.new_price
+    )
 
 
 def _permit_drop(user: User, rule: PriceRule, listing: ListingSnapshot, change: PriceChange) -> PriceChange | None:

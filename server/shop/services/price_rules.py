@@ -1,5 +1,7 @@
 from decimal import Decimal
 
+from django.utils import timezone
+
 from accounts.locking import lock_account
 from accounts.models import User
 from api.errors import ApiError, ErrorCode
@@ -29,6 +31,7 @@ def save_price_rule(
 
         if not rule.enabled:
             rule.last_like_count = like_count
+            rule.enabled_at = timezone.now()
         rule.enabled = enabled
         rule.drop_percent = drop_percent
         rule.floor_price = floor_price

@@ -150,6 +150,15 @@ def test_unwritten_drop_is_cancelled_by_an_edit(api_client, rule_edit):
     assert check_likes(api_client) == []
 
 
+def test_unwritten_drop_does_not_return_when_the_rule_is_switched_on_again(api_client):
+    check_likes(api_client)
+    save_rule(api_client, enabled=False)
+
+    save_rule(api_client, likeCount=4)
+
+    assert check_likes(api_client) == []
+
+
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_checks_create_one_drop(api_client, user):
     call_concurrently(lambda _: check_likes(create_session_client(user)), range(10))
