@@ -1617,6 +1617,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /threads/suggest:
+    post:
+      operationId: threads_suggest_create
+      description: Suggest up to three replies in the buyer's language. The messages
+        are neither stored nor logged.
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThreadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplySuggestions'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /trial:
     post:
       operationId: trial_create
@@ -1767,6 +1795,12 @@ components:
       required:
       - identityToken
       - nonce
+    Availability:
+      enum:
+      - available
+      - reserved
+      - unavailable
+      type: string
     Batch:
       type: object
       properties:
@@ -3147,6 +3181,40 @@ components:
       - left
       - top
       - width
+    Reply:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ReplyKind'
+        text:
+          type: string
+        translation:
+          type: string
+          nullable: true
+      required:
+      - kind
+      - text
+      - translation
+    ReplyKind:
+      enum:
+      - answer
+      - accept
+      - acceptBelowFloor
+      - counterOffer
+      - decline
+      type: string
+    ReplySuggestions:
+      type: object
+      properties:
+        language:
+          type: string
+        replies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reply'
+      required:
+      - language
+      - replies
     SavedSearch:
       type: object
       properties:
@@ -3328,6 +3396,11 @@ components:
       required:
       - checkId
       - listings
+    Sender:
+      enum:
+      - buyer
+      - seller
+      type: string
     Session:
       type: object
       properties:
@@ -3356,6 +3429,78 @@ components:
       - ready
       - skipped
       type: string
+    ThreadListingRequest:
+      type: object
+      properties:
+        availability:
+          $ref: '#/components/schemas/Availability'
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+        currency:
+          type: string
+          minLength: 1
+        floorPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,2})?$
+          nullable: true
+        description:
+          type: string
+          maxLength: 2000
+        brand:
+          type: string
+          nullable: true
+          maxLength: 100
+        size:
+          type: string
+          nullable: true
+          maxLength: 100
+        condition:
+          type: string
+          nullable: true
+          maxLength: 100
+      required:
+      - availability
+      - currency
+      - price
+    ThreadMessageRequest:
+      type: object
+      properties:
+        sender:
+          $ref: '#/components/schemas/Sender'
+        text:
+          type: string
+          maxLength: 2000
+        offerPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+      required:
+      - sender
+    ThreadRequest:
+      type: object
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThreadMessageRequest'
+          description: The latest messages, oldest first.
+          maxItems: 10
+        listing:
+          allOf:
+          - $ref: '#/components/schemas/ThreadListingRequest'
+          nullable: true
+          description: Null once the listing is deleted.
+        sellerLanguage:
+          type: string
+          minLength: 1
+          description: For translations, and for a buyer whose language is unclear.
+      required:
+      - listing
+      - messages
+      - sellerLanguage
     TrialRequest:
       type: object
       properties:

@@ -15,7 +15,10 @@ from ai.results import (
     ListingText,
     PhotoGroup,
     PriceSuggestion,
+    ReplySuggestions,
     StudioResult,
+    ThreadListing,
+    ThreadMessage,
 )
 
 
@@ -43,3 +46,8 @@ class ListingAI(Protocol):
 
     def suggest_prices(self, facts: ListingFacts, currency: str) -> PriceSuggestion | None:
         """Suggest three prices, or return None when there is no price data in `currency`."""
+
+    def suggest_replies(
+        self, messages: Sequence[ThreadMessage], listing: ThreadListing | None, seller_language: str
+    ) -> ReplySuggestions:
+        """Suggest up to three replies to a thread, given oldest first. `listing` is None once it is deleted."""

@@ -115,3 +115,78 @@ class PriceSuggestion:
     """The number of listings in the price data with `basis_brand` (any brand when None) and the item's category."""
     basis_brand: str | None
     is_rough: bool
+
+
+class Sender(StrEnum):
+    BUYER = "buyer"
+    SELLER = "seller"
+
+
+@dataclass(frozen=True)
+class ThreadMessage:
+    sender: Sender
+    text: str = ""
+    offer_price: Decimal | None = None
+    """Set for an offer made with the marketplace's own offer form."""
+
+
+class Availability(StrEnum):
+    AVAILABLE = "available"
+    RESERVED = "reserved"
+    UNAVAILABLE = "unavailable"
+
+
+@dataclass(frozen=True)
+class ThreadListing:
+    """Everything that a reply may state. The text values are the marketplace's own."""
+
+    availability: Availability
+    price: Decimal
+    currency: str
+    floor_price: Decimal | None = None
+    description: str = ""
+    brand: str | None = None
+    size: str | None = None
+    condition: str | None = None
+
+
+class Intent(StrEnum):
+    """What a buyer asks about."""
+
+    AVAILABILITY = "availability"
+    OFFER = "offer"
+    LOWEST_PRICE = "lowestPrice"
+    SIZE = "size"
+    CONDITION = "condition"
+    MATERIAL = "material"
+    SHIPPING = "shipping"
+    BUNDLE = "bundle"
+    RESERVATION = "reservation"
+    PHOTOS = "photos"
+    AUTHENTICITY = "authenticity"
+    THANKS = "thanks"
+    OFF_PLATFORM = "offPlatform"
+    OTHER = "other"
+
+
+class ReplyKind(StrEnum):
+    ANSWER = "answer"
+    ACCEPT = "accept"
+    ACCEPT_BELOW_FLOOR = "acceptBelowFloor"
+    COUNTER_OFFER = "counterOffer"
+    DECLINE = "decline"
+
+
+@dataclass(frozen=True)
+class Reply:
+    kind: ReplyKind
+    text: str
+    translation: str | None
+    """The same reply in the seller's language, when the buyer writes in another."""
+
+
+@dataclass(frozen=True)
+class ReplySuggestions:
+    intents: list[Intent]
+    language: str
+    replies: list[Reply]

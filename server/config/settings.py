@@ -142,6 +142,7 @@ RATE_LIMITS = {
     "price_change": "2000/day",
     "purchase": "60/hour",
     "regeneration": "2000/day",
+    "reply_suggestion": "1200/hour",
     "sign_in": "120/hour",
 }
 
@@ -171,6 +172,9 @@ SPECTACULAR_SETTINGS = {
         for import_path in (
             "accounts.models.InterfaceLanguage",
             "accounts.models.PriceChoice",
+            "ai.results.Availability",
+            "ai.results.ReplyKind",
+            "ai.results.Sender",
             "ai.taxonomy.Category",
             "ai.taxonomy.Colour",
             "ai.taxonomy.Condition",

@@ -1,4 +1,4 @@
-"""Routes through which end-to-end tests sign in, set a plan and age a pairing code."""
+"""Routes through which end-to-end tests sign in, set a plan and age a pairing code or a search check."""
 
 from datetime import timedelta
 
@@ -18,6 +18,7 @@ from pairing.models import PairingCode
 from plans.catalogue import Plan
 from plans.models import Subscription
 from plans.subscriptions import redeem_receipt
+from shop.models import SavedSearch
 
 
 class PlanOverrideSerializer(CamelCaseSerializer):
@@ -56,4 +57,13 @@ class PairingCodeAgeView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         age = timedelta(**AgeSerializer.parse_data(request.data))
         PairingCode.objects.filter(user=self.user).update(expires_at=F("expires_at") - age)
+        return Response(status=204)
+
+
+class SavedSearchAgeView(AuthenticatedView):
+    schema = None
+
+    def post(self, request: Request) -> Response:
+        age = timedelta(**AgeSerializer.parse_data(request.data))
+        SavedSearch.objects.filter(user=self.user).update(claimed_at=F("claimed_at") - age)
         return Response(status=204)

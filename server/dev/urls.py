@@ -13,6 +13,7 @@ urlpatterns = [
     path("dev/plan", shortcuts.PlanOverrideView.as_view()),
     path("dev/sample-photos", views.show_sample_photos),
     path("dev/sample-photos/<path>", serve, {"document_root": views.SAMPLE_PHOTO_DIRECTORY}),
+    path("dev/saved-searches/age", shortcuts.SavedSearchAgeView.as_view()),
     path("dev/session", shortcuts.DirectSignInView.as_view()),
     path("", include("config.urls")),
 ]

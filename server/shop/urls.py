@@ -1,7 +1,7 @@
 from django.urls import path, register_converter
 
 from shop.marketplace_ids import MarketplaceIdConverter
-from shop.views import price_changes, price_rules, saved_searches, usage
+from shop.views import price_changes, price_rules, reply_suggestions, saved_searches, usage
 
 register_converter(MarketplaceIdConverter, "marketplace_id")
 
@@ -17,5 +17,6 @@ urlpatterns = [
     path("shops/<marketplace_id:shop_id>/price-rules", price_rules.PriceRuleListView.as_view()),
     path("shops/<marketplace_id:shop_id>/price-rules/<marketplace_id:listing_id>", price_rules.PriceRuleView.as_view()),
     path("shops/<marketplace_id:shop_id>/recent-reductions", price_changes.RecentReductionsView.as_view()),
+    path("threads/suggest", reply_suggestions.ReplySuggestionView.as_view()),
     path("usage", usage.UsageView.as_view()),
 ]

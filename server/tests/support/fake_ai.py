@@ -8,12 +8,16 @@ from PIL import Image
 from ai.analysis import GarmentAnalysis, PhotoAnalysis
 from ai.results import (
     Appearance,
+    Intent,
     LabelReadings,
     ListingText,
     PhotoGroup,
     PriceSuggestion,
     Reading,
     Region,
+    Reply,
+    ReplyKind,
+    ReplySuggestions,
     StudioResult,
     StudioSkipReason,
 )
@@ -83,3 +87,6 @@ class FakeListingAI:
             return None
         fair = Decimal(20 if facts.condition == Condition.NEW_TAGS else 10) - (currency == "GBP")
         return PriceSuggestion(fair - 3, fair, fair + 5, sample_count=1200, basis_brand=facts.brand, is_rough=False)
+
+    def suggest_replies(self, messages, listing, seller_language):
+        return ReplySuggestions([Intent.AVAILABILITY], "fr", [Reply(ReplyKind.ANSWER, "Oui.", "Yes.")])
