@@ -33,6 +33,13 @@ test('Shop', async ({ app, context, marketplace }) => {
   await captureScreen(app, 'shop/shop');
   await getVisibleText(app, /Daily limits reset/).scrollIntoViewIfNeeded();
   await captureScreen(app, 'shop/shop-end');
+
+  await marketplace.expireSession();
+  await openTab(app, 'Messages');
+  await app.locator('iframe').waitFor();
+  await getButton(app, 'Back').click();
+  await openTab(app, 'Shop');
+  await captureScreen(app, 'shop/expired');
 });
 
 test('Bulk price', async ({ app, marketplace }) => {

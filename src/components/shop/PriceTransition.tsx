@@ -14,14 +14,22 @@ interface Props {
   newCents: Cents;
   currency: string;
   size?: 'regular' | 'large';
+  /** Strikes out the new price. */
+  hasFailed?: boolean;
 }
 
-export function PriceTransition({ oldCents, newCents, currency, size = 'regular' }: Props): ReactElement {
+export function PriceTransition({ oldCents, newCents, currency, size = 'regular', hasFailed }: Props): ReactElement {
   const { t } = useTranslation('shop');
   const { formatPrice } = useFormatters();
   const oldPrice = formatPrice(oldCents, currency);
   const newPrice = formatPrice(newCents, currency);
-  const newPriceText = <AppText variant={size === 'large' ? 'figure' : 'section'}>{newPrice}</AppText>;
+  const newPriceText = hasFailed ? (
+    <AppText variant="small" color="secondaryText" style={styles.struckOut}>
+      {newPrice}
+    </AppText>
+  ) : (
+    <AppText variant={size === 'large' ? 'figure' : 'section'}>{newPrice}</AppText>
+  );
 
   if (oldCents === newCents) return newPriceText;
   return (
@@ -35,4 +43,7 @@ export function PriceTransition({ oldCents, newCents, currency, size = 'regular'
   );
 }
 
-const styles = StyleSheet.create({ row: { flexWrap: 'wrap', columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', columnGap: spacing.sm },
+  struckOut: { textDecorationLine: 'line-through' },
+});

@@ -29,11 +29,12 @@ export function useRuleEditor(): RuleEditor {
   const [isOpen, setIsOpen] = useState(false);
 
   function openEditor(listingId: string, rule: PriceRule | undefined): void {
+    const typedFloorText = form?.listingId === listingId ? form.floorText : '';
     setForm({
       listingId,
       dropPercent: rule?.dropPercent ?? form?.dropPercent ?? DEFAULT_DROP_PERCENT,
       // A floor has no default: the seller always enters it.
-      floorText: rule ? formatPriceInput(parseDecimalAmount(rule.floorPrice)) : '',
+      floorText: rule ? formatPriceInput(parseDecimalAmount(rule.floorPrice)) : typedFloorText,
     });
     setIsOpen(true);
   }

@@ -8,6 +8,9 @@ import { createPricingServices, createUsage, SHOP_PATH } from '../../support/pri
 import { renderScreen } from '../../support/renderScreen';
 import { SHOP } from '../../support/testServices';
 
+// FlashList updates its state from timers, which would otherwise fire outside `act`.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
 async function pressButtons(...names: string[]) {
   for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
 }

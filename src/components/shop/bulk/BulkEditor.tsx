@@ -7,6 +7,7 @@ import { useBulkPreview } from '../../../hooks/shop/useBulkPreview';
 import { useBulkRuleLabel } from '../../../hooks/shop/useBulkRuleLabel';
 import { useListings } from '../../../hooks/shop/useListings';
 import { useListingSelection } from '../../../hooks/shop/useListingSelection';
+import { useConnectedShop } from '../../../hooks/useConnectedShop';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Shop } from '../../../services/marketplace/types';
 import { BottomBar } from '../../BottomBar';
@@ -23,15 +24,18 @@ import { PreviewList } from './PreviewList';
 export function BulkEditor({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation('shop');
   const isOnline = useIsOnline();
+  const isConnected = useConnectedShop() !== null;
   const { query, activeListings } = useListings();
   const { selectedIds, selectedListings, setSelected } = useListingSelection(activeListings);
+  const [searchText, setSearchText] = useState('');
   const [rule, setRule] = useState<BulkRule>(DEFAULT_BULK_RULE);
   const [isRuleOpen, setIsRuleOpen] = useState(false);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const { preview, pendingQuery } = useBulkPreview(shop.id, selectedListings, rule);
   const ruleLabel = useBulkRuleLabel(shop.currency)(rule);
 
-  usePreventRemove(isPreviewing, () => setIsPreviewing(false));
+  // Going back from the preview returns to the selection.
+  usePreventRemove(isPreviewing && isConnected, () => setIsPreviewing(false));
 
   function deselectListings(listingIds: string[]): void {
     setSelected(listingIds, false);
@@ -40,8 +44,17 @@ export function BulkEditor({ shop }: { shop: Shop }): ReactElement {
 
   function renderStep(): ReactElement {
     if (!query.data) return <QueryFallback query={query} />;
-    if (!isPreviewing)
-      return <ListingPicker listings={activeListings} selectedIds={selectedIds} onSelect={setSelected} />;
+    if (!isPreviewing) {
+      return (
+        <ListingPicker
+          listings={activeListings}
+          searchText={searchText}
+          onSearch={setSearchText}
+          selectedIds={selectedIds}
+          onSelect={setSelected}
+        />
+      );
+    }
     if (!preview) return <QueryFallback query={pendingQuery} />;
     return <PreviewList preview={preview} currency={shop.currency} onDeselect={deselectListings} />;
   }

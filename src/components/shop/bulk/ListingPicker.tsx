@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,13 +15,14 @@ import { ListingTile, TILE_PADDING } from './ListingTile';
 
 interface Props {
   listings: Listing[];
+  searchText: string;
+  onSearch: (searchText: string) => void;
   selectedIds: ReadonlySet<string>;
   onSelect: (listingIds: string[], isSelected: boolean) => void;
 }
 
-export function ListingPicker({ listings, selectedIds, onSelect }: Props): ReactElement {
+export function ListingPicker({ listings, searchText, onSearch, selectedIds, onSelect }: Props): ReactElement {
   const { t } = useTranslation('shop');
-  const [searchText, setSearchText] = useState('');
   const matchingListings = useListingSearch(listings, searchText);
   const matchingIds = matchingListings.map(({ id }) => id);
   const isAllSelected = matchingIds.length > 0 && matchingIds.every((id) => selectedIds.has(id));
@@ -30,7 +31,7 @@ export function ListingPicker({ listings, selectedIds, onSelect }: Props): React
   return (
     <>
       <Column style={styles.controls}>
-        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t('search')} value={searchText} onChangeText={onSearch} />
         <Row style={styles.selectionRow}>
           <Column fill>
             <AppText variant="smallStrong" aria-live="polite">

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../services/marketplace/types';
 import { defineStyles } from '../../../theme/defineStyles';
 import { AppText } from '../../AppText';
-import { Icon } from '../../Icon';
+import { SelectionMark } from '../../SelectionMark';
 import { Touchable } from '../../Touchable';
 import { ListingFacts } from '../ListingFacts';
 import { ListingThumbnail } from '../ListingThumbnail';
@@ -29,9 +29,7 @@ export const ListingTile = memo(function ListingTile({ listing, isSelected, onSe
     >
       <ListingThumbnail photoUrl={listing.photoUrl} size="100%">
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.border]} />}
-        <View style={[styles.mark, isSelected && styles.selectedMark]}>
-          {isSelected && <Icon name="checkmark" size={15} color="onPrimary" />}
-        </View>
+        <SelectionMark isSelected={isSelected} />
       </ListingThumbnail>
       <View>
         <ListingFacts listing={listing} />
@@ -46,18 +44,4 @@ export const ListingTile = memo(function ListingTile({ listing, isSelected, onSe
 const useStyles = defineStyles(({ colors, radii, spacing }) => ({
   tile: { gap: spacing.xs, paddingHorizontal: TILE_PADDING, paddingBottom: spacing.md },
   border: { borderWidth: 3, borderColor: colors.primary, borderRadius: radii.thumbnail },
-  mark: {
-    position: 'absolute',
-    top: 6,
-    right: 6,
-    width: 22,
-    aspectRatio: 1,
-    borderRadius: radii.full,
-    borderWidth: 1.5,
-    borderColor: colors.primary,
-    backgroundColor: colors.card,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  selectedMark: { backgroundColor: colors.primary },
 }));

@@ -20,21 +20,26 @@ export const RunEntryCard = memo(function RunEntryCard({ entry, photoUrl, curren
   const { t } = useTranslation('shop');
   const { icon, tone } = STATUS_STYLES[entry.status];
   const statusText = entry.sellerMessage ?? t(`bulk.statuses.${entry.status}`);
-  const needsExplanation = entry.status !== 'waiting' && entry.status !== 'applied';
+  const hasFailed = entry.status !== 'waiting' && entry.status !== 'applied';
 
   return (
     <RowCard>
       <Row gap="sm">
         <Column fill>
           <ListingRow title={entry.title} photoUrl={photoUrl}>
-            <PriceTransition oldCents={entry.oldPriceCents} newCents={entry.newPriceCents} currency={currency} />
+            <PriceTransition
+              oldCents={entry.oldPriceCents}
+              newCents={entry.newPriceCents}
+              currency={currency}
+              hasFailed={hasFailed}
+            />
           </ListingRow>
         </Column>
-        <Column accessible role="img" aria-label={statusText} aria-hidden={needsExplanation}>
+        <Column accessible role="img" aria-label={statusText} aria-hidden={hasFailed}>
           <Icon name={icon} color={tone} size={22} />
         </Column>
       </Row>
-      {needsExplanation && (
+      {hasFailed && (
         <AppText variant="caption" color={tone}>
           {statusText}
         </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getRemainingCount, useUsage } from '../../../hooks/shop/useUsage';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { isApiError } from '../../../services/api/errors';
 import { isMarketplaceError } from '../../../services/marketplace/errors';
 import { useBulkActivityStore } from '../../../store/shop/bulkRun';
@@ -41,7 +42,9 @@ function PauseNotice(): ReactElement | null {
   const getErrorMessage = useErrorMessage();
   const error = useBulkActivityStore((activity) => activity.error);
   const usage = useUsage().data?.bulkPrice;
+  const isOnline = useIsOnline();
 
+  if (!isOnline) return null;
   if (usage && getRemainingCount(usage) === 0) {
     return <Notice icon="time-outline" message={t('bulk.run.limitReached', { limit: usage.limit })} />;
   }

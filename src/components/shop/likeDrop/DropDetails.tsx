@@ -24,6 +24,7 @@ export function DropDetails({ change: { oldPrice, newPrice, at, result }, curren
         oldCents={parseDecimalAmount(oldPrice)}
         newCents={parseDecimalAmount(newPrice)}
         currency={currency}
+        hasFailed={result === 'failed'}
       />
       <AppText variant="caption" color="secondaryText">
         {formatDateTime(at)}

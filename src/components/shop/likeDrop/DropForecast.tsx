@@ -27,7 +27,7 @@ export function DropForecast({ listing, dropPercent, floorCents, nextDropTime }:
     <Notice
       icon="trending-down"
       title={t('likeDrop.forecast.next', { price: formatPrice(nextPriceCents, listing.currency) })}
-      message={sentences.join(' ')}
+      message={sentences.join('\n')}
     />
   );
 }

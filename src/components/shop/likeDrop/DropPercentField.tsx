@@ -2,7 +2,6 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { NativeViewGestureHandler } from 'react-native-gesture-handler';
 
 import { MAX_DROP_PERCENT, MIN_DROP_PERCENT } from '../../../domain/priceReduction';
 import { useTheme } from '../../../theme/theme';
@@ -39,21 +38,19 @@ export function DropPercentField({ percent, onChange }: Props): ReactElement {
           disabled={percent <= MIN_DROP_PERCENT}
           onPress={() => onChange(percent - 1)}
         />
-        {/* Keeps the sheet's pan gesture from taking over a drag on the slider. */}
-        <NativeViewGestureHandler disallowInterruption shouldActivateOnStart>
-          <Slider
-            accessibilityLabel={t('likeDrop.rule.percent')}
-            value={percent}
-            onValueChange={onChange}
-            minimumValue={MIN_DROP_PERCENT}
-            maximumValue={MAX_DROP_PERCENT}
-            step={1}
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.divider}
-            thumbTintColor={colors.primary}
-            style={styles.slider}
-          />
-        </NativeViewGestureHandler>
+        <Slider
+          accessibilityLabel={t('likeDrop.rule.percent')}
+          value={percent}
+          onValueChange={onChange}
+          minimumValue={MIN_DROP_PERCENT}
+          maximumValue={MAX_DROP_PERCENT}
+          step={1}
+          tapToSeek
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.divider}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
         <IconButton
           icon="add"
           label={t('likeDrop.rule.increase')}

@@ -13,7 +13,7 @@ import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { Column, Row } from '../../Layout';
 import { Notice } from '../../Notice';
-import { UsageMeter } from '../UsageMeter';
+import { UsageMeter } from './UsageMeter';
 
 export function LikeCheckCard({ enabledRules }: { enabledRules: PriceRule[] }): ReactElement {
   const { t } = useTranslation('shop');

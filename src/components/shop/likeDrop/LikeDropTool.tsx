@@ -44,4 +44,6 @@ export function LikeDropTool({ shop }: { shop: Shop }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ views: { paddingHorizontal: spacing.lg, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

@@ -1,23 +1,23 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useListings } from '../../../hooks/shop/useListings';
 import { useListingSearch } from '../../../hooks/shop/useListingSearch';
 import type { RulesByListingId } from '../../../hooks/shop/usePriceRules';
 import { useRuleEditor } from '../../../hooks/shop/useRuleEditor';
 import { useNow } from '../../../hooks/useNow';
-import { useServices } from '../../../hooks/useServices';
+import { spacing } from '../../../theme/tokens';
+import { Divider } from '../../Divider';
 import { EmptyState } from '../../EmptyState';
 import { Column } from '../../Layout';
-import { Notice } from '../../Notice';
-import { OfflineNotice } from '../../OfflineNotice';
 import { SearchField } from '../../SearchField';
 import { Sheet } from '../../Sheet';
 import { ListingFacts } from '../ListingFacts';
 import { ListingRow } from '../ListingRow';
 import { NoListingsState } from '../NoListingsState';
 import { ShopList } from '../ShopList';
-import { LikeCheckCard } from './LikeCheckCard';
+import { LikeDropStatus } from './LikeDropStatus';
 import { ListingDropHistory } from './ListingDropHistory';
 import { RuleCard } from './RuleCard';
 import { RuleFormFields } from './RuleFormFields';
@@ -32,7 +32,6 @@ interface Props {
 
 export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement {
   const { t } = useTranslation('shop');
-  const marketplace = useServices().config.marketplace.name;
   const now = useNow(CLOCK_INTERVAL_MS);
   const { activeListings, listingsById } = useListings();
   const { form, isOpen, openEditor, closeEditor, setForm } = useRuleEditor();
@@ -43,11 +42,13 @@ export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement 
     [activeListings, isEnabledOnly, rules],
   );
   const matchingListings = useListingSearch(listings, searchText);
-  const enabledRules = [...rules.values()].filter(({ enabled }) => enabled);
   const editedListing = form && listingsById.get(form.listingId);
 
   return (
     <>
+      <Column style={styles.search}>
+        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+      </Column>
       <ShopList
         data={matchingListings}
         keyExtractor={({ id }) => id}
@@ -57,17 +58,8 @@ export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement 
             <RuleCard shopId={shopId} listing={item} rule={rule} now={now} onEdit={() => openEditor(item.id, rule)} />
           );
         }}
-        ListHeaderComponent={
-          <Column gap="md">
-            <OfflineNotice />
-            {enabledRules.length > 0 ? (
-              <LikeCheckCard enabledRules={enabledRules} />
-            ) : (
-              <Notice icon="heart-outline" message={t('likeDrop.introduction', { marketplace })} />
-            )}
-            {listings.length > 0 && <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />}
-          </Column>
-        }
+        // Without the status, the matches of a search fit above the keyboard.
+        ListHeaderComponent={searchText === '' ? <LikeDropStatus rules={rules} /> : null}
         ListEmptyComponent={
           isEnabledOnly && listings.length === 0 ? (
             <EmptyState icon="heart-outline" title={t('likeDrop.noneOnTitle')} message={t('likeDrop.noneOnMessage')} />
@@ -82,6 +74,7 @@ export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement 
             <ListingRow title={editedListing.title} photoUrl={editedListing.photoUrl}>
               <ListingFacts listing={editedListing} />
             </ListingRow>
+            <Divider />
             <RuleFormFields
               shopId={shopId}
               listing={editedListing}
@@ -98,3 +91,5 @@ export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs } });

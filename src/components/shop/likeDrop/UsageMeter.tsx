@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../AppText';
-import { Column } from '../Layout';
-import { ProgressBar } from '../ProgressBar';
+import { AppText } from '../../AppText';
+import { Column } from '../../Layout';
+import { ProgressBar } from '../../ProgressBar';
 
 interface Props {
   label: string;
