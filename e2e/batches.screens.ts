@@ -81,7 +81,7 @@ test('Upload problems', async ({ app, context }) => {
 
   await app.route(`${API_URL}/photos/*`, (route) => route.abort());
   await pickPhotos(app, getSamplePhotos(8).slice(3), 'Add photos');
-  await expect(app.getByRole('img', { name: 'Photo 8: Waiting' })).toBeVisible();
+  await expect(app.getByRole('img', { name: /Waiting/ })).toHaveCount(2);
   await captureScreen(app, 'batches/picker-uploading');
   await expect(getButton(app, 'Continue without these')).toBeVisible();
   await captureScreen(app, 'batches/picker-failed');

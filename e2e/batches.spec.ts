@@ -36,11 +36,13 @@ test('Photos picked offline upload when the connection returns', async ({ app, c
 
 test('An upload goes on after the app was closed', async ({ app, api }) => {
   // A route that is never answered keeps its requests running.
-  await app.route(`${API_URL}/photos/*`, () => undefined, { times: 3 });
+  await app.route(`${API_URL}/photos/*`, () => undefined);
   await getButton(app, 'New batch').click();
   await pickPhotos(app, getSamplePhotos(4));
-  await expect(app.getByRole('img', { name: 'Photo 4: Waiting' })).toBeVisible();
+  await expect(app.getByRole('img', { name: /Waiting/ })).toHaveCount(1);
 
+  await app.goto('about:blank');
+  await app.unrouteAll({ behavior: 'ignoreErrors' });
   await app.goto('/');
 
   await expect(getButton(app, /4 photos.*Ready to group/)).toBeVisible();

@@ -6,9 +6,9 @@ import type { Group } from '../../domain/groups';
 import { defineStyles } from '../../theme/defineStyles';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { PhotoThumbnail } from '../PhotoThumbnail';
+import { SelectionMark } from '../SelectionMark';
 import { Sheet, type SheetState } from '../Sheet';
 import { Touchable } from '../Touchable';
 
@@ -52,9 +52,7 @@ export function QuotaChoiceSheet({ groups, limit, onGenerate, onOpenPlans, isOpe
             >
               <View style={[styles.frame, isSelected && styles.selectedFrame]}>
                 <PhotoThumbnail photoId={photoIds[0]} size="100%">
-                  <View style={[styles.checkCircle, isSelected && styles.selectedCircle]}>
-                    {isSelected && <Icon name="checkmark" size={14} color="onPrimary" />}
-                  </View>
+                  <SelectionMark isSelected={isSelected} />
                 </PhotoThumbnail>
               </View>
             </Touchable>
@@ -78,18 +76,4 @@ const useStyles = defineStyles(({ colors, radii, spacing }) => ({
   cell: { width: '25%', padding: 2 },
   frame: { padding: 3, borderRadius: radii.sm },
   selectedFrame: { backgroundColor: colors.primary },
-  checkCircle: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    borderWidth: 1.5,
-    borderColor: colors.onScrim,
-    backgroundColor: colors.scrim,
-  },
-  selectedCircle: { backgroundColor: colors.primary },
 }));
