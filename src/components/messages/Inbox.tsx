@@ -1,0 +1,60 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useInbox } from '../../hooks/messages/useThreads';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ThreadSummary } from '../../services/marketplace/types';
+import { isFromBuyer } from '../../store/messages/threads';
+import { EmptyState } from '../EmptyState';
+import { ErrorNotice } from '../ErrorNotice';
+import { Column } from '../Layout';
+import { OfflineNotice } from '../OfflineNotice';
+import { QueryFallback } from '../QueryFallback';
+import { SegmentedControl } from '../SegmentedControl';
+import { ShopList } from '../shop/ShopList';
+import { ThreadCard } from './ThreadCard';
+
+const FILTERS = ['all', 'unanswered'] as const;
+
+const renderThread: ListRenderItem<ThreadSummary> = ({ item }) => <ThreadCard thread={item} />;
+
+export function Inbox(): ReactElement {
+  const { t } = useTranslation('messages');
+  const isOnline = useIsOnline();
+  const query = useInbox();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const unansweredThreads = query.data.filter(({ lastMessage }) => isFromBuyer(lastMessage));
+  const total = unansweredThreads.length;
+
+  return (
+    <ShopList
+      data={filter === 'all' ? query.data : unansweredThreads}
+      keyExtractor={({ id }) => id}
+      renderItem={renderThread}
+      ListHeaderComponent={
+        <Column gap="md">
+          <OfflineNotice message={t('inbox.offline')} />
+          {query.error && isOnline && <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />}
+          {query.data.length > 0 && (
+            <SegmentedControl
+              label={t('inbox.filterLabel')}
+              choices={FILTERS.map((value) => ({ value, label: t(`inbox.filters.${value}`, { total }) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={filter === 'all' ? 'chatbubbles-outline' : 'checkmark-done-outline'}
+          title={t(`inbox.empty.${filter}.title`)}
+          message={t(`inbox.empty.${filter}.message`)}
+        />
+      }
+    />
+  );
+}

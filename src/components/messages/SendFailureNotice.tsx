@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SendFailure } from '../../hooks/messages/useReplyComposer';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { Notice } from '../Notice';
+
+export function SendFailureNotice({ error, isUnconfirmed }: SendFailure): ReactElement {
+  const { t } = useTranslation('messages');
+  const getErrorMessage = useErrorMessage();
+  const reason = getErrorMessage(error);
+
+  if (!isUnconfirmed) return <Notice tone="danger" title={t('composer.notSent')} message={reason} />;
+  return (
+    <Notice tone="danger" title={t('composer.unconfirmed')} message={t('composer.unconfirmedMessage', { reason })} />
+  );
+}
