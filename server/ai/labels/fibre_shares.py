@@ -36,6 +36,9 @@ MAX_WORD_DISTANCE = 4
 # Shorter words are matched exactly: with one letter changed they are other words.
 MIN_INEXACT_WORD_LENGTH = 5
 MIN_WORD_SIMILARITY = 82
+# After a percentage, these also count when the next word is joined to them, as in "100% SILKSOIE".
+SHORT_WORD_LENGTH = 4
+SHORT_FIBRE_WORDS = tuple(word for word in FIBRE_BY_WORD if len(word) == SHORT_WORD_LENGTH)
 LONG_WORDS = [word for word in TERM_BY_WORD if len(word) >= MIN_INEXACT_WORD_LENGTH]
 
 
@@ -89,6 +92,8 @@ def _tokenize_line(line: Line) -> Iterator[Token]:
             value = 100 if match["hundred"] else int(match["percent"].replace("o", "0"))
         elif isinstance(value, int) and match["word"] in FIBRE_BY_ABBREVIATION:
             value = FIBRE_BY_ABBREVIATION[match["word"]]
+        elif isinstance(value, int) and match["word"].startswith(SHORT_FIBRE_WORDS):
+            value = FIBRE_BY_WORD[match["word"][:SHORT_WORD_LENGTH]]
         else:
             value = _match_term(match["word"])
             if match["ordinal"] and (value is Part.MAIN or match["word"] in FABRIC_WORDS):

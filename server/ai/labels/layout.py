@@ -7,13 +7,14 @@ from functools import cached_property
 from statistics import median
 
 from ai.analysis import PhotoAnalysis, TextLine
-from ai.labels.vocabulary import CARE_PATTERN, ORIGIN_PATTERN, fold_text
+from ai.labels.vocabulary import CARE_PATTERN, FIELD_NAME_PATTERN, ORIGIN_PATTERN, fold_text
 from ai.ocr.clustering import group_neighbours
 from ai.results import Reading, Region, Value
 from ai.taxonomy import View
 
 # Lines of one block are at most this far apart, in heights of the taller one.
 MAX_GAP_LINE_HEIGHTS = 2.0
+MAX_CELL_GAP_LINE_HEIGHTS = 4.0
 # A row's lines are offset by less than this, in heights of the shorter one.
 MAX_ROW_OFFSET_LINE_HEIGHTS = 0.5
 MAX_PARALLEL_ANGLE_RADIANS = 0.6
@@ -67,7 +68,7 @@ class Block:
     @cached_property
     def has_label_text(self) -> bool:
         """The block says what only labels say, so it is no print, whatever view its photo seems to be."""
-        return bool(ORIGIN_PATTERN.search(self.folded_text) or CARE_PATTERN.search(self.folded_text))
+        return any(pattern.search(self.folded_text) for pattern in (ORIGIN_PATTERN, CARE_PATTERN, FIELD_NAME_PATTERN))
 
     @property
     def photo_side(self) -> int:
@@ -113,7 +114,10 @@ def _are_neighbours(first: Line, second: Line) -> bool:
     offset = first.get_offset(second.centre) if first.width > second.width else second.get_offset(first.centre)
     horizontal_gap = abs(offset.real) - (first.width + second.width) / 2
     vertical_gap = abs(offset.imag) - (first.height + second.height) / 2
-    return max(horizontal_gap, vertical_gap) < MAX_GAP_LINE_HEIGHTS * max(first.height, second.height)
+    max_gap = (
+        MAX_CELL_GAP_LINE_HEIGHTS if vertical_gap < 0 and _are_side_by_side(first, second) else MAX_GAP_LINE_HEIGHTS
+    )
+    return max(horizontal_gap, vertical_gap) < max_gap * max(first.height, second.height)
 
 
 def _arrange_rows(lines: list[Line]) -> list[list[Line]]:

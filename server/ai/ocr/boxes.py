@@ -49,7 +49,7 @@ class Box:
 
     def convert_offsets(self, offsets: NDArray[np.float64]) -> NDArray[np.float64]:
         """Convert offsets from the centre, along the box's axes, to photo coordinates."""
-        return offsets @ self.axes + np.array([self.x, self.y])
+        return np.add(offsets @ self.axes, (self.x, self.y))
 
     def add_margin(self, margin: float) -> "Box":
         return replace(self, width=self.width + 2 * margin, height=self.height + 2 * margin)
@@ -59,11 +59,6 @@ class Box:
         turn_count = round((angle - self.angle) / 90)
         width, height = (self.height, self.width) if turn_count % 2 else (self.width, self.height)
         return Box(self.x, self.y, width, height, self.angle + 90 * turn_count)
-
-    def split_rows(self, row_count: int) -> list["Box"]:
-        height = self.height / row_count
-        offsets = np.array([(0, (index + 0.5) * height - self.height / 2) for index in range(row_count)])
-        return [Box(x, y, self.width, height, self.angle) for x, y in self.convert_offsets(offsets)]
 
     def compute_overlap_area(self, other: "Box") -> float:
         area, _ = cv2.intersectConvexConvex(self.corners.astype(np.float32), other.corners.astype(np.float32))
@@ -103,3 +98,8 @@ def crop_box(pixels: MatLike, box: Box, size: tuple[int, int], blur_pixels: floa
         crop = cv2.GaussianBlur(crop, (0, 0), blur_pixels)
     half_range = min(255.0, MAX_CONTRAST_GAIN * float(np.ptp(crop))) / 2
     return cv2.normalize(crop, crop, 127.5 - half_range, 127.5 + half_range, cv2.NORM_MINMAX)
+
+
+def crop_grey(pixels: MatLike, box: Box, scale: float) -> MatLike:
+    size = (math.ceil(box.width * scale), math.ceil(box.height * scale))
+    return cv2.cvtColor(crop_box(pixels, box, size), cv2.COLOR_RGB2GRAY)

@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike, Rect
 
-from ai.ocr.boxes import Box, crop_box
+from ai.ocr.boxes import Box, crop_grey
 
 # The label is resized so that its smallest word has this height, to which the lengths below refer.
 WORD_HEIGHT_PIXELS = 20
@@ -26,7 +26,7 @@ BOX_MARGIN = 0.2
 def find_glyphs(pixels: MatLike, window: Box, word_box: Box) -> list[Box]:
     """Return the isolated shapes in `window` that are as distinct as the text of `word_box`, the nearest first."""
     scale = min(WORD_HEIGHT_PIXELS / word_box.height, math.sqrt(MAX_PIXEL_COUNT / window.area))
-    grey = _crop_grey(pixels, window, scale)
+    grey = crop_grey(pixels, window, scale)
     contrast = MIN_CONTRAST_RATIO * _measure_contrast(grey, window, word_box, scale)
     grey_centre = np.divide(grey.shape[::-1], 2)
     boxes = []
@@ -36,11 +36,6 @@ def find_glyphs(pixels: MatLike, window: Box, word_box: Box) -> list[Box]:
         x, y = window.convert_offsets((np.array([left + width / 2, top + height / 2]) - grey_centre) / scale)
         boxes.append(Box(x, y, width / scale, height / scale, window.angle).add_margin(BOX_MARGIN * height / scale))
     return sorted(boxes, key=lambda box: math.hypot(box.x - word_box.x, box.y - word_box.y))
-
-
-def _crop_grey(pixels: MatLike, box: Box, scale: float) -> MatLike:
-    size = (math.ceil(box.width * scale), math.ceil(box.height * scale))
-    return cv2.cvtColor(crop_box(pixels, box, size), cv2.COLOR_RGB2GRAY)
 
 
 def _measure_contrast(grey: MatLike, window: Box, word_box: Box, scale: float) -> float:

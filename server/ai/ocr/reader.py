@@ -12,9 +12,10 @@ from ai.ocr.detection import Detection, LineDetector
 from ai.ocr.glyphs import find_glyphs
 from ai.ocr.models import RecognitionModel
 from ai.ocr.recognition import CONFIDENT_SCORE, MAX_NAME_ELONGATION, LineRecogniser, Recognition
-from ai.ocr.windows import cluster_detections, plan_window
+from ai.ocr.windows import cluster_detections, may_be_fragment, plan_window
 
 OVERVIEW_SIDE_PIXELS = 640
+# These limits bound the time spent on patterned fabric, where many places look like text.
 MAX_WINDOW_COUNT = 4
 MAX_WEAK_WINDOW_COUNT = 3
 MAX_CLUSTER_COUNT = 6
@@ -26,6 +27,7 @@ MAX_GLYPH_COUNT = 4
 # Boxes with no word among them are a pattern, or at most a lone size.
 MAX_WORDLESS_BOX_COUNT = 3
 MAX_TAB_ELONGATION = 4
+MAX_TAB_BOX_COUNT = 2
 
 
 class TextReader:
@@ -97,7 +99,7 @@ class PhotoScan:
         # A small illegible box beside a name may be a size tab, with finer text in any direction.
         tab_boxes = [box for box in line_boxes if box.elongation < MAX_TAB_ELONGATION and not self._is_read(box)]
         if tab_boxes and base_scale == self.overview_scale:
-            self._search_for_label(tab_boxes[:1], scale)
+            self._search_for_label(tab_boxes[:MAX_TAB_BOX_COUNT], scale)
 
     def _read_glyphs(self, window: Box, word: Recognition) -> None:
         word_boxes = [line.box for line in self.lines if line.is_word and line.box.is_covered_by(window)]
@@ -108,7 +110,8 @@ class PhotoScan:
     def _detect_in_window(self, window: Box, scale: float) -> list[Box]:
         self.windows.append(window)
         detections = self.detector.detect_in_window(self.pixels, window, scale)
-        return [detection.box for detection in detections if detection.probability >= MIN_WINDOW_PROBABILITY]
+        boxes = [detection.box for detection in detections if detection.probability >= MIN_WINDOW_PROBABILITY]
+        return [box for box in boxes if not may_be_fragment(box, window)]
 
     def _find_word(self, boxes: list[Box]) -> Recognition | None:
         return self.recogniser.find_word(boxes[:DIRECTION_PROBE_COUNT])

@@ -7,6 +7,7 @@ from itertools import combinations
 from cv2.typing import MatLike
 
 from ai.ocr.boxes import WEAVE_BLUR_PIXELS, Box, crop_box
+from ai.ocr.columns import split_column
 from ai.ocr.models import RecognitionModel
 
 MODEL_HEIGHT_PIXELS = 48
@@ -16,6 +17,7 @@ MIN_VERIFIED_SCORE = 0.45
 MIN_LEGIBLE_SCORE = 0.6
 # A line with a lower score is also tried in another direction.
 MIN_UPRIGHT_SCORE = 0.75
+MIN_WORD_SCORE = 0.8
 CONFIDENT_SCORE = 0.85
 # Text that is read upside down stays below this score.
 CERTAIN_SCORE = 0.97
@@ -25,7 +27,6 @@ MIN_LINE_ELONGATION = 1.8
 MAX_NAME_ELONGATION = 7.0
 # Shorter texts, such as "XS", also read well upside down.
 MIN_WORD_LENGTH = 3
-CELLS_PER_COLUMN_WIDTH = 1.25
 CELL_COUNTS = range(2, 9)
 # What the model sees in patterns and stitches: punctuation, one character that no size uses, or a repeated one.
 NOISE_PATTERN = re.compile(r"[^\w&]*|[^02-9&SMLGPDFEWTsml]|(.)\1\1+")
@@ -65,7 +66,7 @@ class Recognition:
 
     @property
     def is_word(self) -> bool:
-        return self.score >= CONFIDENT_SCORE and len(set(filter(str.isalnum, self.text))) >= MIN_WORD_LENGTH
+        return self.score >= MIN_WORD_SCORE and len(set(filter(str.isalnum, self.text))) >= MIN_WORD_LENGTH
 
 
 class LineRecogniser:
@@ -89,10 +90,9 @@ class LineRecogniser:
         """Return the legible text of `box`: one line, or the cells of a table's column."""
         lines = [self._recognise_best(_list_directions(box, label_angle), MIN_UPRIGHT_SCORE)]
         column = box.align_with(label_angle)
-        cell_count = max(len(lines[0].text), round(CELLS_PER_COLUMN_WIDTH * column.height / column.width))
-        if column.height > MIN_LINE_ELONGATION * column.width and cell_count in CELL_COUNTS and not lines[0].is_word:
-            # Read sideways, a column of single letters gives wrong characters, but the right number of them.
-            lines = [self._recognise_box(cell) for cell in column.split_rows(cell_count)]
+        is_stacked = column.height > column.width * (1 if lines[0].score < CONFIDENT_SCORE else MIN_LINE_ELONGATION)
+        if is_stacked and not lines[0].is_word and len(cells := split_column(self._pixels, column)) in CELL_COUNTS:
+            lines = [self._recognise_box(cell) for cell in cells]
         lines = [self._verify_line(line) for line in lines if line.score >= MIN_VERIFIED_SCORE]
         return [line for line in lines if line.score >= MIN_LEGIBLE_SCORE]
 

@@ -17,6 +17,8 @@ TARGET_LINE_HEIGHT_PIXELS = 32
 MAX_ENLARGEMENT = 3.0
 MIN_ENLARGEMENT = 1.3
 MAX_SCALE = 1.5
+MAX_FRAGMENT_ELONGATION = 1.5
+MIN_INSIDE_RATIO = 0.95
 MAX_WINDOW_PIXEL_COUNT = 448 * 448
 
 
@@ -43,3 +45,8 @@ def plan_window(boxes: list[Box], word_box: Box | None, base_scale: float) -> tu
     window = enclose_boxes(boxes, word_box.angle if word_box else 0).add_margin(margin)
     enlargement = min(max(TARGET_LINE_HEIGHT_PIXELS / (line_height * base_scale), MIN_ENLARGEMENT), MAX_ENLARGEMENT)
     return window, min(enlargement * base_scale, MAX_SCALE, math.sqrt(MAX_WINDOW_PIXEL_COUNT / window.area))
+
+
+def may_be_fragment(box: Box, window: Box) -> bool:
+    """Tell whether a short text crosses the window's edge, so that "L" may be the end of "XL"."""
+    return box.elongation < MAX_FRAGMENT_ELONGATION and box.compute_overlap_area(window) < MIN_INSIDE_RATIO * box.area

@@ -49,12 +49,14 @@ class ReducedLexicon(Lexicon):
     def __init__(self, removed_names: list[str]) -> None:
         self._removed_keys = list(map(normalize_key, removed_names))
 
-    def find_exact(self, key: str) -> Brand | None:
-        brand = load_lexicon().find_exact(key)
+    def find_brand(self, key: str) -> Brand | None:
+        brand = load_lexicon().find_brand(key)
         return None if brand and self._is_removed(brand) else brand
 
-    def find_similar(self, key: str) -> list[tuple[Brand, int]]:
-        return [(brand, edits) for brand, edits in load_lexicon().find_similar(key) if not self._is_removed(brand)]
+    def find_similar_brands(self, key: str) -> list[tuple[Brand, int]]:
+        return [
+            (brand, edits) for brand, edits in load_lexicon().find_similar_brands(key) if not self._is_removed(brand)
+        ]
 
     def _is_removed(self, brand: Brand) -> bool:
         key = normalize_key(brand.name)

@@ -9,7 +9,7 @@ import tomllib
 from pathlib import Path
 
 from ai.labels.brands.lexicon import LEXICON_PATH, Brand
-from ai.labels.brands.mentions import FILLER_WORDS
+from ai.labels.brands.mentions import FILLER_WORDS, get_stem
 from ai.normalization import normalize_key
 
 CORRECTIONS_PATH = Path(__file__).parent / "brand_names.toml"
@@ -19,6 +19,7 @@ CATALOGUE_ITEMS_PER_LISTING = 500
 CHAIN_LISTING_COUNT = 100
 MAX_LISTING_COUNT = 100_000
 MIN_KEY_LENGTH = 2
+MIN_PARENT_POPULARITY = 0.65
 
 
 def build_lexicon(rows: list[dict[str, str]]) -> dict[str, Brand]:
@@ -37,11 +38,17 @@ def build_lexicon(rows: list[dict[str, str]]) -> dict[str, Brand]:
         brand = Brand(string.capwords(name) if is_typed_carelessly else name.replace("´", "'"), round(popularity, 2))
         for spelling in (name, name.replace(" & ", " and ")):
             lexicon.setdefault(normalize_key(spelling), brand)
-    return lexicon | {
-        normalize_key(alias): lexicon[normalize_key(name)]
-        for alias, name in corrections["aliases"].items()
-        if normalize_key(name) in lexicon
-    }
+    lexicon = {key: _find_parent(brand, lexicon) for key, brand in lexicon.items()}
+    for alias, name in corrections["aliases"].items():
+        if normalize_key(name) in lexicon:
+            lexicon[normalize_key(alias)] = lexicon[normalize_key(name)]
+    return lexicon
+
+
+def _find_parent(brand: Brand, lexicon: dict[str, Brand]) -> Brand:
+    """Return "Zara" for its range "Zara Woman", and any other brand unchanged."""
+    parent = lexicon.get(get_stem(brand.name), brand)
+    return parent if parent.popularity > max(brand.popularity, MIN_PARENT_POPULARITY) else brand
 
 
 def _split_names(text: str) -> list[str]:
@@ -54,7 +61,10 @@ def _count_listings(row: dict[str, str]) -> float:
 
 
 def _is_filler(name: str) -> bool:
-    return normalize_key(name) in FILLER_WORDS or all(normalize_key(word) in FILLER_WORDS for word in name.split())
+    return (
+        all(normalize_key(word) in FILLER_WORDS for word in re.split("[ -]", name))
+        or normalize_key(name) in FILLER_WORDS
+    )
 
 
 def main() -> None:

@@ -5,8 +5,8 @@ from functools import lru_cache
 from rapidfuzz import fuzz
 
 from ai.labels.brands.lexicon import compute_name_likeness, get_zipf_frequency, is_word_fragment
-from ai.labels.brands.mentions import FILLER_WORDS, WEB_ADDRESS_PATTERN, Mention
-from ai.labels.layout import Block, Line, join_text
+from ai.labels.brands.mentions import FILLER_WORDS, Mention
+from ai.labels.layout import Line, join_text
 from ai.labels.sizes.tokens import is_size_line
 from ai.labels.vocabulary import (
     CACHE_SIZE,
@@ -26,23 +26,28 @@ Features = dict[str, float]
 MIN_VARIANT_SIMILARITY = 75
 MIN_CONTAINED_KEY_LENGTH = 4
 MIN_SIZE_SCORE = 0.85
+MIN_CLEAR_SCORE = 0.93
 CONNECTIVES = frozenset(["&", "+", "and", "by", "de", "for", "of", "the"])
 # The lines of one name differ less in height than a name and its tagline.
 MIN_SAME_FONT_HEIGHT_RATIO = 0.75
 
 
-def compute_features(mention: Mention, mentions: list[Mention], blocks: list[Block]) -> Features:
-    """Describe `mention`, given all the `mentions` and `blocks` of its item."""
+def compute_features(mention: Mention, mentions: list[Mention], domains: list[str]) -> Features:
+    """Describe `mention`, given all the `mentions` and web `domains` on its item."""
+    variants = [other for other in mentions if fuzz.ratio(mention.key, other.text_key) >= MIN_VARIANT_SIMILARITY]
     return (
         _describe_text(mention)
         | _describe_lexicon_match(mention)
         | _describe_layout(mention)
         | _describe_block(mention)
-        | _describe_agreement(mention, mentions, blocks)
+        | _describe_repetition(mention, variants)
+        | _describe_rivals(mention, mentions)
+        | {"has_web_address": _has_web_address(mention.key, domains)}
     )
 
 
-def _rescale(value: float, low: float, high: float) -> float:
+def _scale_value(value: float, low: float, high: float) -> float:
+    """Map `low` to 0 and `high` to 1, and clip the result to that range."""
     return min(1.0, max(0.0, (value - low) / (high - low)))
 
 
@@ -50,14 +55,14 @@ def _describe_text(mention: Mention) -> Features:
     key, words = mention.text_key, split_words(mention.text) or [""]
     other_keys = [normalize_key(word) for word in mention.other_words]
     return {
-        "ocr_doubt": _rescale(mention.score, 1.0, 0.7),
-        "shortness": _rescale(len(key), 6, 2),
-        "length": _rescale(len(key), 6, 14),
-        "excess_length": _rescale(len(key), 14, 24),
-        "word_count": _rescale(len(words), 2, 5),
+        "ocr_doubt": _scale_value(mention.score, 1.0, 0.7),
+        "shortness": _scale_value(len(key), 6, 2),
+        "length": _scale_value(len(key), 6, 14),
+        "excess_length": _scale_value(len(key), 14, 24),
+        "word_count": _scale_value(len(words), 2, 5),
         "digit_ratio": sum(map(str.isdigit, key)) / len(key),
         "name_likeness": compute_name_likeness(key),
-        "word_frequency": _rescale(min(map(get_zipf_frequency, words)), 3, 6),
+        "word_frequency": _scale_value(min(map(get_zipf_frequency, words)), 3, 6),
         "are_words_known": all(map(get_zipf_frequency, words)),
         "has_word_fragment": any(map(is_word_fragment, words)),
         "has_dangling_word": mention.text.split()[-1].casefold() in CONNECTIVES or mention.text[0] in CONNECTIVES,
@@ -70,14 +75,14 @@ def _describe_text(mention: Mention) -> Features:
         "has_code_punctuation": any(sign in join_text(mention.lines) for sign in ":#%/,$€£"),
         "has_other_name_word": any(key.isalpha() and key not in FILLER_WORDS for key in other_keys),
         "has_other_instruction": INSTRUCTIONS.compute_coverage(" ".join(mention.other_words)) > 0,
-        "other_word_count": _rescale(len(other_keys), 0, 4),
+        "other_word_count": _scale_value(len(other_keys), 0, 4),
     }
 
 
 def _describe_lexicon_match(mention: Mention) -> Features:
     return {
-        "popularity": mention.brand.popularity if mention.brand else 0.0,
-        "edit_ratio": _rescale(mention.edit_distance / len(mention.text_key), 0, 0.25),
+        "popularity": mention.popularity,
+        "edit_ratio": _scale_value(mention.edit_distance / len(mention.text_key), 0, 0.25),
         "is_cut_off": mention.edit_distance > 0 and mention.text_key in mention.key,
     }
 
@@ -88,12 +93,12 @@ def _describe_layout(mention: Mention) -> Features:
     height_ratio = min(line.height for line in mention.lines) / mention.height
     return {
         "height_among_names": mention.height / max(line.height for line in [*other_names, *mention.lines]),
-        "height_over_median": _rescale(mention.height / block.median_line_height, 0.8, 1.8),
+        "height_over_median": _scale_value(mention.height / block.median_line_height, 0.8, 1.8),
         "is_first_row": mention.lines[0] in block.rows[0],
         "is_multiline": len(mention.lines) > 1,
-        "font_difference": _rescale(height_ratio, 0.9, 0.6),
+        "font_difference": _scale_value(height_ratio, 0.9, 0.6),
         "has_same_font_neighbour": any(_is_same_font(line, other) for line in mention.lines for other in other_names),
-        "other_name_count": _rescale(len(other_names), 0, 5),
+        "other_name_count": _scale_value(len(other_names), 0, 5),
     }
 
 
@@ -116,11 +121,11 @@ def _describe_block(mention: Mention) -> Features:
     return {
         "label_view": label_probability,
         "whole_view": block.get_view_probability(View.WHOLE),
-        "largeness": (1 - label_probability) * _rescale(photo_ratio, 0.015, 0.05),
-        "smallness": _rescale(photo_ratio, 0.025, 0.005),
+        "largeness": (1 - label_probability) * _scale_value(photo_ratio, 0.015, 0.05),
+        "smallness": _scale_value(photo_ratio, 0.025, 0.005),
         "block_has_size": _has_size_nearby(mention),
         "block_has_label_text": block.has_label_text,
-        "block_line_count": _rescale(len(block.lines), 4, 16),
+        "block_line_count": _scale_value(len(block.lines), 4, 16),
     }
 
 
@@ -129,42 +134,48 @@ def _has_size_nearby(mention: Mention) -> bool:
     return any(is_size_line(line) and line.score >= MIN_SIZE_SCORE for line in other_lines)
 
 
-def _describe_agreement(mention: Mention, mentions: list[Mention], blocks: list[Block]) -> Features:
+def _describe_repetition(mention: Mention, variants: list[Mention]) -> Features:
     key = mention.key
-    variants = [other for other in mentions if fuzz.ratio(key, other.text_key) >= MIN_VARIANT_SIMILARITY]
-    rivals = [other for other in mentions if other.key != key]
-    listed_rivals = [other for other in rivals if other.brand and len(other.key) >= MIN_CONTAINED_KEY_LENGTH]
-    overlapping_rivals = [other for other in listed_rivals if set(other.lines) & set(mention.lines)]
+    other_readings = [other for other in variants if other.block is not mention.block]
+    clear_keys = [other.text_key for other in variants if len(other.lines) == 1 and other.score >= MIN_CLEAR_SCORE]
+    is_text_repeated = any(other.text_key == mention.text_key for other in other_readings)
     print_likelihood = max(map(_get_print_likelihood, [mention, *variants]))
-    domains = [normalize_key(name) for block in blocks for name in WEB_ADDRESS_PATTERN.findall(block.folded_text)]
     return {
-        "photo_count": _rescale(len({other.block.photo_index for other in variants}), 1, 3),
+        "photo_count": _scale_value(len({other.block.photo_index for other in variants}), 1, 3),
         "is_print": print_likelihood,
-        "is_logo_print": print_likelihood * (_rescale(mention.brand.popularity, 0.3, 0.55) if mention.brand else 0.0),
+        "is_logo_print": print_likelihood * _scale_value(mention.popularity, 0.3, 0.55),
         "is_read_twice": any(other.text_key == key and other.lines[0] not in mention.lines for other in variants),
-        "is_misread_twice": mention.edit_distance > 0
-        and any(other.text_key == mention.text_key and other.block is not mention.block for other in variants),
-        "has_clearer_variant": any(
-            other.text_key != key and other.block is not mention.block and other.score > mention.score
-            for other in variants
-        ),
-        "has_longer_variant": any(key in other.text_key != key and len(other.lines) == 1 for other in variants),
-        "has_web_address": any(domain == key or (len(key) > 3 and key in domain) for domain in domains),
-        "is_inside_listed_name": any(mention.text_key in other.text_key != mention.text_key for other in listed_rivals),
-        "similar_name_length": max(
-            (
-                _rescale(len(other.key) / other.edit_distance, 3, 10)
-                for other in overlapping_rivals
-                if other.edit_distance
-            ),
-            default=0.0,
-        ),
+        "is_misread_twice": mention.edit_distance > 0 and is_text_repeated,
+        "has_clearer_variant": any(other.text_key != key and other.score > mention.score for other in other_readings),
+        "has_longer_variant": any(_is_proper_part(key, clear_key) for clear_key in clear_keys),
     }
+
+
+def _describe_rivals(mention: Mention, mentions: list[Mention]) -> Features:
+    rivals = [
+        other
+        for other in mentions
+        if other.brand and other.key != mention.key and len(other.key) >= MIN_CONTAINED_KEY_LENGTH
+    ]
+    corrections = [other for other in rivals if other.edit_distance and set(other.lines) & set(mention.lines)]
+    letters_per_edit = max((len(other.key) / other.edit_distance for other in corrections), default=0)
+    return {
+        "is_inside_listed_name": any(_is_proper_part(mention.text_key, other.text_key) for other in rivals),
+        "similar_name_length": _scale_value(letters_per_edit, 3, 10),
+    }
+
+
+def _is_proper_part(key: str, other_key: str) -> bool:
+    return key != other_key and key in other_key
+
+
+def _has_web_address(key: str, domains: list[str]) -> bool:
+    return key in domains or (len(key) >= MIN_CONTAINED_KEY_LENGTH and any(key in domain for domain in domains))
 
 
 def _get_print_likelihood(mention: Mention) -> float:
     """In a whole view, a label's text is tiny."""
     if mention.block.has_label_text or _has_size_nearby(mention):
         return 0.0
-    size = _rescale(mention.height / mention.block.photo_side, 0.012, 0.03)
+    size = _scale_value(mention.height / mention.block.photo_side, 0.012, 0.03)
     return size * mention.block.get_view_probability(View.WHOLE)

@@ -34,10 +34,10 @@ class Lexicon:
         self.brand_by_key = brand_by_key
         self._keys_by_length = {length: list(keys) for length, keys in groupby(sorted(brand_by_key, key=len), key=len)}
 
-    def find_exact(self, key: str) -> Brand | None:
+    def find_brand(self, key: str) -> Brand | None:
         return self.brand_by_key.get(key)
 
-    def find_similar(self, key: str) -> list[tuple[Brand, int]]:
+    def find_similar_brands(self, key: str) -> list[tuple[Brand, int]]:
         """Return the brands of which `key` may be a misreading, each with its edit distance."""
         if len(key) < MIN_MISREAD_KEY_LENGTH:
             return []

@@ -18,7 +18,8 @@ MAX_UNLISTED_INSTRUCTION_COVERAGE = 0.7
 MAX_ACRONYM_LENGTH = 3
 WEB_ADDRESS_PATTERN = re.compile(r"(?:www\.?)?([a-z][a-z\d-]+)\.(?:com|net|co\.uk|fr|de|es|it|pt|nl|pl|eu)\b", re.I)
 WORD_PATTERN = re.compile(r"[A-Za-zÀ-ž\d&+][A-Za-zÀ-ž\d&+'’.!-]*")
-FILLER_WORDS = DESCRIPTORS.words | PLACES.words | INSTRUCTIONS.words | {*LETTER_BY_WORD, "in", "en", "tm"}
+SUFFIX_WORDS = DESCRIPTORS.words | PLACES.words | {*LETTER_BY_WORD, "size", "made", "in", "tm", "ltd", "inc"}
+FILLER_WORDS = SUFFIX_WORDS | INSTRUCTIONS.words
 
 
 @dataclass(frozen=True, eq=False)
@@ -45,13 +46,15 @@ class Mention:
 
     @cached_property
     def stem(self) -> str:
-        """The key without a trailing range or city, which "Zara" and "Zara Basic" share."""
-        words = self.name.split()
-        return normalize_key("".join(words[: find_name_end(words)])) or self.key
+        return get_stem(self.name)
 
     @cached_property
     def text_key(self) -> str:
         return normalize_key(self.text)
+
+    @property
+    def popularity(self) -> float:
+        return self.brand.popularity if self.brand else 0.0
 
     @property
     def height(self) -> float:
@@ -63,6 +66,7 @@ class Mention:
 
 
 def find_mentions(block: Block, lexicon: Lexicon) -> Iterator[Mention]:
+    """Yield every listed name, and each other name-like text both as it was read and as its similar brands."""
     for lines in _find_line_runs(block):
         words_by_line = [WORD_PATTERN.findall(WEB_ADDRESS_PATTERN.sub(r"\1 ", line.text)) for line in lines]
         if not all(words_by_line):
@@ -75,11 +79,11 @@ def find_mentions(block: Block, lexicon: Lexicon) -> Iterator[Mention]:
             for end in range(first_end, min(len(words), start + MAX_NAME_WORD_COUNT) + 1):
                 text, other_words = " ".join(words[start:end]), words[:start] + words[end:]
                 key = normalize_key(text)
-                if brand := lexicon.find_exact(key):
+                if brand := lexicon.find_brand(key):
                     yield Mention(block, lines, text, other_words, brand)
                 elif start == 0 and name_end > 0 and end in (name_end, name_end + 1) and _may_be_name(text):
                     yield Mention(block, lines, text, other_words)
-                    for brand, distance in lexicon.find_similar(key):
+                    for brand, distance in lexicon.find_similar_brands(key):
                         yield Mention(block, lines, text, other_words, brand, distance)
 
 
@@ -105,6 +109,12 @@ def _continues_name(line: Line, next_line: Line) -> bool:
     return line.is_parallel_to(next_line) and is_word and (is_beside or is_below)
 
 
+def get_stem(name: str) -> str:
+    """Return the key of `name` without a trailing range or city, which "Zara" and "Zara Basic" share."""
+    words = name.split()
+    return normalize_key("".join(words[: find_name_end(words)]) or name)
+
+
 def find_name_end(words: list[str]) -> int:
     """Return the number of words before a trailing city, range, size or year: 1 for "Maje Paris 1998"."""
     keys = [normalize_key(word) for word in words]
@@ -112,7 +122,9 @@ def find_name_end(words: list[str]) -> int:
     while end > 0:
         if end > 1 and keys[end - 2] + keys[end - 1] in PLACES.words:
             end -= 2
-        elif keys[end - 1] in FILLER_WORDS or not any(map(str.isalpha, keys[end - 1])):
+        elif end > 2 and words[end - 2] in ("&", "+"):
+            break
+        elif keys[end - 1] in SUFFIX_WORDS or not any(map(str.isalpha, keys[end - 1])):
             end -= 1
         else:
             break

@@ -1,5 +1,6 @@
 """Scores each mention with a conditional logit model, and chooses the brand."""
 
+import heapq
 import json
 import math
 from collections import defaultdict
@@ -7,9 +8,10 @@ from functools import cache
 
 from ai.labels.brands.features import Features, compute_features
 from ai.labels.brands.lexicon import Lexicon, load_lexicon
-from ai.labels.brands.mentions import Mention, find_mentions
+from ai.labels.brands.mentions import WEB_ADDRESS_PATTERN, Mention, find_mentions
 from ai.labels.layout import Block
 from ai.labels.vocabulary import DATA_DIRECTORY
+from ai.normalization import normalize_key
 from ai.results import Reading
 
 Weights = dict[str, float]
@@ -19,6 +21,8 @@ WEIGHTS_PATH = DATA_DIRECTORY / "brand_weights.json"
 # A wrong brand costs a seller more than an empty field.
 MIN_CERTAIN_PROBABILITY = 0.6
 MIN_SUGGESTION_PROBABILITY = 0.15
+# Mentions are compared in pairs, so pages of text need a limit. A garment has a few dozen.
+MAX_MENTION_COUNT = 400
 
 
 def read_brand(blocks: list[Block]) -> Reading[str] | None:
@@ -32,7 +36,9 @@ def load_weights() -> Weights:
 
 def find_candidates(blocks: list[Block], lexicon: Lexicon) -> list[Candidate]:
     mentions = [mention for block in blocks for mention in find_mentions(block, lexicon)]
-    return [(mention, _add_match_terms(mention, compute_features(mention, mentions, blocks))) for mention in mentions]
+    mentions = heapq.nlargest(MAX_MENTION_COUNT, mentions, key=lambda mention: mention.height)
+    domains = [normalize_key(name) for block in blocks for name in WEB_ADDRESS_PATTERN.findall(block.folded_text)]
+    return [(mention, _add_match_terms(mention, compute_features(mention, mentions, domains))) for mention in mentions]
 
 
 def choose_brand(candidates: list[Candidate], weights: Weights) -> Reading[str] | None:

@@ -75,7 +75,7 @@ def find_size_candidates(block: Block) -> Iterator[SizeCandidate]:
     for tokens in tokens_by_line:
         is_alone = all(token.kind is not Kind.OTHER for token in tokens)
         for index, token in enumerate(tokens):
-            if token.kind in NON_VALUE_KINDS:
+            if token.kind in NON_VALUE_KINDS or _contradicts_translation(token, tokens):
                 continue
             header = _find_inline_header(tokens, index)
             if is_alone and header is None:
@@ -83,6 +83,12 @@ def find_size_candidates(block: Block) -> Iterator[SizeCandidate]:
             candidate = SizeCandidate(block, token, header, is_alone, is_beside_table=len(table_headers) > 1)
             if token.kind is not Kind.NUMBER or _is_plausible_number(candidate):
                 yield candidate
+
+
+def _contradicts_translation(token: Token, tokens: list[Token]) -> bool:
+    """Tell whether OCR has added or lost an X, as in "XL/G" or "L/TG". A "P" may also mean petite."""
+    translations = {LETTER_BY_TRANSLATION.get(other.text) for other in tokens if other.text != "p"} - {None}
+    return bool(translations) and token.text in LETTER_BY_WORD and LETTER_BY_WORD[token.text] not in translations
 
 
 def _find_inline_header(tokens: list[Token], index: int) -> Token | None:

@@ -31,7 +31,7 @@ def _join_alternatives(words: Iterable[str]) -> str:
 
 
 _WORDS = load_data("sizes.toml")
-SYSTEMS = list(_WORDS["systems"])
+SYSTEMS: list[str] = list(_WORDS["systems"])
 SYSTEM_BY_WORD = invert_table(_WORDS["systems"])
 LETTER_BY_WORD = invert_table(_WORDS["letters"])
 LETTER_BY_TRANSLATION = invert_table(_WORDS["translated_letters"])
@@ -50,6 +50,7 @@ _PATTERNS_BY_KIND = {
         r"\d\d-\d{2,3} ?cm",  # A measurement of the body.
         r"^l ?3[0246]$",  # A leg length on its own.
         r"(?:(?<=[.,]5)|(?<=\b[5-9])|(?<=\b1[01])|(?<=1/2)) ?[mbd]$",  # A shoe's width: 8.5 M.
+        r"(?<=us )[mlw](?= ?\d)",  # A shoe's department: US M 7.
         rf"\b{_join_alternatives(_WORDS['qualifiers'].split())}\b",
     ],
     Kind.ONE_SIZE: [_join_alternatives(_WORDS["one_size"]) + _END],

@@ -13,6 +13,7 @@ def create_neck_label(*name_rows):
     ("name_rows", "expected"),
     [
         pytest.param(["LEVIS"], "Levi's", id="lexicon spelling"),
+        pytest.param(["ZARA WOMAN"], "Zara", id="range"),
         pytest.param(["MNG"], "Mango", id="alias"),
         pytest.param(["RIVERISLAND"], "River Island", id="joined"),
         pytest.param(["BERSHKR"], "Bershka", id="one misread letter"),

@@ -1,3 +1,4 @@
+from ai.labels.brands.selection import load_weights
 from training.label_reading.fit import create_simulated_samples, fit_weights
 from training.label_reading.synthetic.simulated_ocr import simulate_examples
 
@@ -21,3 +22,9 @@ def test_unlisted_brand_has_no_lexicon_match():
     ]
 
     assert listed_names == []
+
+
+def test_every_feature_has_a_fitted_weight():
+    samples = create_simulated_samples(garment_count=30)
+
+    assert {name for sample in samples for features in sample.features for name in features} <= set(load_weights())

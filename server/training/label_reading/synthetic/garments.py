@@ -105,7 +105,7 @@ def _print_name(random: Random, name: str) -> tuple[list[Row], list[Row], list[s
         return name_rows, [], accepted_names
     tagline_rows = choose_phrase(random, "taglines", height * random.uniform(0.35, 0.75))
     full_name = f"{name} {tagline_rows[0].cells[0]}"
-    is_known_range = load_lexicon().find_exact(normalize_key(full_name)) is not None
+    is_known_range = load_lexicon().find_brand(normalize_key(full_name)) is not None
     return name_rows, tagline_rows, accepted_names + [full_name] * is_known_range
 
 
