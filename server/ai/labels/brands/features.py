@@ -1,10 +1,11 @@
 """The evidence that a mention is the garment's brand. Each feature is between 0 and 1."""
 
 from functools import lru_cache
+from itertools import chain, takewhile
 
 from rapidfuzz import fuzz
 
-from ai.labels.brands.lexicon import compute_name_likeness, get_zipf_frequency, is_word_fragment
+from ai.labels.brands.lexicon import compute_name_likeness, get_zipf_frequency, is_brand_fragment, is_word_fragment
 from ai.labels.brands.mentions import FILLER_WORDS, Mention
 from ai.labels.layout import Line, join_text
 from ai.labels.sizes.tokens import is_size_line
@@ -25,6 +26,7 @@ Features = dict[str, float]
 # Two readings with this similarity are of the same printed text.
 MIN_VARIANT_SIMILARITY = 75
 MIN_CONTAINED_KEY_LENGTH = 4
+MIN_WORD_SCORE = 0.75
 MIN_SIZE_SCORE = 0.85
 MIN_CLEAR_SCORE = 0.93
 CONNECTIVES = frozenset(["&", "+", "and", "by", "de", "for", "of", "the"])
@@ -65,6 +67,7 @@ def _describe_text(mention: Mention) -> Features:
         "word_frequency": _scale_value(min(map(get_zipf_frequency, words)), 3, 6),
         "are_words_known": all(map(get_zipf_frequency, words)),
         "has_word_fragment": any(map(is_word_fragment, words)),
+        "is_brand_fragment": is_brand_fragment(key),
         "has_dangling_word": mention.text.split()[-1].casefold() in CONNECTIVES or mention.text[0] in CONNECTIVES,
         "has_suffix": mention.stem != mention.key,
         "instruction_ratio": INSTRUCTIONS.compute_coverage(mention.text),
@@ -90,14 +93,16 @@ def _describe_lexicon_match(mention: Mention) -> Features:
 def _describe_layout(mention: Mention) -> Features:
     block = mention.block
     other_names = [line for line in block.lines if line not in mention.lines and _is_name_line(line)]
+    lines_above = chain(*takewhile(lambda row: mention.lines[0] not in row, block.rows))
     height_ratio = min(line.height for line in mention.lines) / mention.height
     return {
         "height_among_names": mention.height / max(line.height for line in [*other_names, *mention.lines]),
         "height_over_median": _scale_value(mention.height / block.median_line_height, 0.8, 1.8),
-        "is_first_row": mention.lines[0] in block.rows[0],
+        "is_first_row": not any(_has_words(line) for line in lines_above),
         "is_multiline": len(mention.lines) > 1,
         "font_difference": _scale_value(height_ratio, 0.9, 0.6),
         "has_same_font_neighbour": any(_is_same_font(line, other) for line in mention.lines for other in other_names),
+        "continues_instruction": _measure_adjacent_instructions(mention),
         "other_name_count": _scale_value(len(other_names), 0, 5),
     }
 
@@ -106,7 +111,19 @@ def _describe_layout(mention: Mention) -> Features:
 def _is_name_line(line: Line) -> bool:
     coverage = sum(word_list.compute_coverage(line.text) for word_list in (INSTRUCTIONS, DESCRIPTORS, PLACES))
     is_place = normalize_key(line.text) in PLACES.words or ORIGIN_PATTERN.search(line.text.casefold())
-    return sum(map(str.isalpha, line.text)) > 2 and coverage < 0.5 and not is_place and not is_size_line(line)
+    return _has_words(line) and coverage < 0.5 and not is_place
+
+
+def _has_words(line: Line) -> bool:
+    return sum(map(str.isalpha, line.text)) > 2 and line.score >= MIN_WORD_SCORE and not is_size_line(line)
+
+
+def _measure_adjacent_instructions(mention: Mention) -> float:
+    """A line in the font of a care sentence beside it is part of that sentence, as in "dry clean / only"."""
+    other_lines = [line for line in mention.block.lines if line not in mention.lines]
+    neighbours = [other for other in other_lines if any(_is_same_font(line, other) for line in mention.lines)]
+    coverage = max((INSTRUCTIONS.compute_coverage(line.text) for line in neighbours if _has_words(line)), default=0.0)
+    return coverage * INSTRUCTIONS.compute_coverage(mention.text)
 
 
 def _is_same_font(line: Line, other: Line) -> bool:

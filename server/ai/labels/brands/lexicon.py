@@ -20,6 +20,7 @@ WORD_LANGUAGES = ("en", "fr", "es", "de", "it", "pt")
 MIN_MISREAD_KEY_LENGTH = 4
 LETTERS_PER_MISREADING = 5
 MIN_TRIGRAM_COUNT = 4
+MIN_FRAGMENT_POPULARITY = 0.5
 
 
 @dataclass(frozen=True)
@@ -64,7 +65,22 @@ def get_zipf_frequency(word: str) -> float:
 @lru_cache(maxsize=CACHE_SIZE)
 def is_word_fragment(text: str) -> bool:
     """Tell whether `text` is no word, but the start or end of one: what a fold leaves of a name."""
-    return not get_zipf_frequency(text) and (f" {text}" in _join_common_words() or f"{text} " in _join_common_words())
+    return not get_zipf_frequency(text) and _starts_or_ends_word(text, _join_common_words())
+
+
+def is_brand_fragment(key: str) -> bool:
+    """Tell whether `key` is no popular brand, but the start or end of one."""
+    return f" {key} " not in _join_popular_keys() and _starts_or_ends_word(key, _join_popular_keys())
+
+
+def _starts_or_ends_word(text: str, joined_words: str) -> bool:
+    return f" {text}" in joined_words or f"{text} " in joined_words
+
+
+@cache
+def _join_popular_keys() -> str:
+    brand_by_key = load_lexicon().brand_by_key
+    return "".join(f" {key} " for key, brand in brand_by_key.items() if brand.popularity >= MIN_FRAGMENT_POPULARITY)
 
 
 @cache

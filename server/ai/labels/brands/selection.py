@@ -13,6 +13,7 @@ from ai.labels.layout import Block
 from ai.labels.vocabulary import DATA_DIRECTORY
 from ai.normalization import normalize_key
 from ai.results import Reading
+from ai.taxonomy import View
 
 Weights = dict[str, float]
 Candidate = tuple[Mention, Features]
@@ -56,7 +57,14 @@ def choose_brand(candidates: list[Candidate], weights: Weights) -> Reading[str] 
     probability = sum(odds[mention] for mention in odds if _supports_name(mention, best)) / (1 + sum(odds.values()))
     if probability < MIN_SUGGESTION_PROBABILITY:
         return None
-    return best.block.create_reading(best.name, probability >= MIN_CERTAIN_PROBABILITY, best.lines)
+    clearest = max((mention for mention in odds if mention.key == best.key), key=_score_legibility)
+    return clearest.block.create_reading(best.name, probability >= MIN_CERTAIN_PROBABILITY, clearest.lines)
+
+
+def _score_legibility(mention: Mention) -> float:
+    """Prefer the crop of a label that shows the whole name and nothing else on its line."""
+    is_whole_line = not mention.other_words and not mention.edit_distance
+    return is_whole_line + mention.score + mention.block.get_view_probability(View.LABEL) / 2
 
 
 def _supports_name(mention: Mention, best: Mention) -> bool:

@@ -40,7 +40,7 @@ _KEYWORD = _join_alternatives(_WORDS["keywords"].split())
 _LETTER = _join_alternatives(LETTER_BY_WORD)
 _AGE_UNIT = _join_alternatives(_WORDS["age_units"].split())
 # Headers that are unmistakable when joined to a letter size, as in "EURM" or "SIZEXL".
-_JOINED_SYSTEM = "(?:eur|usa|mex|uk|us|eu)"
+_JOINED_SYSTEM = "(?:eur|usa|mex|uk|us|eu|mx)"
 _JOINED_KEYWORD = "(?:size|talla|taille|taglia)"
 _END = r"(?![a-z])"
 # The first pattern that matches decides a token's kind.

@@ -63,3 +63,9 @@ def test_web_address_on_a_care_label_names_the_brand():
     photo = create_photo("100% COTTON", "MACHINE WASH", "www.pullandbear.com")
 
     assert get_filled_value(read_labels([photo]).brand) == "Pull & Bear"
+
+
+def test_crop_shows_the_label_when_a_print_has_the_same_name():
+    photos = [create_photo(("adidas", 140), view=View.WHOLE), create_neck_label("adidas")]
+
+    assert read_labels(photos).brand.photo_index == 1

@@ -26,6 +26,7 @@ EVENT_PROBABILITIES = {
     "tagline": 0.45,
     "size": 0.8,
     "separate_size_label": 0.3,
+    "any_row_order": 0.12,
     "origin": 0.55,
     "composition": 0.4,
     "care_label": 0.15,
@@ -57,7 +58,9 @@ def generate_garment(random: Random, has_rare_brand: bool) -> SyntheticGarment:
     fibre_rows, fibres = generate_composition(random) if _occurs(random, "composition") else ([], {})
     origin_rows = choose_phrase(random, "origins", random.uniform(0.7, 1.0)) if _occurs(random, "origin") else []
     labels = [name_rows + tagline_rows + size_rows + origin_rows]
-    if _occurs(random, "separate_size_label"):
+    if _occurs(random, "any_row_order"):
+        labels = [[row for part in random.sample([name_rows, tagline_rows, size_rows, origin_rows], 4) for row in part]]
+    elif _occurs(random, "separate_size_label"):
         labels = [name_rows + tagline_rows, size_rows + origin_rows]
     if fibres or _occurs(random, "care_label"):
         heading_rows = [Row(row.cells, 1.3) for row in name_rows] if _occurs(random, "brand_on_care_label") else []
