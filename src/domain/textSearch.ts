@@ -1,4 +1,4 @@
-function normalizeWords(text: string): string[] {
+export function normalizeWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .toLowerCase()

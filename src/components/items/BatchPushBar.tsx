@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +27,8 @@ import { ShopGate } from './ShopGate';
 
 function BatchPushProgress({ batchId, batchPush }: { batchId: string; batchPush: BatchPush }): ReactElement {
   const { t } = useTranslation('items');
+  // A locked screen would suspend the app in the middle of the run.
+  useKeepAwake(batchId, { suppressDeactivateWarnings: true });
   const { itemIndex, itemCount, isStopping } = batchPush;
   const label = t('push.batchProgress', { number: itemIndex + 1, total: itemCount });
   return (

@@ -15,7 +15,9 @@ interface Props {
 export function ItemHeadline({ item, titleVariant }: Props): ReactElement {
   const { t } = useTranslation(['items', 'attributes']);
   const facts = isItemGenerated(item)
-    ? [item.size, t(`attributes:condition.${item.condition}`), item.brand].filter(Boolean).join(' · ')
+    ? [item.size && t('size', { size: item.size }), t(`attributes:condition.${item.condition}`)]
+        .filter(Boolean)
+        .join(' · ')
     : t('photoCount', { count: item.photos.length });
 
   return (

@@ -23,10 +23,13 @@ function useEditSending(): void {
   useEffect(() => {
     if (!isOnline) return;
     scheduleSend();
-    const unsubscribe = useEditStore.subscribe(() => scheduleSend());
+    const unsubscribeFromEdits = useEditStore.subscribe(() => scheduleSend());
+    // Timers stop in the background, and the seller may go on to push the item from their computer.
+    const unsubscribeFromFocus = focusManager.subscribe(() => scheduleSend.flush());
     const retryTimer = setInterval(scheduleSend, RETRY_INTERVAL_MS);
     return () => {
-      unsubscribe();
+      unsubscribeFromEdits();
+      unsubscribeFromFocus();
       clearInterval(retryTimer);
       scheduleSend.cancel();
     };

@@ -24,7 +24,7 @@ export const useEditStore = createAccountStore<EditState>({
   initialState: { unsentEdits: [] },
 });
 
-export function findUnsentEdits(itemId: string, state: EditState = useEditStore.getState()): UnsentEdits | undefined {
+export function findUnsentEdits(itemId: string, state = useEditStore.getState()): UnsentEdits | undefined {
   return state.unsentEdits.find((entry) => entry.itemId === itemId);
 }
 

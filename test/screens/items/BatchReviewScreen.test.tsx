@@ -8,11 +8,12 @@ import { subscribeToEvents } from '../../../src/services/api/events';
 import type { Item } from '../../../src/services/api/types';
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import type { PushResult } from '../../../src/services/marketplace/types';
+import type { Services } from '../../../src/services/services';
 import { createErrorResponse, FREE_QUOTA } from '../../support/fakeServer';
 import { createItemServices, createPushDraft, REFUSAL } from '../../support/itemRoutes';
 import { createBatch, createItem } from '../../support/items';
 import { renderScreen } from '../../support/renderScreen';
-import { pressButton, waitForListLayout } from './support';
+import { installFakeTimers, pressButton } from './support';
 
 jest.mock('../../../src/services/api/events', () => ({ subscribeToEvents: jest.fn(() => jest.fn()) }));
 // Records which rows render.
@@ -26,14 +27,17 @@ function LiveBatchReview(props: ScreenProps<'BatchReview'>) {
   return <BatchReviewScreen {...props} />;
 }
 
+async function renderBatch(services: Services) {
+  await renderScreen(LiveBatchReview, services, { batchId: 'batch-1' });
+  await screen.findByText('3 of 3 free listings left');
+}
+
 /** The items get the ids "item-1", "item-2" and so on. */
 async function openBatch(...itemFields: Partial<Item>[]) {
   const context = await createItemServices(
     itemFields.map((fields, index) => createItem({ id: `item-${index + 1}`, ...fields })),
   );
-  await renderScreen(LiveBatchReview, context.services, { batchId: 'batch-1' });
-  await screen.findByText('3 of 3 free listings left');
-  await waitForListLayout();
+  await renderBatch(context.services);
   return context;
 }
 
@@ -41,6 +45,8 @@ function announceChange(itemId: string) {
   const [{ onEvent }] = jest.mocked(subscribeToEvents).mock.lastCall!;
   onEvent({ type: 'itemChanged', itemId, batchId: 'batch-1' });
 }
+
+beforeEach(installFakeTimers);
 
 test('an event renders only the row of its item', async () => {
   const { updateItem } = await openBatch({}, { status: 'generating' }, { status: 'generating' });
@@ -85,7 +91,7 @@ test('links to an overflow batch', async () => {
   const { services, server } = await createItemServices();
   server.setHandler('GET /batches/batch-1', () => createBatch([createItem()], { overflowBatchIds: ['batch-2'] }));
   server.setHandler('GET /batches/batch-2', () => createBatch([createItem({ id: 'item-2' })], { status: 'grouped' }));
-  await renderScreen(BatchReviewScreen, services, { batchId: 'batch-1' });
+  await renderBatch(services);
 
   await pressButton(/1 more item in the next batch/);
 

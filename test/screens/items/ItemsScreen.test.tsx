@@ -3,23 +3,29 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ItemsScreen } from '../../../src/screens/items/ItemsScreen';
 import { queryKeys } from '../../../src/services/api/queryKeys';
+import type { Services } from '../../../src/services/services';
 import { editItem } from '../../../src/store/items/editStore';
 import { fetchEditableItems } from '../../../src/store/items/itemLists';
 import { createItemServices } from '../../support/itemRoutes';
 import { createItem } from '../../support/items';
 import { renderScreen } from '../../support/renderScreen';
-import { pressButton, pressRadio, waitForListLayout } from './support';
+import { installFakeTimers, pressButton, pressRadio } from './support';
 
 const JEANS = createItem();
 const DRESS = createItem({ id: 'item-2', title: 'Robe d’été', status: 'pushed' });
 
+async function renderItems(services: Services) {
+  await renderScreen(ItemsScreen, services);
+  await screen.findByText(JEANS.title);
+}
+
 async function openItems() {
   const context = await createItemServices([JEANS, DRESS]);
-  await renderScreen(ItemsScreen, context.services);
-  await screen.findByText(JEANS.title);
-  await waitForListLayout();
+  await renderItems(context.services);
   return context;
 }
+
+beforeEach(installFakeTimers);
 
 test('opens the editor of an item', async () => {
   await openItems();
@@ -56,7 +62,7 @@ test('loads the next page at the end of the list', async () => {
     url.searchParams.has('cursor') ? { results: [DRESS], nextCursor: null } : { results: [JEANS], nextCursor: 'next' },
   );
 
-  await renderScreen(ItemsScreen, services);
+  await renderItems(services);
 
   expect(await screen.findByText(DRESS.title)).toBeVisible();
 });
@@ -77,7 +83,6 @@ test('lists prefetched items when it first opens offline', async () => {
   onlineManager.setOnline(false);
 
   await renderScreen(ItemsScreen, services);
-  await waitForListLayout();
 
   expect(await screen.findByText(JEANS.title)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { useItemSync } from '../../../src/hooks/items/useItemSync';
 import type { ScreenProps } from '../../../src/navigation/routes';
@@ -25,9 +25,9 @@ export async function openEditor(fields: Partial<Item> = {}) {
   return context;
 }
 
-/** FlashList renders again in the frame after its first layout. */
-export async function waitForListLayout() {
-  await act(() => new Promise(requestAnimationFrame));
+/** FlashList and the search debounce render from timers. Fake ones fire only while the test waits. */
+export function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -170,7 +170,7 @@ describe('reconcilePushes', () => {
 
   test('cancels a reservation that lost its response', async () => {
     const { services, server, getItem, updateItem } = await createItemServices();
-    server.setHandler('POST /items/item-1/push', ({ pushId }) => {
+    server.setHandler('POST /items/item-1/push', ({ pushId }: { pushId: string }) => {
       updateItem({ status: 'pushing', push: createPush({ id: pushId }) });
       failNetwork();
     });

@@ -18,7 +18,7 @@ export function LabelNotice({ item }: { item: Item }): ReactElement {
   return (
     <>
       {isReading && <Notice icon="scan-outline" message={t(isOnline ? 'labels.reading' : 'labels.readingOffline')} />}
-      {!isReading && item.labelReadings.length === 0 && (
+      {!isReading && !item.labelReadings.some((reading) => reading.isCertain) && (
         <Notice
           icon="scan-outline"
           title={t('labels.missing')}
