@@ -1,4 +1,4 @@
-"""Scores reply suggestions on the model-labelled messages in `buyer_messages/`, and prints one JSON line."""
+"""Scores reply suggestions on the model-labelled messages in `buyer_messages/`, with one JSON line a set."""
 
 import argparse
 import json
@@ -12,7 +12,7 @@ from statistics import mean, median
 from ai.replies import suggest_replies
 from ai.results import Availability, Intent, ReplySuggestions, Sender, ThreadListing, ThreadMessage
 
-MESSAGE_DIRECTORY = Path(__file__).with_name("buyer_messages")
+MESSAGE_DIRECTORIES = [Path(__file__).with_name("buyer_messages") / name for name in ("detailed", "casual")]
 LISTING = ThreadListing(
     availability=Availability.AVAILABLE,
     price=Decimal(25),
@@ -55,7 +55,7 @@ def run_suggestion(message: LabelledMessage) -> Outcome:
 
 
 def score_outcomes(outcomes: list[Outcome]) -> dict[str, float]:
-    """A message is correct only with exactly its intents. The first call loads the parameters, and is timed apart."""
+    """A message is correct only with exactly its intents. The first call can load files, and is timed apart."""
     errors = [outcome for outcome in outcomes if outcome.actual.intents != outcome.expected.intents]
     first_time, *later_times = (outcome.cpu_milliseconds for outcome in outcomes)
     scores = {
@@ -72,12 +72,12 @@ def score_outcomes(outcomes: list[Outcome]) -> dict[str, float]:
 
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m evaluation.replies", description=__doc__)
-    parser.add_argument("directory", type=Path, nargs="?", default=MESSAGE_DIRECTORY, help="another set of messages")
-    directory = parser.parse_args().directory
-    messages = read_messages(directory)
-    if len(messages) < 2:
-        parser.error(f"{directory}: expected at least 2 messages, found {len(messages)}")
-    print(json.dumps(score_outcomes([run_suggestion(message) for message in messages])))
+    parser.add_argument("directories", type=Path, nargs="*", default=MESSAGE_DIRECTORIES, help="sets of messages")
+    for directory in parser.parse_args().directories:
+        messages = read_messages(directory)
+        if len(messages) < 2:
+            parser.error(f"{directory}: expected at least 2 messages, found {len(messages)}")
+        print(json.dumps({"set": directory.name, **score_outcomes([run_suggestion(message) for message in messages])}))
 
 
 if __name__ == "__main__":

@@ -9,14 +9,14 @@ from pathlib import Path
 
 from pydantic import BaseModel
 
-from ai.replies.classification import split_sentences
+from ai.replies.classification import NON_QUESTION_INTENTS, split_sentences
 from ai.results import Intent
 from ai.text import SUPPORTED_LANGUAGES
 
 MESSAGE_DIRECTORY = Path(__file__).with_name("messages")
 VARIANT_COUNT = 4
 TYPO_PROBABILITY = 0.1
-CLOSING_PROBABILITY = 0.15
+CLOSING_PROBABILITY = 0.06
 
 
 class MessageFile(BaseModel):
@@ -82,10 +82,11 @@ def create_variant(example: Example, generator: random.Random) -> Example:
         *(add_typo(word, generator) for word in example.text.split()),
         *generator.sample(message_file.fillers, generator.randint(0, 1)),
     ]
-    if example.intent != Intent.OTHER and generator.random() < CLOSING_PROBABILITY:
+    if example.intent not in NON_QUESTION_INTENTS and generator.random() < CLOSING_PROBABILITY:
         words.append(generator.choice(message_file.closings))
-    # Buyers often omit the question mark, so it must carry no weight.
-    return replace(example, text=" ".join(words).replace("?", "") + generator.choice(["", "?"]))
+    # Buyers often omit the question mark, so its absence must say little.
+    ending = "" if example.intent == Intent.THANKS else generator.choice(["", "?"])
+    return replace(example, text=" ".join(words).replace("?", "") + ending)
 
 
 def add_typo(word: str, generator: random.Random) -> str:

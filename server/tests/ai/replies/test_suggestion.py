@@ -74,7 +74,7 @@ def test_measurements_come_from_the_description():
 @pytest.mark.parametrize("offer", ["would you take 28?", create_offer(28)])
 def test_offer_can_be_accepted_countered_or_declined(offer):
     assert get_texts_by_kind(suggest_for(offer)) == {
-        ReplyKind.ACCEPT: "Hi! €28 for the item works for me. It's a deal!",
+        ReplyKind.ACCEPT: "Hi! €28 plus shipping works for me. It's a deal!",
         ReplyKind.COUNTER_OFFER: "Hi! Thanks for your offer! Could we meet at €31?",
         ReplyKind.DECLINE: "Hi! Thanks for your offer, but I'll pass this time.",
     }
@@ -103,6 +103,10 @@ def test_lowest_price_is_not_above_the_sellers_counter_offer():
     suggestions = suggest_for(create_offer(22), create_seller_message("Could we meet at €28?"), "what's your lowest?")
 
     assert suggestions.replies[0].text == "Sorry, I'd like to stay at €28."
+
+
+def test_size_number_is_not_an_offer():
+    assert suggest_for("hi would it fit a 16 do you think?").intents == [Intent.SIZE]
 
 
 def test_latest_of_two_offers_counts():
