@@ -116,7 +116,9 @@ test.describe(() => {
 
     await app.evaluate(() => localStorage.setItem('preview-notification-permission', 'blocked'));
     await getButton(app, /aufträge/).click();
+    await expect(getVisibleText(app, 'verbunden')).toBeHidden();
     await getButton(app, 'Suche hinzufügen').click();
+    await enlargeText(app);
     await app.getByLabel('Suchbegriffe').fill('floral midi dress');
     await app.getByLabel('Max. Preis').fill('45');
     await captureEnlarged('alerts/editor-small');

@@ -27,7 +27,7 @@ export async function createMessageServices() {
   server.setHandler('POST /threads/suggest', () => ({ language: 'fr', replies: SUGGESTIONS }));
 
   // A permit's path has a random id, so it cannot be a route of the fake server.
-  const permitHandler = jest.fn((_method: string, _url: string) => new Response(null, { status: 204 }));
+  const permitHandler = jest.fn<Response, [method: string, url: string]>(() => new Response(null, { status: 204 }));
   services.api.use({
     onRequest: ({ request, schemaPath }) =>
       schemaPath === '/reply-permits/{id}' ? permitHandler(request.method, request.url) : undefined,

@@ -1,6 +1,7 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useInbox } from '../../hooks/messages/useThreads';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -49,12 +50,17 @@ export function Inbox(): ReactElement {
         </Column>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon={filter === 'all' ? 'chatbubbles-outline' : 'checkmark-done-outline'}
-          title={t(`inbox.empty.${filter}.title`)}
-          message={t(`inbox.empty.${filter}.message`)}
-        />
+        <Column style={styles.empty}>
+          <EmptyState
+            icon={filter === 'all' ? 'chatbubbles-outline' : 'checkmark-done-outline'}
+            title={t(`inbox.empty.${filter}.title`)}
+            message={t(`inbox.empty.${filter}.message`)}
+          />
+        </Column>
       }
     />
   );
 }
+
+// FlashList does not stretch its empty component to the height of the list.
+const styles = StyleSheet.create({ empty: { paddingTop: '30%' } });

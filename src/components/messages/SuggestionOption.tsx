@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReplySuggestion } from '../../store/messages/replySuggestions';
 import { defineStyles } from '../../theme/defineStyles';
-import { getTint } from '../../theme/theme';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Row } from '../Layout';
@@ -53,7 +52,7 @@ const useStyles = defineStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.sm,
     borderWidth: 1,
-    borderColor: getTint(colors.primary),
-    backgroundColor: colors.page,
+    borderColor: colors.primary,
+    backgroundColor: colors.card,
   },
 }));

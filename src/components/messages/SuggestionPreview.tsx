@@ -23,7 +23,7 @@ export function SuggestionPreview({ suggestions, onSelect, onShowAll }: Props): 
   if (!firstSuggestion) return null;
 
   return (
-    <Column>
+    <Column style={styles.preview}>
       <Row style={styles.header}>
         <Column fill>
           <AppText variant="fieldLabel" color="secondaryText">
@@ -39,5 +39,8 @@ export function SuggestionPreview({ suggestions, onSelect, onShowAll }: Props): 
   );
 }
 
-// The negative margins offset the button's padding.
-const styles = StyleSheet.create({ header: { minHeight: 40, marginTop: -spacing.md, marginRight: -spacing.md } });
+const styles = StyleSheet.create({
+  preview: { marginBottom: spacing.xs },
+  // The negative margins offset the button's padding.
+  header: { minHeight: 40, marginTop: -spacing.md, marginRight: -spacing.md },
+});

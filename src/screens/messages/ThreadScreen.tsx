@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Column } from '../../components/Layout';
 import { MessageList } from '../../components/messages/MessageList';
 import { ReplyBar } from '../../components/messages/ReplyBar';
 import { ThreadListingBar } from '../../components/messages/ThreadListingBar';
@@ -12,11 +14,14 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShopToolGate } from '../../components/shop/ShopToolGate';
 import { useThread } from '../../hooks/messages/useThreads';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   const { t } = useTranslation('messages');
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const query = useThread(route.params.threadId);
   const thread = query.data;
 
@@ -30,6 +35,11 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
             thread ? (
               <>
                 <ThreadListingBar listing={thread.listing} />
+                {query.error && isOnline && (
+                  <Column style={styles.notice}>
+                    <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />
+                  </Column>
+                )}
                 <MessageList thread={thread} />
                 <ReplyBar shopId={shop.id} thread={thread} />
               </>
@@ -43,4 +53,4 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 }, notice: { padding: spacing.md } });

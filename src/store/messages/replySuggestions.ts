@@ -49,7 +49,7 @@ export async function fetchReplySuggestions(
   { messages, listing }: Thread,
   sellerLanguage: string,
 ): Promise<ReplySuggestion[]> {
-  const rules = await queryClient.fetchQuery({
+  const rules = await queryClient.query({
     queryKey: shopKeys.getPriceRulesKey(shopId),
     queryFn: () => fetchPriceRules(api, shopId),
   });

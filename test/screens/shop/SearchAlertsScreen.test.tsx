@@ -87,7 +87,7 @@ test('deletes a search after a confirmation', async () => {
 
   await userEvent.press(screen.getByText('Delete search'));
 
-  expect(await screen.findByText('Be the first to see it')).toBeOnTheScreen();
+  expect(await screen.findByText('Looking for something?')).toBeOnTheScreen();
 });
 
 test('marks only the matches that arrived since the last visit as new', async () => {

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../../hooks/useServices';
+import { useListingNavigation } from '../../../hooks/shop/useListingNavigation';
 import type { Listing } from '../../../services/marketplace/types';
-import { getListingUrl } from '../../../services/marketplace/urls';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../AppText';
 import { Card } from '../../Card';
@@ -19,24 +17,19 @@ const TILE_COUNT = 3;
 
 export function MostLikedCard({ listings }: { listings: Listing[] }): ReactElement | null {
   const { t } = useTranslation('shop');
-  const navigation = useNavigation();
-  const { config } = useServices();
+  const openListing = useListingNavigation();
   const mostLiked = listings
     .filter(({ likeCount }) => likeCount > 0)
     .sort((first, second) => second.likeCount - first.likeCount)
     .slice(0, TILE_COUNT);
   if (mostLiked.length === 0) return null;
 
-  function openListing({ id, title }: Listing): void {
-    navigation.navigate('MarketplacePage', { url: getListingUrl(config.marketplace, id), title });
-  }
-
   return (
     <Card>
       <SectionTitle icon="flame-outline" title={t('mostLiked')} />
       <Row style={styles.tiles}>
         {mostLiked.map((listing) => (
-          <Touchable key={listing.id} onPress={() => openListing(listing)} style={styles.tile}>
+          <Touchable key={listing.id} onPress={() => openListing(listing.id, listing.title)} style={styles.tile}>
             <ListingThumbnail photoUrl={listing.photoUrl} size="100%" />
             <Column>
               <ListingFacts listing={listing} />
