@@ -6,17 +6,17 @@ from training.replies.examples import read_examples, read_keyword_examples
 
 
 @pytest.fixture(params=MESSAGE_DIRECTORIES, ids=lambda directory: directory.name)
-def messages(request):
+def labelled_messages(request):
     return read_messages(request.param)
 
 
-def test_no_evaluation_message_is_a_training_message(messages):
+def test_no_evaluation_message_is_a_training_message(labelled_messages):
     training_keys = {normalize_key(example.text) for example in [*read_examples(), *read_keyword_examples()]}
 
-    assert [message.text for message in messages if normalize_key(message.text) in training_keys] == []
+    assert [message.text for message in labelled_messages if normalize_key(message.text) in training_keys] == []
 
 
-def test_committed_parameters_reach_90_percent(messages):
-    scores = score_outcomes([run_suggestion(message) for message in messages])
+def test_committed_parameters_reach_90_percent(labelled_messages):
+    scores = score_outcomes([run_suggestion(message) for message in labelled_messages])
 
     assert min(scores["intent_accuracy"], scores["language_accuracy"]) >= 0.9
