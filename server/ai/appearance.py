@@ -10,9 +10,11 @@ from ai.taxonomy import View
 
 Label = TypeVar("Label")
 
-# A close-up shows the fabric but not the cut, and the camera's automatic exposure turns black fabric grey in it.
-CATEGORY_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.05, View.LABEL: 0.01}
-FABRIC_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.3, View.LABEL: 0.1}
+# Only a photo that surely shows the whole garment shows its cut: the upper half of a dress looks like a blouse.
+WHOLE_PROBABILITY_EXPONENT = 4
+MIN_CATEGORY_WEIGHT = 0.005
+# A close-up shows the fabric, but the camera's automatic exposure turns black fabric grey in it.
+FABRIC_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.5, View.LABEL: 0.2}
 # The pattern appears in the title, and leaving it out costs the seller nothing.
 MIN_PATTERN_PROBABILITY = 0.7
 
@@ -21,8 +23,8 @@ def classify_appearance(analyses: Sequence[PhotoAnalysis]) -> Appearance:
     garments = [analysis.garment for analysis in analyses if analysis.garment.has_garment]
     if not garments:
         return Appearance()
-    category_weights = [_weigh_photo(garment, CATEGORY_VIEW_WEIGHTS) for garment in garments]
-    fabric_weights = [_weigh_photo(garment, FABRIC_VIEW_WEIGHTS) for garment in garments]
+    category_weights = [_weigh_cut_evidence(garment) for garment in garments]
+    fabric_weights = [_weigh_fabric_evidence(garment) for garment in garments]
     category, _ = _select_label([garment.category_probabilities for garment in garments], category_weights)
     colour, _ = _select_label([garment.colour_probabilities for garment in garments], fabric_weights)
     pattern, probability = _select_label([garment.pattern_probabilities for garment in garments], fabric_weights)
@@ -34,8 +36,12 @@ def classify_appearance(analyses: Sequence[PhotoAnalysis]) -> Appearance:
     )
 
 
-def _weigh_photo(garment: GarmentAnalysis, view_weights: Mapping[View, float]) -> float:
-    return sum(view_weights[view] * probability for view, probability in garment.view_probabilities.items())
+def _weigh_cut_evidence(garment: GarmentAnalysis) -> float:
+    return garment.view_probabilities[View.WHOLE] ** WHOLE_PROBABILITY_EXPONENT + MIN_CATEGORY_WEIGHT
+
+
+def _weigh_fabric_evidence(garment: GarmentAnalysis) -> float:
+    return sum(FABRIC_VIEW_WEIGHTS[view] * probability for view, probability in garment.view_probabilities.items())
 
 
 def _select_label(distributions: Sequence[Mapping[Label, float]], weights: Sequence[float]) -> tuple[Label, float]:

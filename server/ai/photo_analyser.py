@@ -1,7 +1,6 @@
 """Runs the image models on one photo."""
 
 import cv2
-import numpy as np
 from PIL import Image
 
 from ai.analysis import PhotoAnalysis
@@ -11,8 +10,7 @@ from ai.network.masks import decode_mask
 from ai.ocr.reader import TextReader
 from ai.taxonomy import View
 
-# The factor on the odds of a label view for 0, 1, 2, 3 and more text lines. The network has only seen rendered labels.
-# The largest factor is too small to turn a clear whole view with a slogan into a label.
+# The factor on the odds of a label against a detail, for 0, 1, 2, 3 and more text lines.
 LABEL_ODDS_FACTORS = (0.4, 1.0, 3.0, 6.0, 12.0)
 
 
@@ -38,6 +36,11 @@ class PhotoAnalyser:
 
 
 def _update_views(probabilities: dict[View, float], line_count: int) -> dict[View, float]:
-    label_factor = LABEL_ODDS_FACTORS[min(line_count, len(LABEL_ODDS_FACTORS) - 1)]
-    odds = np.array([probabilities[view] * (label_factor if view is View.LABEL else 1) for view in View])
-    return dict(zip(View, round_values(odds / odds.sum()), strict=True))
+    """Divide the probability of a close-up again: the network has only seen rendered labels."""
+    label_weight = probabilities[View.LABEL] * LABEL_ODDS_FACTORS[min(line_count, len(LABEL_ODDS_FACTORS) - 1)]
+    label_share = label_weight / (label_weight + probabilities[View.DETAIL]) if label_weight else 0
+    close_up_probability = 1 - probabilities[View.WHOLE]
+    return probabilities | {
+        View.LABEL: close_up_probability * label_share,
+        View.DETAIL: close_up_probability * (1 - label_share),
+    }

@@ -16,6 +16,8 @@ from ai.taxonomy import View
 
 # Stored probabilities are rounded, and 0 and 1 have no logit.
 PROBABILITY_RANGE = (0.003, 0.997)
+# About the contact of a hanger's hook. Less contact is no further evidence.
+BORDER_CONTACT_OFFSET = 0.01
 
 
 def estimate_whole_probabilities(analyses: Sequence[PhotoAnalysis], framing_weights: Weights) -> Array:
@@ -27,7 +29,7 @@ def compute_framing_features(analyses: Sequence[PhotoAnalysis]) -> Features:
     return {
         "bias": np.ones(len(analyses)),
         "whole_view_logit": logit(np.clip(probabilities, *PROBABILITY_RANGE)),
-        "border_contact": np.sqrt([_measure_border_contact(analysis) for analysis in analyses]),
+        "border_contact": np.log([_measure_border_contact(analysis) + BORDER_CONTACT_OFFSET for analysis in analyses]),
     }
 
 

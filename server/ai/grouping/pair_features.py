@@ -11,7 +11,7 @@ from ai.grouping.parameters import DescriptorMeans, Features
 from ai.network.arrays import Array
 from ai.normalization import normalize_key
 
-DESCRIPTOR_NAMES = ("embedding", "features_stride_16", "features_stride_32", CHROMATICITY_DESCRIPTOR)
+DESCRIPTOR_NAMES = ("embedding", "features_stride_16", CHROMATICITY_DESCRIPTOR)
 # The fitted means count as this many photos, so that the mean of a small batch does not cancel its garments.
 PRIOR_PHOTO_COUNT = 16
 # Short enough to survive a misread letter or a word cut off by a fold.

@@ -39,9 +39,7 @@ class Edits:
     def __init__(self, partition: Array) -> None:
         self._groups = np.pad(partition, ((0, 1), (0, 0)))
         group_indexes = partition.argmax(axis=0)
-        is_same_group = partition[group_indexes]
-        single_photos = np.eye(len(group_indexes), dtype=bool)
-        parts = np.unique(np.vstack([single_photos, np.tril(is_same_group), np.triu(is_same_group)]), axis=0)
+        parts = _list_movable_parts(is_same_group=partition[group_indexes])
         part_sources = group_indexes[parts.argmax(axis=1)]
         self._remainders = partition[part_sources] & ~parts
 
@@ -84,3 +82,10 @@ def optimise_partition(terms: Sequence[ScoreTerm], partition: Array) -> Solution
     np.minimum.at(margins, edits.source_indexes, score - edit_scores)
     np.minimum.at(margins, edits.target_indexes, score - edit_scores)
     return Solution(partition, score, margins[:-1])
+
+
+def _list_movable_parts(is_same_group: Array) -> Array:
+    """List each group's prefixes, suffixes and single photos, without duplicates."""
+    prefixes, suffixes = np.tril(is_same_group), np.triu(is_same_group)
+    has_predecessor, has_successor = prefixes.sum(axis=1) > 1, suffixes.sum(axis=1) > 1
+    return np.vstack([prefixes, suffixes[has_predecessor], (prefixes & suffixes)[has_predecessor & has_successor]])

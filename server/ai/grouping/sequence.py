@@ -17,6 +17,8 @@ INTERRUPTION_PRIOR = (0.1, 2.0)
 WHOLE_FIRST_PROBABILITY = 0.85
 # The share of a seller's garments that follow this habit. The others start with any photo.
 HABIT_STRENGTH = 0.9
+# After the close-ups, a whole-first seller returns to a whole view e^-1.5 times as often as a random order does.
+RETURN_PENALTY = 1.5
 
 
 class SequenceLikelihood:
@@ -27,15 +29,16 @@ class SequenceLikelihood:
 
     def compute_statistics(self, groups: Array) -> Array:
         sizes = groups.sum(axis=1)
-        continuation_counts = (groups[:, 1:] & groups[:, :-1]).sum(axis=1)
-        run_counts = sizes - continuation_counts
+        continuations = groups[:, 1:] & groups[:, :-1]
+        run_counts = sizes - continuations.sum(axis=1)
+        return_counts = continuations @ ((1 - self._whole_probabilities[:-1]) * self._whole_probabilities[1:])
         statistics = np.column_stack(
             [
                 run_counts,
                 run_counts - 1,
-                continuation_counts,
+                sizes - run_counts,
                 gammaln(run_counts + 1) - gammaln(sizes + 1),
-                _score_first_photos(groups, sizes, self._whole_probabilities),
+                _score_first_photos(groups, sizes, self._whole_probabilities) - RETURN_PENALTY * return_counts,
                 _score_first_photos(groups, sizes, 1 - self._whole_probabilities),
             ]
         )

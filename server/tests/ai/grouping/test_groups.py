@@ -7,6 +7,7 @@ from hypothesis import strategies as st
 
 from ai.grouping.groups import group_photos
 from ai.results import AnalysedPhoto, PhotoGroup
+from ai.taxonomy import View
 from tests.support.analyses import create_analysis, create_batch
 
 
@@ -45,6 +46,19 @@ def test_label_that_shows_no_fabric_joins_the_next_garment_when_labels_come_firs
 
 def test_capture_times_assign_labels_in_a_shuffled_batch():
     assert group_shots("AyBzxC", seconds=[0, 105, 100, 205, 5, 200]) == "Ax By Cz"
+
+
+@pytest.mark.parametrize(
+    ("sizes", "expected_count"),
+    [(["SIZE M", "SIZE L"], 2), (["W30 L32", "W32 L32"], 2), (["SIZE M", "SIZE M"], 1), (["SIZE M", "EUR 38"], 1)],
+)
+def test_two_sizes_of_one_system_separate_garments_that_look_alike(sizes, expected_count):
+    photos = create_batch("AAa AAa")
+    for index, size in zip((2, 5), sizes, strict=True):
+        label = create_analysis(View.LABEL, fabric_id=ord("a"), noise_seed=index, texts=[size])
+        photos[index] = AnalysedPhoto(label, None)
+
+    assert len(group_photos(photos)) == expected_count
 
 
 def test_garments_beyond_the_item_limit_are_kept_apart():
