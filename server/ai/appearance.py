@@ -17,23 +17,32 @@ MIN_CATEGORY_WEIGHT = 0.005
 FABRIC_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.5, View.LABEL: 0.2}
 # The pattern appears in the title, and leaving it out costs the seller nothing.
 MIN_PATTERN_PROBABILITY = 0.7
+# Above that of a white garment on a white sheet.
+MAX_OUTLINE_UNCERTAINTY = 0.35
 
 
 def classify_appearance(analyses: Sequence[PhotoAnalysis]) -> Appearance:
-    garments = [analysis.garment for analysis in analyses if analysis.garment.has_garment]
-    if not garments:
+    if not any(map(_confirms_garment, analyses)):
         return Appearance()
+    garments = [analysis.garment for analysis in analyses if analysis.garment.has_garment]
     category_weights = [_weigh_cut_evidence(garment) for garment in garments]
     fabric_weights = [_weigh_fabric_evidence(garment) for garment in garments]
     category, _ = _select_label([garment.category_probabilities for garment in garments], category_weights)
     colour, _ = _select_label([garment.colour_probabilities for garment in garments], fabric_weights)
     pattern, probability = _select_label([garment.pattern_probabilities for garment in garments], fabric_weights)
-    has_only_labels = all(garment.view is View.LABEL for garment in garments)
     return Appearance(
-        category=None if has_only_labels else category,
+        category=category if any(garment.view is View.WHOLE for garment in garments) else None,
         colour=colour,
         pattern=pattern if probability >= MIN_PATTERN_PROBABILITY else None,
     )
+
+
+def _confirms_garment(analysis: PhotoAnalysis) -> bool:
+    """The network takes many pictures for a close-up of fabric, so require a clear outline or a legible label."""
+    garment = analysis.garment
+    has_clear_outline = garment.view is View.WHOLE and garment.mask_uncertainty <= MAX_OUTLINE_UNCERTAINTY
+    has_legible_label = garment.view is View.LABEL and bool(analysis.text_lines)
+    return garment.has_garment and (has_clear_outline or has_legible_label)
 
 
 def _weigh_cut_evidence(garment: GarmentAnalysis) -> float:

@@ -25,8 +25,15 @@ def test_confident_whole_view_decides_the_category():
     assert classify_appearance([back, front]).category is Category.SHIRT
 
 
-def test_label_alone_gives_no_category():
-    assert classify_appearance([create_analysis(View.LABEL)]).category is None
+@pytest.mark.parametrize("view", list(View))
+def test_picture_without_a_clear_outline_or_text_gives_empty_fields(view):
+    assert classify_appearance([create_analysis(view, mask_uncertainty=0.5)]) == Appearance()
+
+
+def test_legible_label_alone_gives_a_colour_but_no_category():
+    appearance = classify_appearance([create_analysis(View.LABEL, texts=["100% wool"])])
+
+    assert (appearance.colour, appearance.category) == (Colour.BLACK, None)
 
 
 @pytest.mark.parametrize(("probability", "expected"), [(0.9, Pattern.STRIPED), (0.5, None)])

@@ -11,7 +11,7 @@ from PIL import ExifTags, Image, ImageCms, ImageDraw
 
 from ai.images import decode_photo
 from ai.local import LocalListingAI
-from ai.results import Appearance, LabelReadings, StudioSkipReason
+from ai.results import Appearance, LabelReadings
 from tests.support.sample_photos import list_sample_photos
 
 # The CIE XYZ coordinates of the primaries, adapted to D50. Display P3 has the transfer curve of sRGB.
@@ -110,8 +110,8 @@ def test_picture_without_a_garment_gives_empty_fields_and_no_studio(draw_picture
     assert (
         listing_ai.read_labels([analysis]),
         listing_ai.classify_appearance([analysis]),
-        listing_ai.render_studio(image, analysis).skip_reason,
-    ) == (LabelReadings(), Appearance(), StudioSkipReason.NO_GARMENT)
+        listing_ai.render_studio(image, analysis).jpeg,
+    ) == (LabelReadings(), Appearance(), None)
 
 
 def test_text_and_prices_import_no_image_library():
