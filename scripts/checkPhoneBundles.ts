@@ -9,7 +9,7 @@ const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|e2e)\//;
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeOption = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 execSync(`expo export --platform ios --platform android --source-maps ${bytecodeOption}`, {
-  stdio: ['ignore', 'ignore', 'inherit'],
+  stdio: 'inherit',
 });
 
 for (const platform of PLATFORMS) {
