@@ -1,10 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { ios as permissionTexts } from './src/locales/native/en.json';
 
 const APPLICATION_ID = 'app.hemlist';
 const PRIMARY_COLOR = '#7B654B';
-const PHOTOS_PERMISSION = 'Hemlist turns the photos of clothes that you choose into listings.';
 
 const config: ExpoConfig = {
   name: 'Hemlist',
@@ -15,11 +15,22 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: {
+    en: './src/locales/native/en.json',
+    fr: './src/locales/native/fr.json',
+    de: './src/locales/native/de.json',
+  },
   ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APPLICATION_ID,
     // A backup would copy the marketplace cookies off the phone.
     allowBackup: false,
+    // The project template, expo-media-library and expo-network declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.ACCESS_WIFI_STATE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -32,8 +43,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: PHOTOS_PERMISSION,
-        cameraPermission: 'Hemlist uses the camera to photograph the clothes that you sell.',
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -41,8 +52,8 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        photosPermission: PHOTOS_PERMISSION,
-        savePhotosPermission: 'Hemlist saves your listing photos to your library when you ask.',
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: permissionTexts.NSPhotoLibraryAddUsageDescription,
         granularPermissions: [],
       },
     ],
