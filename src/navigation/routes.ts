@@ -1,5 +1,6 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { Linking } from 'react-native';
 
 export type TabRoutes = {
   Items: undefined;
@@ -41,6 +42,8 @@ declare global {
 
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: ['hemlist://'],
+  // The default has a 150 ms timeout, which drops the sign-in link of a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   // React Navigation would also accept any route name as a path, which lets a link load any URL in MarketplacePage.
   filter: (url) => /^hemlist:\/\/(sign-in|plans|(items|batches)\/[\w-]+)(\?|$)/.test(url),
   config: {
