@@ -29,7 +29,8 @@ export function useAccountUpdate(): UseMutationResult<Account, Error, AccountCha
     },
     onSuccess: (account) => queryClient.setQueryData(queryKeys.account, account),
     onError(error, _changes, previousAccount) {
-      queryClient.setQueryData(queryKeys.account, previousAccount);
+      const isSameAccount = queryClient.getQueryData<Account>(queryKeys.account)?.id === previousAccount?.id;
+      if (isSameAccount) queryClient.setQueryData(queryKeys.account, previousAccount);
       showError(error);
     },
   });

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,13 +25,15 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
   const insets = useSafeAreaInsets();
   const linkRequest = useSignInLinkRequest();
   const signIn = useSignIn();
+  const isRestoringCache = useIsRestoring();
   const [linkRecipient, setLinkRecipient] = useState<string | null>(null);
   const { mutate: startSignIn } = signIn;
   const token = route.params?.token;
 
   useEffect(() => {
-    if (token) startSignIn({ type: 'link', token });
-  }, [token, startSignIn]);
+    // A sign-in clears the previous account's query cache, which a running restore would fill again.
+    if (token && !isRestoringCache) startSignIn({ type: 'link', token });
+  }, [token, isRestoringCache, startSignIn]);
 
   function sendLink(email: string): void {
     signIn.reset();

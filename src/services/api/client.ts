@@ -26,12 +26,13 @@ export function createApiClient({ baseUrl, fetch, getToken, onUnauthenticated }:
     if (token) request.headers.set('Authorization', getAuthorizationHeaders(token).Authorization);
 
     const signal = AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]);
-    const response = await fetch(request, { signal }).catch((error: unknown) => {
-      throw new ApiError('network', `${request.method} ${request.url} failed: ${String(error)}`);
-    });
+    const response = await fetch(request, { signal });
 
-    // A late 401 for an earlier token says nothing about the current session.
-    if (response.status === 401 && token && token === getToken()) onUnauthenticated();
+    const currentToken = getToken();
+    if (!token || !currentToken) return response;
+    // The caller would cache one account's data for the next one.
+    if (token !== currentToken) throw new ApiError('unauthenticated', `The session changed during ${request.url}`);
+    if (response.status === 401) onUnauthenticated();
     return response;
   }
 
@@ -48,7 +49,10 @@ interface ApiResult<Data> {
 
 /** Returns the body of a successful response, and throws an `ApiError` for any other. */
 export async function readData<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
-  const { data, error, response } = await request;
+  const { data, error, response } = await request.catch((cause: unknown) => {
+    // The connection can also drop after the headers, while the client reads the body.
+    throw cause instanceof ApiError ? cause : new ApiError('network', `No complete response: ${String(cause)}`);
+  });
   if (response.ok) return data as Data;
   if (typeof error === 'object' && 'code' in error) throw new ApiError(error.code, error.message, error.fieldErrors);
   throw new ApiError('serviceUnavailable', `Response with status ${response.status} has no error code`);

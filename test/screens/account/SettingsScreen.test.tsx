@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { SettingsScreen } from '../../../src/screens/account/SettingsScreen';
+import { queryKeys } from '../../../src/services/api/queryKeys';
 import { setInterfaceLanguage } from '../../../src/store/displaySettingsStore';
 import { loadStoredState } from '../../../src/store/startup';
 import { ACCOUNT, failNetwork } from '../../support/fakeServer';
@@ -66,4 +67,18 @@ test('shows why a deletion failed', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
 
   expect(await screen.findByText(/can't be reached/)).toBeVisible();
+});
+
+test("a failed save does not replace another account's cached settings", async () => {
+  const { services, server } = await renderSettings();
+  const otherAccount = { ...ACCOUNT, id: 'account-2' };
+  server.setHandler('PATCH /account', () => {
+    services.queryClient.setQueryData(queryKeys.account, otherAccount);
+    failNetwork();
+  });
+
+  await chooseOption('Default price', 'Maximum');
+
+  await screen.findByText(/can't be reached/);
+  expect(services.queryClient.getQueryData(queryKeys.account)).toEqual(otherAccount);
 });

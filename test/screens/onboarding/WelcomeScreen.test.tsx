@@ -90,3 +90,12 @@ test('sends the Apple credential with its nonce', async () => {
 
   await waitFor(() => expect(server.getRequestBodies('POST /auth/apple')).toMatchObject([credential]));
 });
+
+test("does not sign in while the previous account's cache is being restored", async () => {
+  const { services, device } = await createSignedOutServices();
+  device.fileStorage.getItem.mockReturnValue(new Promise(() => undefined));
+
+  await renderScreen(WelcomeScreen, services, { token: 'link-token' });
+
+  expect(services.queryClient.getMutationCache().getAll()).toEqual([]);
+});

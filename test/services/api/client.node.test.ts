@@ -31,6 +31,7 @@ test.each([
   ['an error response', () => createErrorResponse(402, 'quotaExceeded'), 'quotaExceeded'],
   ["a proxy's error page", () => new Response('<h1>Bad Gateway</h1>', { status: 502 }), 'serviceUnavailable'],
   ['a network failure', failNetwork, 'network'],
+  ['a truncated body', () => new Response('{"id":'), 'network'],
 ])('gives %s a code', async (_description, getResponse, expectedCode) => {
   const { api } = createClient(getResponse);
 
@@ -49,7 +50,14 @@ test('ignores a 401 for a token that has since been replaced', async () => {
   const getToken = jest.fn(() => 'new-token').mockReturnValueOnce('old-token');
   const { api, onUnauthenticated } = createClient(() => createErrorResponse(401, 'unauthenticated'), getToken);
 
-  await api.GET('/account');
+  await api.GET('/account').catch(() => undefined);
 
   expect(onUnauthenticated).not.toHaveBeenCalled();
+});
+
+test('rejects a response that arrives after another sign-in', async () => {
+  const getToken = jest.fn(() => 'new-token').mockReturnValueOnce('old-token');
+  const { api } = createClient(() => Response.json({}), getToken);
+
+  await expect(readData(api.GET('/account'))).rejects.toMatchObject({ code: 'unauthenticated' });
 });
