@@ -87,6 +87,8 @@ export async function reconcilePush(item: Item): Promise<SavedDraft | undefined>
   await getSignedInShop();
   const result = await resumePush(session, getDraftFields(item), record.photoIds);
   if (result) return completePush(item, record.pushId, result);
-  await reportPush(item.id, { pushId: record.pushId, outcome: 'cancelled' });
+  // A submitted form can still be stored, so a missing draft proves nothing while the lease lasts.
+  const maySaveLater = record.photoIds.length > 0 && !item.push?.isLeaseExpired;
+  if (!maySaveLater) await reportPush(item.id, { pushId: record.pushId, outcome: 'cancelled' });
   return undefined;
 }
