@@ -22,7 +22,7 @@ export type FormCommand =
   | { type: 'readStatus' }
   | { type: 'addPhoto'; dataUrl: string }
   | { type: 'fillForm'; values: FormValues }
-  | { type: 'saveDraft' };
+  | { type: 'clickSaveButton' };
 
 /** The content script's reply to every command. */
 export interface FormStatus {

@@ -53,7 +53,7 @@ export async function sendFormCommand(tabId: number, command: FormCommand): Prom
 
 /** The website leaves the form once it has saved the draft. */
 export async function saveForm(tabId: number): Promise<void> {
-  await sendFormCommand(tabId, { type: 'saveDraft' });
+  await sendFormCommand(tabId, { type: 'clickSaveButton' });
   await waitForPage(tabId, (url) => url !== FORM_URL);
 }
 

@@ -4,7 +4,7 @@ import { defineContentScript } from 'wxt/utils/define-content-script';
 import type { DraftAttribute } from '../../../src/services/marketplace/types';
 import { config } from '../config';
 import type { FormCommand, FormStatus } from '../messages';
-import { fillForm, LISTING_FORM_PATH, readErrorText, readPhotoIds, saveDraft } from '../website/listingForm';
+import { fillForm, LISTING_FORM_PATH, readErrorText, readPhotoIds, clickSaveButton } from '../website/listingForm';
 
 /** Does nothing until the service worker sends a command, which it does only to a tab that it opened. */
 export default defineContentScript({
@@ -25,8 +25,8 @@ export default defineContentScript({
         case 'fillForm':
           skippedFields = await fillForm(command.values, photos);
           return;
-        case 'saveDraft':
-          return saveDraft();
+        case 'clickSaveButton':
+          return clickSaveButton();
       }
     }
 

@@ -14,7 +14,7 @@ const SELECTORS = {
   title: 'input[name="title"]',
   description: 'textarea[name="description"]',
   price: 'input[name="price"]',
-  saveDraft: 'button[name="save-draft"]:enabled',
+  saveButton: 'button[name="save-draft"]:enabled',
   error: 'form [role="alert"]',
 };
 
@@ -70,6 +70,6 @@ export async function fillForm(values: FormValues, photos: File[]): Promise<Draf
   return skippedFields;
 }
 
-export async function saveDraft(): Promise<void> {
-  (await waitForElement(SELECTORS.saveDraft)).click();
+export async function clickSaveButton(): Promise<void> {
+  (await waitForElement(SELECTORS.saveButton)).click();
 }
