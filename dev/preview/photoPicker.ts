@@ -1,10 +1,10 @@
 import { load as loadExif } from 'exifreader';
 
 import { parseCaptureTime } from '../../src/domain/captureTime';
-import { photoPicker, type PhotoPicker, type PhotoSource } from '../../src/services/device/photoPicker';
+import { photoPicker, type PhotoPicker, type PickerSource } from '../../src/services/device/photoPicker';
 
 /** A browser never denies its file chooser. Set `localStorage.deniedPhotoSources = 'library camera'` to imitate it. */
-function isDenied(source: PhotoSource): boolean {
+function isDenied(source: PickerSource): boolean {
   return localStorage.getItem('deniedPhotoSources')?.includes(source) ?? false;
 }
 
@@ -17,6 +17,7 @@ async function readCaptureTime(uri: string): Promise<string | null> {
 export const previewPhotoPicker: PhotoPicker = {
   getAccess: (source) => Promise.resolve(isDenied(source) ? 'denied' : 'granted'),
   requestAccess: (source) => Promise.resolve(!isDenied(source)),
+  recoverPhotos: () => Promise.resolve([]),
   async pickPhotos(source, limit) {
     const photos = await photoPicker.pickPhotos(source, limit);
     return Promise.all(

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
@@ -39,10 +40,16 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isScreenFocused = useIsFocused();
+
+  function handleBack(): void {
+    // A closed dialog could not show the failure of its running action.
+    if (!isBusy) onCancel();
+  }
   return (
     <Modal
-      visible={isOpen}
-      onRequestClose={onCancel}
+      visible={isOpen && isScreenFocused}
+      onRequestClose={handleBack}
       animationType="fade"
       transparent
       statusBarTranslucent

@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -7,6 +6,7 @@ import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { Row } from './Layout';
 import { IsInSheetContext } from './Sheet';
+import { SheetTextInput } from './SheetTextInput';
 
 export interface InputBoxProps extends TextInputProps {
   label: string;
@@ -29,8 +29,7 @@ export function InputBox({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
 
   return (
     <Row gap="sm" style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>

@@ -14,7 +14,10 @@ interface Props {
   onNavigate: () => void;
 }
 
-/** A page of the marketplace's website, with loading, error and offline states. */
+/**
+ * A page of the marketplace's website, with loading, error and offline states.
+ * Its parent must start at the top of the window: the keyboard's overlap is computed from the position in the parent.
+ */
 export function MarketplaceWebView({ url, onNavigate }: Props): ReactElement {
   const { WebPage } = useServices().device;
   const styles = useStyles();

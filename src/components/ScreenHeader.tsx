@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '../theme/defineStyles';
+import { HEADER_HEIGHT } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -47,5 +48,5 @@ const useStyles = defineStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  titles: { minHeight: 60, justifyContent: 'center', padding: spacing.xs },
+  titles: { minHeight: HEADER_HEIGHT, justifyContent: 'center', padding: spacing.xs },
 }));

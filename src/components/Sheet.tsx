@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
@@ -43,17 +44,20 @@ export function Sheet({ isOpen, onClose, title, children }: Props): ReactElement
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
-  useBackHandler(isOpen, onClose);
+  // Sheets are drawn above every screen, and a notification or an expired session can open another one.
+  const isVisible = useIsFocused() && isOpen;
+
+  useBackHandler(isVisible, onClose);
 
   useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
+    if (isVisible === isPresentedRef.current) return;
+    isPresentedRef.current = isVisible;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
+    if (isVisible) modalRef.current?.present();
     else modalRef.current?.dismiss();
-  }, [isOpen]);
+  }, [isVisible]);
 
-  // The library also reports a dismissal that `isOpen` caused. Only a swipe or a backdrop press is news to the parent.
+  // The library also reports a dismissal that `isVisible` caused. Only a swipe or a backdrop press calls `onClose`.
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;

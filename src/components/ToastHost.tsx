@@ -5,11 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '../store/toastStore';
 import { defineStyles } from '../theme/defineStyles';
+import { HEADER_HEIGHT } from '../theme/tokens';
 import { Notice } from './Notice';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Shows the message of `showToast` above every screen. */
+/** Shows the message of `showToast` over every screen, below its header. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -24,7 +25,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <Animated.View entering={FadeInUp} exiting={FadeOut} style={[styles.toast, { top: insets.top }]}>
+    <Animated.View entering={FadeInUp} exiting={FadeOut} style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
       <Notice tone={toast.tone} message={toast.message} />
     </Animated.View>
   );

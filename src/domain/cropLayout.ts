@@ -1,9 +1,6 @@
-interface Size {
-  width: number;
-  height: number;
-}
+import type { PixelSize } from './photoSizes';
 
-interface Rectangle extends Size {
+interface Rectangle extends PixelSize {
   left: number;
   top: number;
 }
@@ -12,7 +9,7 @@ interface Rectangle extends Size {
 const REGION_FILL_RATIO = 0.85;
 
 /** Returns the position and size of `photo` that centres `region`, given in fractions of the photo, in `frame`. */
-export function getCropLayout(photo: Size, region: Rectangle, frame: Size): Rectangle {
+export function getCropLayout(photo: PixelSize, region: Rectangle, frame: PixelSize): Rectangle {
   const scale =
     REGION_FILL_RATIO *
     Math.min(frame.width / (region.width * photo.width), frame.height / (region.height * photo.height));

@@ -3,6 +3,7 @@ export type Cents = number;
 
 export const MIN_PRICE_CENTS: Cents = 100;
 export const MAX_PRICE_CENTS: Cents = 3_000_000;
+export const PRICE_CHOICES = ['quick', 'fair', 'max'] as const;
 
 /** Converts a decimal string of any scale ("42.5", "399.00") from an API response. */
 export function parseDecimalAmount(amount: string): Cents {

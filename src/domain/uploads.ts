@@ -31,6 +31,8 @@ export const uploadSchema = z.object({
 });
 
 export type Upload = z.infer<typeof uploadSchema>;
+/** The new batch or the existing item that picked photos are added to. */
+export type UploadTarget = Pick<Upload, 'batchId' | 'itemId'>;
 export type UploadState = Upload['state'];
 export type UploadStatus = UploadState['status'];
 export type UploadStep = 'resize' | 'send' | 'delete';

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { useDeviceLocaleSync } from '../hooks/account/useDeviceLocaleSync';
+import { useLayoutSync } from '../hooks/batches/useLayoutSync';
+import { usePhotoPickRecovery } from '../hooks/batches/usePhotoPickRecovery';
 import { useUploadQueue } from '../hooks/batches/useUploadQueue';
 import { useItemSync } from '../hooks/items/useItemSync';
 import { useMarketplacePrompt } from '../hooks/onboarding/useMarketplacePrompt';
@@ -39,6 +41,8 @@ export function TabNavigator(): ReactElement {
 
   useLiveUpdates();
   useUploadQueue();
+  usePhotoPickRecovery();
+  useLayoutSync();
   useItemSync();
   useShopChecks();
   useDeviceLocaleSync();

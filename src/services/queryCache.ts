@@ -10,6 +10,8 @@ const STORAGE_KEY = 'query-cache';
 /** How long unused data stays available offline. */
 const RETENTION_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 15_000;
+/** After a change of network, the event stream can stall without an error. Screens that wait for work also poll. */
+export const WORK_POLL_INTERVAL_MS = 10_000;
 
 /** Queries whose key starts with this hold marketplace data, such as buyer messages, and are never written to disk. */
 export const MARKETPLACE_QUERY_SCOPE = 'marketplace';
@@ -35,6 +37,8 @@ export function createPersistOptions(storage: KeyValueStorage): Omit<PersistQuer
     // The cache holds only copies of server data, so a new app version starts with an empty one.
     buster: version,
     dehydrateOptions: {
+      // By default, a mutation that waits in its scope is stored, and would block that scope after a restart.
+      shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ queryKey, state }) =>
         state.data !== undefined && queryKey[0] !== MARKETPLACE_QUERY_SCOPE,
     },

@@ -27,6 +27,10 @@ export function selectConnectedShop(link: MarketplaceLink): Shop | null {
   return link.status === 'connected' ? link.shop : null;
 }
 
+export function getConnectedShop(): Shop | null {
+  return selectConnectedShop(useMarketplaceLinkStore.getState());
+}
+
 export function connectShop(shop: Shop): void {
   useMarketplaceLinkStore.setState({ status: 'connected', shop, connectedAt: new Date().toISOString() });
 }

@@ -31,3 +31,5 @@ export type TextVariant = keyof typeof typography;
 export const overlayColors = { scrim: 'rgba(0, 0, 0, 0.55)', onScrim: '#FFFFFF', viewer: '#000000' };
 
 export const MIN_TOUCH_SIZE = 44;
+/** Excludes the top inset. */
+export const HEADER_HEIGHT = 60;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PRICE_CHOICES } from '../../domain/money';
 import { useAccountUpdate } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getLanguageChoices } from '../../locales/languages';
@@ -12,7 +13,6 @@ import { MenuRow } from '../MenuRow';
 import { Toggle } from '../Toggle';
 import { ChoiceRow } from './ChoiceRow';
 
-const PRICE_CHOICES = ['quick', 'fair', 'max'] as const;
 const COMMON_CURRENCIES = ['EUR', 'GBP', 'PLN', 'CZK', 'SEK', 'DKK', 'CHF', 'USD'];
 
 export function ListingSettingsCard({ account }: { account: Account }): ReactElement {

@@ -7,9 +7,9 @@ import { useServices } from '../../hooks/useServices';
 import { disconnectShop, useMarketplaceLinkStore } from '../../store/marketplaceLinkStore';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { ConfirmedActionRow } from '../ConfirmedActionRow';
 import { Divider } from '../Divider';
 import { MenuRow } from '../MenuRow';
-import { ConfirmedActionRow } from './ConfirmedActionRow';
 
 const STATUS_TONES = { none: 'primary', connected: 'success', expired: 'warning' } as const;
 

@@ -5,8 +5,8 @@ import { useExtensionRevocation, usePairedExtensions } from '../../hooks/account
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { ConfirmedActionRow } from '../ConfirmedActionRow';
 import { Column } from '../Layout';
-import { ConfirmedActionRow } from './ConfirmedActionRow';
 
 export function PairedBrowsersCard(): ReactElement | null {
   const { t } = useTranslation('account');

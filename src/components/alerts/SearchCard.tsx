@@ -31,7 +31,7 @@ export function SearchCard({ search, currency, seenListingIds, onEdit }: Props):
   const { t } = useTranslation('alerts');
   const { formatPrice, formatRecentTime } = useFormatters();
   const isOnline = useIsOnline();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const save = useSearchSave();
 
   const { size, maxPrice, lastCheckedAt, matches } = search;
@@ -57,7 +57,7 @@ export function SearchCard({ search, currency, seenListingIds, onEdit }: Props):
           label={t('search.switch', { name })}
           value={isEnabled}
           disabled={!isOnline}
-          onChange={(enabled) => save.mutate({ ...search, enabled }, { onError: showErrorToast })}
+          onChange={(enabled) => save.mutate({ ...search, enabled }, { onError: showError })}
         />
       </Row>
       {!!(size ?? maxPrice) && (

@@ -11,7 +11,7 @@ import { BottomBar } from '../BottomBar';
 import { Column } from '../Layout';
 import { OfflineNotice } from '../OfflineNotice';
 import { ScreenScrollView } from '../ScreenScrollView';
-import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { PickerSourceButtons } from './PickerSourceButtons';
 import { PhotoTipsCard } from './PhotoTipsCard';
 
 /** The content of the Photo Picker before the first photo. */
@@ -31,7 +31,7 @@ export function PickerIntro({ picker }: { picker: PhotoPickerState }): ReactElem
         <PhotoTipsCard />
       </ScreenScrollView>
       <BottomBar>
-        <PhotoSourceButtons picker={picker} layout="main" />
+        <PickerSourceButtons picker={picker} layout="main" />
       </BottomBar>
     </>
   );

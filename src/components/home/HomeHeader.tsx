@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMarketplaceLinkStore } from '../../store/marketplaceLinkStore';
 import { defineStyles } from '../../theme/defineStyles';
 import { useTheme } from '../../theme/theme';
-import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { HEADER_HEIGHT, MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Row } from '../Layout';
 import { Touchable } from '../Touchable';
@@ -48,7 +48,7 @@ export function HomeHeader(): ReactElement {
 }
 
 const useStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
-  header: { minHeight: 60, justifyContent: 'space-between', paddingHorizontal: spacing.lg },
+  header: { minHeight: HEADER_HEIGHT, justifyContent: 'space-between', paddingHorizontal: spacing.lg },
   pillTarget: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     gap: 6,

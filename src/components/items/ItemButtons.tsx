@@ -9,9 +9,9 @@ import { isPushable } from '../../store/items/itemState';
 import { pushItem } from '../../store/items/pushItem';
 import { Button } from '../Button';
 
-type ButtonLook = Pick<ComponentProps<typeof Button>, 'variant' | 'size' | 'fill'>;
+type ButtonAppearance = Pick<ComponentProps<typeof Button>, 'variant' | 'size' | 'fill'>;
 
-export function GenerationRetryButton({ itemId, ...look }: ButtonLook & { itemId: string }): ReactElement {
+export function GenerationRetryButton({ itemId, ...appearance }: ButtonAppearance & { itemId: string }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const retry = useGenerationRetry(itemId);
@@ -22,12 +22,15 @@ export function GenerationRetryButton({ itemId, ...look }: ButtonLook & { itemId
       onPress={retry.mutate}
       isBusy={retry.isPending}
       disabled={!isOnline}
-      {...look}
+      {...appearance}
     />
   );
 }
 
-export function PushButton({ view: { item, state }, ...look }: ButtonLook & { view: ItemView }): ReactElement {
+export function PushButton({
+  view: { item, state },
+  ...appearance
+}: ButtonAppearance & { view: ItemView }): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const isOnline = useIsOnline();
   const startPush = usePush((services, shop) => pushItem(services, item.id, shop));
@@ -41,7 +44,7 @@ export function PushButton({ view: { item, state }, ...look }: ButtonLook & { vi
       disabled={!isOnline || !isPushable(state)}
       isBusy={state === 'pushing'}
       busyLabel={t('push.saving')}
-      {...look}
+      {...appearance}
     />
   );
 }

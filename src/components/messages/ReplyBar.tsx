@@ -5,8 +5,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useReplyComposer } from '../../hooks/messages/useReplyComposer';
 import { useReplySuggestions } from '../../hooks/messages/useReplySuggestions';
-import { useIsToolVisible } from '../../hooks/shop/useIsToolVisible';
 import { getRemainingCount, useUsage } from '../../hooks/shop/useUsage';
+import { useConnectedShop } from '../../hooks/useConnectedShop';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Thread } from '../../services/marketplace/types';
 import { findUnansweredMessage } from '../../store/messages/threads';
@@ -31,7 +31,7 @@ interface Props {
 export function ReplyBar({ shopId, thread }: Props): ReactElement {
   const { t } = useTranslation('messages');
   const isOnline = useIsOnline();
-  const canShowSheet = useIsToolVisible();
+  const isConnected = useConnectedShop() !== null;
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const usage = useUsage().data?.replySend;
   const composer = useReplyComposer(shopId, thread);
@@ -89,7 +89,7 @@ export function ReplyBar({ shopId, thread }: Props): ReactElement {
         </AppText>
       )}
       <SuggestionSheet
-        isOpen={isSheetOpen && canShowSheet}
+        isOpen={isSheetOpen && isConnected}
         onClose={() => setIsSheetOpen(false)}
         thread={thread}
         query={suggestionQuery}

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 
 import { parseDecimalAmount } from '../../domain/money';
 import { EMPTY_SEARCH_FORM, type SearchForm } from '../../store/alerts/searchForm';
-import { useIsToolVisible } from '../shop/useIsToolVisible';
+import { useConnectedShop } from '../useConnectedShop';
 import { useFormatters } from '../useFormatters';
 import type { SavedSearch } from './useSavedSearches';
 
@@ -36,7 +36,7 @@ function createNewTarget(): EditorTarget {
 /** Holds the form outside its sheet, which unmounts behind a dialog and while the seller signs in again. */
 export function useSearchEditor(): SearchEditor {
   const { formatPriceInput } = useFormatters();
-  const isToolVisible = useIsToolVisible();
+  const isConnected = useConnectedShop() !== null;
   const [step, setStep] = useState<EditorStep>('closed');
   const [target, setTarget] = useState(createNewTarget);
   const [form, setForm] = useState(EMPTY_SEARCH_FORM);
@@ -58,5 +58,5 @@ export function useSearchEditor(): SearchEditor {
     setStep(shallow(form, target.initialForm) ? 'closed' : 'confirmDiscard');
   }
 
-  return { step: isToolVisible ? step : 'closed', target, form, setStep, setForm, openEditor, requestClose };
+  return { step: isConnected ? step : 'closed', target, form, setStep, setForm, openEditor, requestClose };
 }

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { isApiError } from '../../services/api/errors';
+import { isGenerationQuotaError } from '../../services/api/errors';
 import type { Batch, Quota } from '../../services/api/types';
 import { generateItems } from '../../store/batches/groupActions';
 import { getPlansReason } from '../../store/batches/plansReason';
@@ -30,7 +30,7 @@ export function useBatchGeneration(batch: Batch): BatchGeneration {
   }
 
   function handleError(error: Error): void {
-    if (isApiError(error, 'quotaExceeded') || isApiError(error, 'freeGenerationLimitReached')) {
+    if (isGenerationQuotaError(error)) {
       void quotaQuery.refetch().then(({ data }) => openPlans(data));
     } else {
       showError(error);

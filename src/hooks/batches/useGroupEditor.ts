@@ -27,7 +27,7 @@ export function useGroupEditor(batch: Batch): GroupEditorState {
   useEffect(
     () => () => {
       const latestBatch = services.queryClient.getQueryData<Batch>(queryKeys.getBatchKey(batch.id));
-      // After a failure the edits stay on the phone, and Generate sends them.
+      // After a failure the edits stay on the phone, and Generate or `useLayoutSync` sends them.
       if (latestBatch) sendLayout(services, latestBatch).catch(() => undefined);
     },
     [services, batch.id],

@@ -2,26 +2,22 @@ import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoSource, PickedPhoto } from '../../services/device/photoPicker';
+import type { PickerSource } from '../../services/device/photoPicker';
+import { runPhotoPick, type PhotoPick } from '../../store/batches/photoPicks';
 import { showToast } from '../../store/toastStore';
 import { useServices } from '../useServices';
 
-export interface PhotoPickerOptions {
-  /** How many more photos fit. */
-  limit: number;
-  onPick: (photos: PickedPhoto[]) => Promise<void>;
-}
-
 export interface PhotoPickerState {
-  isDenied: Record<PhotoSource, boolean>;
+  isDenied: Record<PickerSource, boolean>;
   /** Set while the system's picker is open or copying files. */
-  activeSource: PhotoSource | null;
-  pickPhotos: (source: PhotoSource) => void;
+  activeSource: PickerSource | null;
+  pickPhotos: (source: PickerSource) => void;
 }
 
-export function usePhotoPicker({ limit, onPick }: PhotoPickerOptions): PhotoPickerState {
+export function usePhotoPicker(pick: PhotoPick, onPicked?: () => void): PhotoPickerState {
   const { t } = useTranslation('batches');
-  const { photoPicker } = useServices().device;
+  const services = useServices();
+  const { photoPicker } = services.device;
   const [isDenied, setIsDenied] = useState({ library: false, camera: false });
 
   useEffect(() => {
@@ -38,14 +34,15 @@ export function usePhotoPicker({ limit, onPick }: PhotoPickerOptions): PhotoPick
   }, [photoPicker]);
 
   const picking = useMutation({
-    async mutationFn(source: PhotoSource) {
+    async mutationFn(source: PickerSource) {
       const isGranted = await photoPicker.requestAccess(source);
       setIsDenied((previous) => ({ ...previous, [source]: !isGranted }));
       if (!isGranted) return;
 
-      const photos = await photoPicker.pickPhotos(source, limit);
-      if (photos.length > limit) showToast(t('sources.limitExceeded', { count: photos.length - limit }), 'warning');
-      if (photos.length > 0) await onPick(photos.slice(0, limit));
+      const pickedCount = await runPhotoPick(services, source, pick);
+      const excessCount = pickedCount - pick.limit;
+      if (excessCount > 0) showToast(t('sources.limitExceeded', { count: excessCount }), 'warning');
+      if (pickedCount > 0) onPicked?.();
     },
     onError: () => showToast(t('sources.failed'), 'danger'),
   });

@@ -3,17 +3,15 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { queryKeys } from '../../services/api/queryKeys';
 import type { Item } from '../../services/api/types';
+import { WORK_POLL_INTERVAL_MS } from '../../services/queryCache';
 import type { Services } from '../../services/services';
 import { findUnsentEdits, useEditStore, type UnsentEdits } from '../../store/items/editStore';
 import { fetchItem } from '../../store/items/itemCache';
 import { applyEdits } from '../../store/items/itemEdits';
-import type { ItemState } from '../../store/items/itemState';
+import { hasRunningWork, type ItemState } from '../../store/items/itemState';
 import { readItemState, subscribeToItemStates } from '../../store/items/liveItemState';
 import { usePushActivityStore, type PushActivity } from '../../store/items/pushActivityStore';
 import { useServices } from '../useServices';
-
-/** No event announces that the lease of a push has expired. */
-const LEASE_POLL_INTERVAL_MS = 30_000;
 
 export interface ItemView {
   /** Includes the unsent edits. */
@@ -31,7 +29,7 @@ function getQueryOptions(services: Services, itemId: string): UseQueryOptions<It
 export function useItemQuery(itemId: string): UseQueryResult<Item> {
   return useQuery({
     ...getQueryOptions(useServices(), itemId),
-    refetchInterval: ({ state }) => state.data?.status === 'pushing' && LEASE_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => !!state.data && hasRunningWork(state.data) && WORK_POLL_INTERVAL_MS,
   });
 }
 

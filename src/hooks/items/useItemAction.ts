@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { isApiError } from '../../services/api/errors';
+import { isGenerationQuotaError } from '../../services/api/errors';
 import type { Services } from '../../services/services';
 import { getPlansReason } from '../../store/batches/plansReason';
 import { retryGeneration } from '../../store/items/itemActions';
@@ -28,8 +28,7 @@ export function useGenerationRetry(itemId: string): UseMutationResult<void, Erro
     try {
       await retryGeneration(services, itemId);
     } catch (error) {
-      const isQuotaError = isApiError(error, 'quotaExceeded') || isApiError(error, 'freeGenerationLimitReached');
-      const quota = isQuotaError && (await refetchQuota()).data;
+      const quota = isGenerationQuotaError(error) && (await refetchQuota()).data;
       if (!quota) throw error;
       navigation.navigate('Plans', { reason: getPlansReason(quota) });
     }

@@ -2,7 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Thread } from '../../services/marketplace/types';
-import { getDraftKey, getReplyDraft, updateReplyDraft, useReplyDraftStore } from '../../store/messages/replyDraftStore';
+import {
+  getReplyDraftKey,
+  getReplyDraft,
+  updateReplyDraft,
+  useReplyDraftStore,
+} from '../../store/messages/replyDraftStore';
 import { sendReplyDraft } from '../../store/messages/sendReply';
 import { threadKeys } from '../../store/messages/threads';
 import { getMarketplaceKey, shopKeys } from '../../store/shop/shopQueries';
@@ -26,7 +31,7 @@ interface ReplyComposer {
 export function useReplyComposer(shopId: string, thread: Thread): ReplyComposer {
   const services = useServices();
   const { queryClient } = services;
-  const key = getDraftKey(shopId, thread.id);
+  const key = getReplyDraftKey(shopId, thread.id);
   const { text, attempt } = useReplyDraftStore((state) => getReplyDraft(key, state));
   const [insertedText, setInsertedText] = useState('');
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { version } from '../../../package.json';
 import { AppearanceCard } from '../../components/account/AppearanceCard';
-import { ConfirmedActionRow } from '../../components/account/ConfirmedActionRow';
 import { ListingSettingsCard } from '../../components/account/ListingSettingsCard';
 import { MarketplaceSettingsCard } from '../../components/account/MarketplaceSettingsCard';
 import { QuotaCard } from '../../components/account/QuotaCard';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ConfirmedActionRow } from '../../components/ConfirmedActionRow';
 import { Divider } from '../../components/Divider';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { PhotoSourceButtons } from '../../components/batches/PhotoSourceButtons';
+import { PickerSourceButtons } from '../../components/batches/PickerSourceButtons';
 import { PickerIntro } from '../../components/batches/PickerIntro';
 import { UploadBar } from '../../components/batches/UploadBar';
 import { UploadGrid } from '../../components/batches/UploadGrid';
@@ -20,7 +20,6 @@ import { useErrorToast } from '../../hooks/useErrorMessage';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { submitBatch } from '../../store/batches/batchActions';
-import { enqueuePhotos } from '../../store/batches/uploadActions';
 import { selectBatchUploads, useUploadStore } from '../../store/batches/uploadStore';
 
 export function PhotoPickerScreen({ navigation, route }: ScreenProps<'PhotoPicker'>): ReactElement {
@@ -30,10 +29,7 @@ export function PhotoPickerScreen({ navigation, route }: ScreenProps<'PhotoPicke
   const [batchId] = useState(() => route.params?.batchId ?? randomUUID());
   const uploads = useUploadStore(useShallow((state) => selectBatchUploads(state, batchId)));
   const photoCount = filterUsable(uploads).length;
-  const picker = usePhotoPicker({
-    limit: MAX_PHOTOS_PER_BATCH - photoCount,
-    onPick: (photos) => enqueuePhotos(services, { batchId, itemId: null }, photos),
-  });
+  const picker = usePhotoPicker({ target: { batchId, itemId: null }, limit: MAX_PHOTOS_PER_BATCH - photoCount });
   const submission = useMutation({ mutationFn: () => submitBatch(services, batchId), onError: showError });
   // The uploads are gone a moment before the next screen covers this one.
   const isSubmitting = submission.isPending || submission.data === true;
@@ -57,7 +53,7 @@ export function PhotoPickerScreen({ navigation, route }: ScreenProps<'PhotoPicke
         <>
           <UploadGrid uploads={uploads}>
             {photoCount < MAX_PHOTOS_PER_BATCH ? (
-              <PhotoSourceButtons picker={picker} layout="more" disabled={isSubmitting} />
+              <PickerSourceButtons picker={picker} layout="more" disabled={isSubmitting} />
             ) : (
               <Notice message={t('picker.full', { limit: MAX_PHOTOS_PER_BATCH })} />
             )}

@@ -22,8 +22,8 @@ export function MarketplacePageScreen({ route }: ScreenProps<'MarketplacePage'>)
 
   return (
     <Screen>
-      <ScreenHeader title={route.params.title} subtitle={name} />
       <Column fill style={{ paddingBottom: insets.bottom }}>
+        <ScreenHeader title={route.params.title} subtitle={name} />
         {hasCookies ? (
           <MarketplaceWebView
             url={route.params.url}

@@ -26,3 +26,7 @@ export function isApiError(error: unknown, code: ApiErrorCode): boolean {
 export function isTransientApiError(error: unknown): boolean {
   return error instanceof ApiError && TRANSIENT_CODES.includes(error.code);
 }
+
+export function isGenerationQuotaError(error: unknown): boolean {
+  return isApiError(error, 'quotaExceeded') || isApiError(error, 'freeGenerationLimitReached');
+}

@@ -17,6 +17,9 @@ export function WebPage({ url, onNavigate, onError }: WebPageProps): ReactElemen
         if (!loading) onNavigate();
       }}
       onError={onError}
+      // The system can end the page's process while the seller is in another app, which leaves the view blank.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
       allowsBackForwardNavigationGestures
     />
   );

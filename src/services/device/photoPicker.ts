@@ -2,7 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { parseCaptureTime } from '../../domain/captureTime';
 
-export type PhotoSource = 'library' | 'camera';
+export type PickerSource = 'library' | 'camera';
 
 /** `undecided` means that the system would ask the seller. */
 export type PhotoAccess = 'granted' | 'denied' | 'undecided';
@@ -15,11 +15,13 @@ export interface PickedPhoto {
 
 export interface PhotoPicker {
   /** Shows no prompt. */
-  getAccess(source: PhotoSource): Promise<PhotoAccess>;
+  getAccess(source: PickerSource): Promise<PhotoAccess>;
   /** Returns whether access is granted. */
-  requestAccess(source: PhotoSource): Promise<boolean>;
+  requestAccess(source: PickerSource): Promise<boolean>;
   /** Returns the photos in the order of selection, and none after a cancellation. Some pickers ignore `limit`. */
-  pickPhotos(source: PhotoSource, limit: number): Promise<PickedPhoto[]>;
+  pickPhotos(source: PickerSource, limit: number): Promise<PickedPhoto[]>;
+  /** Returns, once, the photos of a pick during which Android destroyed the app. */
+  recoverPhotos(): Promise<PickedPhoto[]>;
 }
 
 /** At full quality and in the current representation, both platforms copy each file without decoding it. */
@@ -30,7 +32,7 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
 };
 
-function launchPicker(source: PhotoSource, limit: number): Promise<ImagePicker.ImagePickerResult> {
+function launchPicker(source: PickerSource, limit: number): Promise<ImagePicker.ImagePickerResult> {
   if (source === 'camera') return ImagePicker.launchCameraAsync(PICKER_OPTIONS);
   return ImagePicker.launchImageLibraryAsync({
     ...PICKER_OPTIONS,
@@ -38,6 +40,10 @@ function launchPicker(source: PhotoSource, limit: number): Promise<ImagePicker.I
     orderedSelection: true,
     selectionLimit: limit,
   });
+}
+
+function mapPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map(({ uri, exif }) => ({ uri, capturedAt: parseCaptureTime(exif?.DateTimeOriginal) }));
 }
 
 export const photoPicker: PhotoPicker = {
@@ -57,8 +63,10 @@ export const photoPicker: PhotoPicker = {
     return granted;
   },
 
-  async pickPhotos(source, limit) {
-    const { assets } = await launchPicker(source, limit);
-    return (assets ?? []).map(({ uri, exif }) => ({ uri, capturedAt: parseCaptureTime(exif?.DateTimeOriginal) }));
+  pickPhotos: (source, limit) => launchPicker(source, limit).then(mapPickedPhotos),
+
+  async recoverPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? mapPickedPhotos(result) : [];
   },
 };

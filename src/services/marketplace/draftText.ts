@@ -1,6 +1,5 @@
 import type { DraftFields } from './types';
 
-export const MAX_DRAFT_PHOTO_COUNT = 20;
 export const MIN_TITLE_LENGTH = 5;
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_DESCRIPTION_LENGTH = 2000;

@@ -17,6 +17,8 @@ export type MarketplaceErrorKind =
   /** The response does not follow the wire contract, or a draft still differs after its repair. */
   | 'unexpectedResponse';
 
+const UNCERTAIN_KINDS: MarketplaceErrorKind[] = ['network', 'unavailable', 'unexpectedResponse'];
+
 export interface FieldMessage {
   field: string;
   message: string;
@@ -53,4 +55,9 @@ export class MarketplaceError extends Error {
 
 export function isMarketplaceError(error: unknown, kind?: MarketplaceErrorKind): error is MarketplaceError {
   return error instanceof MarketplaceError && (kind === undefined || error.kind === kind);
+}
+
+/** Returns whether the marketplace may have stored a write that ended with `error`. */
+export function isWriteUncertain(error: unknown): boolean {
+  return isMarketplaceError(error) && UNCERTAIN_KINDS.includes(error.kind);
 }

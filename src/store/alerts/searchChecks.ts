@@ -7,8 +7,8 @@ import { isApiError } from '../../services/api/errors';
 import type { Schemas } from '../../services/api/types';
 import type { Listing, Shop } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
+import { getConnectedShop } from '../marketplaceLinkStore';
 import { useSessionStore } from '../sessionStore';
-import { getConnectedShop } from '../shop/priceChanges';
 import { notifyMatches } from './matchNotifications';
 import { buildSearchQuery, meetsSearch } from './searchCriteria';
 

@@ -9,6 +9,12 @@ import { discardLayout } from './groupLayoutStore';
 import { discardUploads } from './uploadActions';
 import { getUploads, setUploadStates, useUploadStore } from './uploadStore';
 
+export async function fetchBatch({ api, queryClient }: Services, batchId: string): Promise<Batch> {
+  const batch = await readData(api.GET('/batches/{id}', { params: { path: { id: batchId } } }));
+  for (const item of batch.items) cacheItem(queryClient, item);
+  return batch;
+}
+
 /** Caches a batch that a write returned. */
 export function cacheBatch({ queryClient }: Services, batch: Batch): void {
   const queryKey = queryKeys.getBatchKey(batch.id);

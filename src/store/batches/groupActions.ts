@@ -1,13 +1,17 @@
+import pLimit from 'p-limit';
+
 import { readData } from '../../services/api/client';
 import { isApiError } from '../../services/api/errors';
 import type { Batch } from '../../services/api/types';
 import type { Services } from '../../services/services';
-import { cacheBatch, deleteBatch } from './batchActions';
-import { discardLayout, getGroups, getLayout } from './groupLayoutStore';
+import { cacheBatch, deleteBatch, fetchBatch } from './batchActions';
+import { discardLayout, getGroups, getLayout, useGroupLayoutStore } from './groupLayoutStore';
 import { useItemDefaultsStore } from './itemDefaultsStore';
 
-/** Sends the group edits that the phone holds for `batch`, if any. */
-export async function sendLayout(services: Services, batch: Batch): Promise<void> {
+/** One request at a time, so that an older layout cannot overwrite a newer one. */
+const enqueueRequest = pLimit(1);
+
+async function putLayout(services: Services, batch: Batch): Promise<void> {
   const layout = getLayout(batch.id);
   if (!layout) return;
 
@@ -23,6 +27,22 @@ export async function sendLayout(services: Services, batch: Batch): Promise<void
   if (hasNewerEdits) return;
   discardLayout(batch.id);
   if (savedBatch.photoCount === 0) await deleteBatch(services, batch.id);
+}
+
+/** Sends the group edits that the phone holds for `batch`, if any. */
+export function sendLayout(services: Services, batch: Batch): Promise<void> {
+  return enqueueRequest(() => putLayout(services, batch));
+}
+
+/** Never rejects: a layout that could not be sent stays in the store for the next call. */
+export async function sendAllLayouts(services: Services): Promise<void> {
+  for (const batchId of Object.keys(useGroupLayoutStore.getState().layouts)) {
+    try {
+      await sendLayout(services, await fetchBatch(services, batchId));
+    } catch (error) {
+      if (isApiError(error, 'notFound')) discardLayout(batchId);
+    }
+  }
 }
 
 export async function generateItems(services: Services, batch: Batch, itemIds: string[]): Promise<void> {

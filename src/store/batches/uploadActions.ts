@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { filterByStatus, type Upload, type UploadState } from '../../domain/uploads';
+import { filterByStatus, type Upload, type UploadState, type UploadTarget } from '../../domain/uploads';
 import type { PickedPhoto } from '../../services/device/photoPicker';
 import type { Services } from '../../services/services';
 import { getSession, useSessionStore } from '../sessionStore';
@@ -9,11 +9,7 @@ import { getUploads, setUploadStates, useUploadStore } from './uploadStore';
 export const UNREADABLE_STATE: UploadState = { status: 'refused', code: 'photoUnreadable' };
 
 /** Appends `photos` to a new batch or an existing item. The queue resizes and sends them. */
-export async function enqueuePhotos(
-  { device }: Services,
-  target: Pick<Upload, 'batchId' | 'itemId'>,
-  photos: PickedPhoto[],
-): Promise<void> {
+export async function enqueuePhotos({ device }: Services, target: UploadTarget, photos: PickedPhoto[]): Promise<void> {
   const { accountId } = getSession();
   const addedAt = new Date().toISOString();
   const importedPhotos = await Promise.all(

@@ -72,3 +72,9 @@ export function isStudioUnrendered({ studioStatus }: Photo): boolean {
 export function isItemGenerated({ status }: Item): boolean {
   return status !== 'draftLocal' && status !== 'generating' && status !== 'failed';
 }
+
+/** Returns whether the item will change without the seller: a task ends, or the lease of a push expires. */
+export function hasRunningWork({ status, isReadingLabels, photos }: Item): boolean {
+  const isStudioPending = photos.some(({ studioStatus }) => studioStatus === 'pending');
+  return status === 'generating' || status === 'pushing' || isReadingLabels || isStudioPending;
+}

@@ -5,7 +5,7 @@ import { readData } from '../../services/api/client';
 import { ApiError } from '../../services/api/errors';
 import type { Item } from '../../services/api/types';
 import { getDraftFields } from '../../services/marketplace/draftFields';
-import { isMarketplaceError, type MarketplaceErrorKind } from '../../services/marketplace/errors';
+import { isMarketplaceError, isWriteUncertain } from '../../services/marketplace/errors';
 import type { PushResult, Shop } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { findUnsentEdits } from './editStore';
@@ -15,9 +15,6 @@ import { runWithPushLock, setPushActivity } from './pushActivityStore';
 import { findPushRecord, getPushRecord, savePushRecord, updatePushRecord } from './pushRecordStore';
 import { reportOwnPush } from './pushReports';
 import { sendItemEdits } from './sendEdits';
-
-/** After any other error, the marketplace would turn a look-up away too, or has asked for a pause. */
-const VERIFIABLE_ERROR_KINDS: MarketplaceErrorKind[] = ['network', 'unavailable', 'refused', 'unexpectedResponse'];
 
 /** An open record is reused, because the server may hold a reservation under its `pushId`. */
 async function openPushRecord(itemId: string, shop: Shop): Promise<void> {
@@ -60,7 +57,8 @@ async function createDraft(services: Services, item: Item, shop: Shop): Promise<
     });
   } catch (error) {
     const { stage, photoIds } = getPushRecord(item.id);
-    const isVerifiable = isMarketplaceError(error) && VERIFIABLE_ERROR_KINDS.includes(error.kind);
+    // After any other error, the marketplace would also reject a look-up, or is rate limiting.
+    const isVerifiable = isWriteUncertain(error) || isMarketplaceError(error, 'refused');
     const draftId = stage === 'creating' && isVerifiable ? await marketplace.findDraftId(photoIds) : null;
     if (draftId === null) throw error;
     await updatePushRecord(item.id, { draftId });

@@ -26,7 +26,7 @@ export const useReplyDraftStore = createAccountStore<ReplyDraftState>({
   initialState: { drafts: {} },
 });
 
-export function getDraftKey(shopId: string, threadId: string): string {
+export function getReplyDraftKey(shopId: string, threadId: string): string {
   return `${shopId}/${threadId}`;
 }
 

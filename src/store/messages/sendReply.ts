@@ -1,15 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
 import { readData } from '../../services/api/client';
-import { isMarketplaceError, type MarketplaceErrorKind } from '../../services/marketplace/errors';
+import { isWriteUncertain } from '../../services/marketplace/errors';
 import type { Message, Thread } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { getMarketplaceKey } from '../shop/shopQueries';
-import { confirmSendAttempt, getDraftKey, getReplyDraft, updateReplyDraft, type SendAttempt } from './replyDraftStore';
+import {
+  confirmSendAttempt,
+  getReplyDraftKey,
+  getReplyDraft,
+  updateReplyDraft,
+  type SendAttempt,
+} from './replyDraftStore';
 import { threadKeys } from './threads';
-
-/** After these errors, the marketplace may have stored the reply. */
-const UNCERTAIN_ERROR_KINDS: MarketplaceErrorKind[] = ['network', 'unavailable', 'unexpectedResponse'];
 
 const runningSends = new Map<string, Promise<void>>();
 
@@ -24,9 +27,9 @@ function appendCachedMessage({ queryClient }: Services, shopId: string, threadId
   });
 }
 
-async function deliverDraft(services: Services, shopId: string, thread: Thread): Promise<void> {
+async function deliverReply(services: Services, shopId: string, thread: Thread): Promise<void> {
   const { api, marketplace } = services;
-  const key = getDraftKey(shopId, thread.id);
+  const key = getReplyDraftKey(shopId, thread.id);
   const draft = getReplyDraft(key);
   const text = draft.text.trim();
   if (text === '') return;
@@ -42,7 +45,7 @@ async function deliverDraft(services: Services, shopId: string, thread: Thread):
     appendCachedMessage(services, shopId, thread.id, reply.message);
   } catch (error) {
     const isRetry = attempt === draft.attempt;
-    const mayBeStored = isRetry || (isMarketplaceError(error) && UNCERTAIN_ERROR_KINDS.includes(error.kind));
+    const mayBeStored = isRetry || isWriteUncertain(error);
     if (!mayBeStored) {
       // If the release fails too, the seller has one reply less until midnight.
       void api.DELETE('/reply-permits/{id}', permit).catch(() => undefined);
@@ -55,8 +58,8 @@ async function deliverDraft(services: Services, shopId: string, thread: Thread):
 
 /** Sends the thread's draft. A call during a send joins that send, and a failure keeps the draft. */
 export function sendReplyDraft(services: Services, shopId: string, thread: Thread): Promise<void> {
-  const key = getDraftKey(shopId, thread.id);
-  const send = runningSends.get(key) ?? deliverDraft(services, shopId, thread).finally(() => runningSends.delete(key));
+  const key = getReplyDraftKey(shopId, thread.id);
+  const send = runningSends.get(key) ?? deliverReply(services, shopId, thread).finally(() => runningSends.delete(key));
   runningSends.set(key, send);
   return send;
 }

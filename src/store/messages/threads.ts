@@ -2,7 +2,7 @@ import { findSentReply } from '../../services/marketplace/threads';
 import type { Message, Thread, ThreadSummary } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { getMarketplaceKey } from '../shop/shopQueries';
-import { confirmSendAttempt, getDraftKey, getReplyDraft } from './replyDraftStore';
+import { confirmSendAttempt, getReplyDraftKey, getReplyDraft } from './replyDraftStore';
 
 /** For `getMarketplaceKey`. */
 export const threadKeys = {
@@ -27,7 +27,7 @@ export async function fetchThread(services: Services, shopId: string, threadId: 
     summaries?.map((summary) => (summary.id === threadId ? { ...summary, isUnread: false } : summary)),
   );
 
-  const draftKey = getDraftKey(shopId, threadId);
+  const draftKey = getReplyDraftKey(shopId, threadId);
   const { attempt } = getReplyDraft(draftKey);
   if (attempt && findSentReply(thread.messages, attempt)) await confirmSendAttempt(draftKey, attempt);
   return thread;

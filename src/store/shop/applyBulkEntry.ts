@@ -1,13 +1,11 @@
 import { formatDecimalAmount } from '../../domain/money';
 import { readData } from '../../services/api/client';
-import { isMarketplaceError, type MarketplaceErrorKind } from '../../services/marketplace/errors';
+import { isMarketplaceError, isWriteUncertain, type MarketplaceErrorKind } from '../../services/marketplace/errors';
 import type { Services } from '../../services/services';
 import type { BulkEntry } from './bulkRunStore';
 import { isPriceApplied, reportPriceChange, writePrice } from './priceChanges';
 import type { PriceChange } from './shopQueries';
 
-/** After these errors, only the live price shows whether the write was stored. */
-const UNCERTAIN_KINDS: MarketplaceErrorKind[] = ['network', 'unavailable', 'unexpectedResponse'];
 /** These errors would also hit every following listing. */
 const RUN_STOPPING_KINDS: MarketplaceErrorKind[] = ['sessionExpired', 'rateLimited', 'blocked'];
 
@@ -37,7 +35,7 @@ export async function applyBulkEntry(
   } catch (error) {
     if (!isMarketplaceError(error)) throw error;
     const isApplied =
-      UNCERTAIN_KINDS.includes(error.kind) &&
+      isWriteUncertain(error) &&
       (await services.marketplace.findListing(entry.listingId))?.priceCents === entry.newPriceCents;
     await reportPriceChange(services, shopId, change, isApplied);
 

@@ -3,9 +3,9 @@ import { create } from 'zustand';
 
 import type { BulkPreview, PreviewRow } from '../../domain/bulkPrice';
 import type { Services } from '../../services/services';
+import { getConnectedShop } from '../marketplaceLinkStore';
 import { applyBulkEntry } from './applyBulkEntry';
 import { filterEntries, getBulkEntries, saveBulkEntries, type BulkEntry } from './bulkRunStore';
-import { getConnectedShop } from './priceChanges';
 import { getMarketplaceKey, invalidatePricingQueries, shopKeys } from './shopQueries';
 
 interface BulkActivity {

@@ -6,8 +6,9 @@ import type { Schemas } from '../../services/api/types';
 import { isMarketplaceError } from '../../services/marketplace/errors';
 import type { Listing } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
+import { getConnectedShop } from '../marketplaceLinkStore';
 import { useSessionStore } from '../sessionStore';
-import { getConnectedShop, isPriceApplied, reportPriceChange, writePrice } from './priceChanges';
+import { isPriceApplied, reportPriceChange, writePrice } from './priceChanges';
 import {
   fetchPriceRules,
   getMarketplaceKey,
@@ -24,6 +25,8 @@ interface LikeCheckState {
 }
 
 export const useLikeCheckStore = create<LikeCheckState>(() => ({ isChecking: false, error: null }));
+
+let runningCheck: Promise<void> | undefined;
 
 function buildLikeCheck(rules: PriceRule[], listings: Listing[]): Schemas['LikeCheckRequest'] {
   const ruleListingIds = new Set(rules.map(({ listingId }) => listingId));
@@ -65,10 +68,9 @@ async function checkShop(services: Services, shopId: string): Promise<void> {
   for (const change of changes) await applyDrop(services, shopId, change);
 }
 
-/** Drops the prices of the connected shop's newly liked listings. It never rejects: the screen shows its error. */
-export async function checkLikeDrops(services: Services): Promise<void> {
+async function checkConnectedShop(services: Services): Promise<void> {
   const shop = getConnectedShop();
-  if (!shop || !useSessionStore.getState().session || useLikeCheckStore.getState().isChecking) return;
+  if (!shop || !useSessionStore.getState().session) return;
 
   useLikeCheckStore.setState({ isChecking: true, error: null });
   try {
@@ -78,4 +80,15 @@ export async function checkLikeDrops(services: Services): Promise<void> {
   }
   useLikeCheckStore.setState({ isChecking: false });
   invalidatePricingQueries(services.queryClient, shop.id);
+}
+
+/**
+ * Drops the prices of the connected shop's newly liked listings. It never rejects: the screen shows its error.
+ * A call during a check joins it, because the system suspends the app when the background task resolves.
+ */
+export function checkLikeDrops(services: Services): Promise<void> {
+  runningCheck ??= checkConnectedShop(services).finally(() => {
+    runningCheck = undefined;
+  });
+  return runningCheck;
 }

@@ -1,13 +1,8 @@
 import { parseDecimalAmount } from '../../domain/money';
 import { readData } from '../../services/api/client';
-import type { SetPriceResult, Shop } from '../../services/marketplace/types';
+import type { SetPriceResult } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
-import { selectConnectedShop, useMarketplaceLinkStore } from '../marketplaceLinkStore';
 import { updateCachedListing, type PriceChange } from './shopQueries';
-
-export function getConnectedShop(): Shop | null {
-  return selectConnectedShop(useMarketplaceLinkStore.getState());
-}
 
 /** Safe to repeat: the client writes the new price only while the listing still has the old one. */
 export function writePrice({ marketplace }: Services, change: PriceChange): Promise<SetPriceResult> {

@@ -35,3 +35,13 @@ test.each([
 
   expect(await photoPicker.getAccess('camera')).toBe(expected);
 });
+
+test.each([
+  ['a pending result', { canceled: false as const, assets: [{ uri: 'file:///photo.jpg', width: 3, height: 4 }] }, 1],
+  ['a pending error', { code: 'ERR_FAILED', message: 'Failed' }, 0],
+  ['no pending result', null, 0],
+])('recovers the photos of %s', async (_description, result, expectedCount) => {
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result);
+
+  expect(await photoPicker.recoverPhotos()).toHaveLength(expectedCount);
+});

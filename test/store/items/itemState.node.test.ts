@@ -1,5 +1,5 @@
 import type { Item } from '../../../src/services/api/types';
-import { getItemState, type ItemContext, type ItemState } from '../../../src/store/items/itemState';
+import { getItemState, hasRunningWork, type ItemContext, type ItemState } from '../../../src/store/items/itemState';
 import type { PushRecord } from '../../../src/store/items/pushRecordStore';
 import { createItem, createPhoto, createPush } from '../../support/items';
 
@@ -39,4 +39,14 @@ test.each<[string, ItemState, Partial<Item>, Partial<ItemContext>]>([
   ["another device's expired push", 'pushUnconfirmed', { ...PUSHING, push: createPush({ isLeaseExpired: true }) }, {}],
 ])('an item with %s is %s', (_description, expectedState, fields, context) => {
   expect(getItemState(createItem(fields), { ...CONTEXT, ...context })).toBe(expectedState);
+});
+
+test.each<[string, Partial<Item>, boolean]>([
+  ['a ready item', {}, false],
+  ['a generation', { status: 'generating' }, true],
+  ['a push', { status: 'pushing' }, true],
+  ['a label reading', { isReadingLabels: true }, true],
+  ['a studio rendering', { photos: [createPhoto({ studioStatus: 'pending' })] }, true],
+])('hasRunningWork recognises %s', (_description, overrides, expected) => {
+  expect(hasRunningWork(createItem(overrides))).toBe(expected);
 });

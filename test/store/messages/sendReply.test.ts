@@ -2,14 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import { loadAccountStores } from '../../../src/store/accountStore';
-import { getDraftKey, getReplyDraft, updateReplyDraft } from '../../../src/store/messages/replyDraftStore';
+import { getReplyDraftKey, getReplyDraft, updateReplyDraft } from '../../../src/store/messages/replyDraftStore';
 import { sendReplyDraft } from '../../../src/store/messages/sendReply';
 import { fetchThread } from '../../../src/store/messages/threads';
 import { ACCOUNT, createErrorResponse } from '../../support/fakeServer';
 import { createMessageServices, createReply, QUESTION, THREAD } from '../../support/messages';
 import { SHOP } from '../../support/testServices';
 
-const DRAFT_KEY = getDraftKey(SHOP.id, THREAD.id);
+const DRAFT_KEY = getReplyDraftKey(SHOP.id, THREAD.id);
 const ANSWERED_THREAD = { ...THREAD, messages: [QUESTION, createReply('Yes')] };
 
 async function setUpDraft() {

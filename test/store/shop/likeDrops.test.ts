@@ -87,3 +87,12 @@ test('leaves the drops to the next check after a lost response', async () => {
 
   expect(reportedResults).toEqual({});
 });
+
+test('a call during a check resolves only when that check has ended', async () => {
+  const { services, marketplace } = await createCheckServices();
+  void checkLikeDrops(services);
+
+  await checkLikeDrops(services);
+
+  expect(marketplace.setPrice).toHaveBeenCalledTimes(2);
+});

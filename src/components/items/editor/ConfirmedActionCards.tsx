@@ -6,8 +6,8 @@ import { useConnectedShop } from '../../../hooks/useConnectedShop';
 import { useServices } from '../../../hooks/useServices';
 import type { Item } from '../../../services/api/types';
 import { deleteItem, reopenItem } from '../../../store/items/itemActions';
-import { ConfirmedActionRow } from '../../account/ConfirmedActionRow';
 import { Card } from '../../Card';
+import { ConfirmedActionRow } from '../../ConfirmedActionRow';
 
 export function DeletionCard({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);

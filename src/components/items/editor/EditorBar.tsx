@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import type { ItemView } from '../../../hooks/items/useItem';
+import { useItemView, type ItemView } from '../../../hooks/items/useItem';
 import { useItemNavigation } from '../../../hooks/items/useItemNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { BottomBar } from '../../BottomBar';
@@ -66,6 +66,12 @@ function KeyboardActions({ view }: { view: ItemView }): ReactElement {
   );
 }
 
+/** Reads the item itself: a prop passes the sheet's portal one commit late, and would replace the typed price. */
+function PriceSheetContent({ itemId }: { itemId: string }): ReactElement | null {
+  const view = useItemView(itemId);
+  return view ? <PriceFields item={view.item} /> : null;
+}
+
 export function EditorBar({ view }: { view: ItemView }): ReactElement {
   const { t } = useTranslation('editor');
   const isOnline = useIsOnline();
@@ -83,7 +89,7 @@ export function EditorBar({ view }: { view: ItemView }): ReactElement {
         </>
       )}
       <Sheet title={t('price.heading')} isOpen={isPricing} onClose={() => setIsPricing(false)}>
-        <PriceFields item={view.item} />
+        <PriceSheetContent itemId={view.item.id} />
       </Sheet>
     </BottomBar>
   );

@@ -13,7 +13,7 @@ export function LabelNotice({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('editor');
   const isOnline = useIsOnline();
   const [isAdding, setIsAdding] = useState(false);
-  const isReading = useItemUploads(item).uploads.some(isUploadPending) || item.isReadingLabels;
+  const isReading = useItemUploads(item.id).some(isUploadPending) || item.isReadingLabels;
 
   return (
     <>

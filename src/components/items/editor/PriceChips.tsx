@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { parseDecimalAmount } from '../../../domain/money';
+import { parseDecimalAmount, PRICE_CHOICES } from '../../../domain/money';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Item } from '../../../services/api/types';
 import { editItem } from '../../../store/items/editStore';
@@ -10,8 +10,6 @@ import { getSuggestedPrice } from '../../../store/items/itemEdits';
 import { defineStyles } from '../../../theme/defineStyles';
 import { AppText } from '../../AppText';
 import { Touchable } from '../../Touchable';
-
-const PRICE_CHOICES = ['quick', 'fair', 'max'] as const;
 
 export function PriceChips({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);

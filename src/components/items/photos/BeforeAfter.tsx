@@ -40,7 +40,7 @@ export function BeforeAfter({ photoId }: { photoId: string }): ReactElement {
           style={StyleSheet.absoluteFill}
         >
           <View style={[StyleSheet.absoluteFill, styles.layers]}>
-            <FullPhoto photoId={photoId} isStudio />
+            <FullPhoto photoId={photoId} isStudioShown />
             <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
               <Animated.View style={[StyleSheet.absoluteFill, originalStyle]}>
                 <FullPhoto photoId={photoId} />

@@ -6,13 +6,13 @@ import { usePhotoSource } from '../../../hooks/usePhotoSource';
 
 interface Props {
   photoId: string;
-  isStudio?: boolean;
+  isStudioShown?: boolean;
 }
 
 /** Fills its parent. The thumbnail shows through while the full size loads, and when the phone is offline. */
-export function FullPhoto({ photoId, isStudio = false }: Props): ReactElement {
-  const thumbnailSource = usePhotoSource(photoId, isStudio ? 'studioThumbnail' : 'thumbnail');
-  const fullSource = usePhotoSource(photoId, isStudio ? 'studio' : 'original');
+export function FullPhoto({ photoId, isStudioShown = false }: Props): ReactElement {
+  const thumbnailSource = usePhotoSource(photoId, isStudioShown ? 'studioThumbnail' : 'thumbnail');
+  const fullSource = usePhotoSource(photoId, isStudioShown ? 'studio' : 'original');
   return (
     <>
       <Image source={thumbnailSource} contentFit="contain" alt="" style={StyleSheet.absoluteFill} />

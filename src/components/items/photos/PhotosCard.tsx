@@ -14,7 +14,7 @@ import { PhotoViewer } from '../../PhotoViewer';
 import { AddPhotosSheet } from './AddPhotosSheet';
 import { BeforeAfter } from './BeforeAfter';
 import { FullPhoto } from './FullPhoto';
-import { PhotoActions } from './PhotoActions';
+import { PhotoToolbar } from './PhotoToolbar';
 import { PhotoPill } from './PhotoPill';
 import { PhotoRail } from './PhotoRail';
 import { QueuedPhotos } from './QueuedPhotos';
@@ -42,7 +42,7 @@ export function PhotosCard({ item }: { item: Item }): ReactElement | null {
             {isEditable && photo.isStudioShown ? (
               <BeforeAfter photoId={photo.id} />
             ) : (
-              <FullPhoto photoId={photo.id} isStudio={photo.isStudioShown} />
+              <FullPhoto photoId={photo.id} isStudioShown={photo.isStudioShown} />
             )}
             <PhotoPill
               corner="bottomRight"
@@ -60,7 +60,7 @@ export function PhotosCard({ item }: { item: Item }): ReactElement | null {
         />
       </Row>
       <QueuedPhotos item={item} />
-      {isEditable && <PhotoActions item={item} photo={photo} />}
+      {isEditable && <PhotoToolbar item={item} photo={photo} />}
       {isAwaitingPush(item) && (
         <>
           <Divider />

@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { useItemUploads } from '../../../hooks/batches/useItemUploads';
 import type { Item } from '../../../services/api/types';
+import { removeUpload, retryFailedUploads } from '../../../store/batches/uploadActions';
 import { UploadProblems } from '../../batches/UploadProblems';
 import { UploadTile } from '../../batches/UploadTile';
 import { Row } from '../../Layout';
 
 /** The photos that the seller has added, until the item lists them. */
 export function QueuedPhotos({ item }: { item: Item }): ReactElement | null {
-  const { uploads, retryUploads, removeUpload } = useItemUploads(item);
+  const uploads = useItemUploads(item.id);
   if (uploads.length === 0) return null;
 
   return (
@@ -25,7 +26,7 @@ export function QueuedPhotos({ item }: { item: Item }): ReactElement | null {
           />
         ))}
       </Row>
-      <UploadProblems uploads={uploads} onRetry={retryUploads} />
+      <UploadProblems uploads={uploads} onRetry={() => retryFailedUploads(uploads)} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Column, Row } from '../../Layout';
 import { ListingRow } from '../ListingRow';
 import { PriceTransition } from '../PriceTransition';
 import { RowCard } from '../RowCard';
-import { STATUS_STYLES } from './entryStatus';
+import { STATUS_APPEARANCES } from './entryStatus';
 
 interface Props {
   entry: BulkEntry;
@@ -18,7 +18,7 @@ interface Props {
 
 export const RunEntryCard = memo(function RunEntryCard({ entry, photoUrl, currency }: Props): ReactElement {
   const { t } = useTranslation('shop');
-  const { icon, tone } = STATUS_STYLES[entry.status];
+  const { icon, tone } = STATUS_APPEARANCES[entry.status];
   const statusText = entry.sellerMessage ?? t(`bulk.statuses.${entry.status}`);
   const hasFailed = entry.status !== 'waiting' && entry.status !== 'applied';
 

@@ -16,7 +16,7 @@ import { Notice } from '../../Notice';
 import { ProgressBar } from '../../ProgressBar';
 import { StatusPill } from '../../StatusPill';
 import { PillRow } from '../PillRow';
-import { STATUS_STYLES } from './entryStatus';
+import { STATUS_APPEARANCES } from './entryStatus';
 
 const STAGE_BADGES = {
   running: { icon: 'sync-outline', tone: 'primary' },
@@ -84,7 +84,7 @@ export function RunSummary({ entries }: { entries: BulkEntry[] }): ReactElement 
               {COUNTED_STATUSES.map(({ name, statuses }) => {
                 const total = filterEntries(entries, ...statuses).length;
                 const label = t(`bulk.run.counts.${name}`, { total });
-                return total > 0 && <StatusPill key={name} label={label} {...STATUS_STYLES[statuses[0]]} />;
+                return total > 0 && <StatusPill key={name} label={label} {...STATUS_APPEARANCES[statuses[0]]} />;
               })}
             </PillRow>
           </>

@@ -13,7 +13,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export function PhotoSourceButtons({ picker, layout, disabled = false }: Props): ReactElement {
+export function PickerSourceButtons({ picker, layout, disabled = false }: Props): ReactElement {
   const { t } = useTranslation('batches');
   const { isDenied, activeSource, pickPhotos } = picker;
   const isMain = layout === 'main';

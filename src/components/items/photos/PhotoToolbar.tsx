@@ -10,7 +10,7 @@ import { IconButton } from '../../IconButton';
 import { Column, Row } from '../../Layout';
 
 /** Reorders or removes the selected photo. */
-export function PhotoActions({ item, photo }: { item: Item; photo: Photo }): ReactElement {
+export function PhotoToolbar({ item, photo }: { item: Item; photo: Photo }): ReactElement {
   const { t } = useTranslation('editor');
   const [isConfirming, setIsConfirming] = useState(false);
   const index = item.photos.indexOf(photo);

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { ConfirmDialog } from '../ConfirmDialog';
-import type { IconName } from '../Icon';
-import { MenuRow } from '../MenuRow';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import { ConfirmDialog } from './ConfirmDialog';
+import type { IconName } from './Icon';
+import { MenuRow } from './MenuRow';
 
 interface Props {
   icon: IconName;
