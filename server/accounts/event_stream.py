@@ -51,7 +51,8 @@ class EventStreamConsumer(AsyncHttpConsumer):
             return
         token = Headers(raw=list(self.scope["headers"])).get("authorization", "").removeprefix("Token ")
         try:
-            user = await database_sync_to_async(authorize_stream)(token)
+            # By default all streams share one thread, and a wave of reconnections would delay every event.
+            user = await database_sync_to_async(authorize_stream, thread_sensitive=False)(token)
         except (AuthenticationFailed, Throttled) as error:
             body = json.dumps(build_error_body(CODE_BY_HTTP_STATUS[error.status_code], str(error)))
             await self.send_response(error.status_code, body.encode(), headers=[(b"content-type", b"application/json")])

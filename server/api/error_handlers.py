@@ -11,6 +11,7 @@ from rest_framework.exceptions import ValidationError
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
+from api.database import discard_dead_connections
 from api.errors import ApiError, ErrorCode, build_error_body
 
 logger = logging.getLogger(__name__)
@@ -23,6 +24,7 @@ CODE_BY_HTTP_STATUS = {
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, OperationalError | RedisError):
         logger.error("PostgreSQL or Redis is unavailable", exc_info=exception)
+        discard_dead_connections()
         exception = ApiError(ErrorCode.SERVICE_UNAVAILABLE, "A backing service is unavailable. Retry the request.")
     if isinstance(exception, ApiError):
         return Response(build_error_body(exception.code, str(exception)), exception.code.http_status)

@@ -1,12 +1,16 @@
 """Serializer bases whose fields are snake_case in Python and camelCase in JSON, errors and the schema."""
 
+from functools import cache
 from typing import Any, TypeVar
 
 from django.db.models import Model
-from pydantic.alias_generators import to_camel
+from pydantic import alias_generators
 from rest_framework import serializers
 
 ModelType = TypeVar("ModelType", bound=Model)
+
+# Every request converts the name of every field.
+to_camel = cache(alias_generators.to_camel)
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):

@@ -1,6 +1,9 @@
 """The ASGI entry point: `uvicorn config.asgi:application`."""
 
 import os
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib import import_module
 from typing import cast
 
 from django.conf import settings
@@ -16,6 +19,7 @@ django_application = get_asgi_application()
 # These modules import models, which exist only after get_asgi_application() has set Django up.
 from accounts.event_stream import EventStreamConsumer  # noqa: E402
 from api.body_limit import BodyLimitMiddleware  # noqa: E402
+from listings.services.warm_up import warm_up_api  # noqa: E402
 
 event_stream_application = EventStreamConsumer.as_asgi()
 admin_static_files = StaticFiles(packages=[("django.contrib.admin", "static")])
@@ -28,8 +32,18 @@ async def route_request(scope: Scope, receive: Receive, send: Send) -> None:
     await cast(ASGIApp, handler)(scope, receive, send)
 
 
+@asynccontextmanager
+async def warm_up_process(app: ASGIApp) -> AsyncIterator[None]:
+    import_module(settings.ROOT_URLCONF)
+    warm_up_api()
+    yield
+
+
+router = Router(
+    [Mount("/static", admin_static_files)], default=route_request, redirect_slashes=False, lifespan=warm_up_process
+)
 application = CORSMiddleware(
-    BodyLimitMiddleware(Router([Mount("/static", admin_static_files)], default=route_request, redirect_slashes=False)),
+    BodyLimitMiddleware(router),
     allow_origins=settings.CORS_ORIGINS,
     allow_methods=["*"],
     allow_headers=["authorization", "cache-control", "last-event-id", "x-requested-with"],

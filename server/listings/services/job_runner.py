@@ -8,11 +8,12 @@ from datetime import timedelta
 
 from celery.exceptions import SoftTimeLimitExceeded
 from django.core.exceptions import ObjectDoesNotExist
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
 from accounts.locking import AccountDeletedError, lock_account
+from api.database import discard_dead_connections
 from listings.choices import GenerationError, JobKind
 from listings.limits import MAX_JOB_ATTEMPT_COUNT
 from listings.models import Job
@@ -57,8 +58,7 @@ def run_job(job_id: int, task_id: str) -> None:
         _fail_job(job, GenerationError.TIMEOUT)
     except Exception:
         logger.exception("Attempt %d of the %s of %s failed", job.attempt_count, job.kind, job.target_id)
-        if not connection.is_usable():
-            connection.close()
+        discard_dead_connections()
         _retry_job(job)
 
 
