@@ -2,6 +2,7 @@ from typing import Any
 from uuid import uuid4
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.utils import timezone
 
@@ -87,7 +88,12 @@ class Item(models.Model):
 
     class Meta:
         ordering = ["order", "created_at"]
-        indexes = [models.Index(fields=["user", "-created_at"]), models.Index(fields=["user", "status", "-created_at"])]
+        indexes = [
+            models.Index(fields=["user", "-created_at"]),
+            models.Index(fields=["user", "status", "-created_at"]),
+            # Without it, a search for a rare word reads every item of the account.
+            GinIndex(fields=["user", "search_text"], opclasses=["uuid_ops", "gin_trgm_ops"], name="item_search_text"),
+        ]
 
     def save(self, *args: Any, **kwargs: Any) -> None:
         words = f"{self.title} {self.brand or ''} {self.description} {' '.join(self.hashtags)}".split()

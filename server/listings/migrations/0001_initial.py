@@ -3,9 +3,11 @@
 import uuid
 
 import django.contrib.postgres.fields
+import django.contrib.postgres.indexes
 import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
+from django.contrib.postgres.operations import BtreeGinExtension, TrigramExtension
 from django.db import migrations, models
 
 
@@ -18,6 +20,8 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        BtreeGinExtension(),
+        TrigramExtension(),
         migrations.CreateModel(
             name="Photo",
             fields=[
@@ -401,5 +405,11 @@ class Migration(migrations.Migration):
         migrations.AddConstraint(
             model_name="labelreading",
             constraint=models.UniqueConstraint(fields=("item", "field"), name="one_reading_per_item_field"),
+        ),
+        migrations.AddIndex(
+            model_name="item",
+            index=django.contrib.postgres.indexes.GinIndex(
+                fields=["user", "search_text"], name="item_search_text", opclasses=["uuid_ops", "gin_trgm_ops"]
+            ),
         ),
     ]
