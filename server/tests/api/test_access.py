@@ -1,24 +1,17 @@
 """Walks every operation of openapi.yaml, so a new route is covered as soon as it is in the schema."""
 
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
-import yaml
 
 from tests.support.clients import create_client, get_error, get_json
 from tests.support.flows import create_batch, pair_extension, upload_photo
+from tests.support.openapi import OPERATIONS, PATHS, is_extension_path
 
-PATHS = yaml.load((Path(__file__).parents[2] / "openapi.yaml").read_bytes(), yaml.CSafeLoader)["paths"]
 PUBLIC_PATHS = {"/auth/apple", "/auth/magic", "/auth/magic/verify", "/extension/pair", "/health"}
-# Django's test client does not reach /events, which test_event_stream.py covers.
-OPERATIONS = [(method, path) for path in PATHS if path not in {*PUBLIC_PATHS, "/events"} for method in PATHS[path]]
-LIST_PATHS = [path for method, path in OPERATIONS if PATHS[path][method]["operationId"].endswith("_list")]
+PRIVATE_OPERATIONS = [(method, path) for method, path in OPERATIONS if path not in PUBLIC_PATHS]
+LIST_PATHS = [path for method, path in PRIVATE_OPERATIONS if PATHS[path][method]["operationId"].endswith("_list")]
 OBJECT_COLLECTIONS = ("batches", "items", "photos", "extensions")
-
-
-def is_extension_path(path):
-    return path.startswith("/extension/")
 
 
 def get_collection(path):
@@ -30,14 +23,14 @@ def send_request(client, method, path, object_id=None, body=None):
     return getattr(client, method)("/".join(segments), None if method == "get" else body)
 
 
-@pytest.mark.parametrize(("method", "path"), OPERATIONS)
+@pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)
 def test_route_refuses_a_missing_or_unknown_token(server, method, path):
     responses = [send_request(create_client(token), method, path) for token in (None, "unknown")]
 
     assert list(map(get_error, responses)) == [(401, "unauthenticated")] * 2
 
 
-@pytest.mark.parametrize(("method", "path"), OPERATIONS)
+@pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)
 def test_route_refuses_the_other_kind_of_token(api_client, extension_client, method, path):
     client = api_client if is_extension_path(path) else extension_client
 
@@ -46,7 +39,11 @@ def test_route_refuses_the_other_kind_of_token(api_client, extension_client, met
 
 @pytest.mark.parametrize(
     ("method", "path"),
-    [(method, path) for method, path in OPERATIONS if "{id}" in path and get_collection(path) in OBJECT_COLLECTIONS],
+    [
+        (method, path)
+        for method, path in PRIVATE_OPERATIONS
+        if "{id}" in path and get_collection(path) in OBJECT_COLLECTIONS
+    ],
 )
 def test_route_hides_another_accounts_object(api_client, extension_client, other_client, ready_item, method, path):
     object_id = {

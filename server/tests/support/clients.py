@@ -1,7 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from threading import Barrier
 
-from django.db import connection
+from django.db import connection, transaction
 from rest_framework.test import APIClient
 
 from accounts.services import create_session
@@ -24,6 +25,14 @@ def get_json(response):
 
 def get_error(response):
     return response.status_code, response.json().get("code")
+
+
+@contextmanager
+def roll_back_changes():
+    with transaction.atomic():
+        yield
+        connection.check_constraints()  # A commit would check the deferred ones.
+        transaction.set_rollback(True)
 
 
 def call_concurrently(function, arguments):
