@@ -27,6 +27,7 @@ MIN_LINE_ELONGATION = 1.8
 MAX_NAME_ELONGATION = 7.0
 # Shorter texts, such as "XS", also read well upside down.
 MIN_WORD_LENGTH = 3
+MIN_WORD_ELONGATION = 1.4
 CELL_COUNTS = range(2, 9)
 # What the model sees in patterns and stitches: punctuation, one character that no size uses, or a repeated one.
 NOISE_PATTERN = re.compile(r"[^\w&]*|[^02-9&SMLGPDFEWTsml]|(.)\1\1+")
@@ -80,7 +81,7 @@ class LineRecogniser:
     def find_word(self, boxes: list[Box]) -> Recognition | None:
         """Read `boxes` both ways until one holds a word, which gives the direction of their label."""
         for box in boxes:
-            if box.elongation >= MIN_LINE_ELONGATION:
+            if box.elongation >= MIN_WORD_ELONGATION:
                 recognition = self._recognise_best([box, box.align_with(box.angle + 180)], CERTAIN_SCORE)
                 if recognition.is_word:
                     return recognition

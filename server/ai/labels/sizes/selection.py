@@ -85,7 +85,7 @@ def _has_clear_header(candidate: SizeCandidate) -> bool:
 def _has_context(candidate: SizeCandidate) -> bool:
     """Tell whether the candidate is more than a character or a number with no word near it."""
     token = candidate.token
-    if _has_clear_header(candidate) or (token.kind is not Kind.NUMBER and len(token.line.text) > 1):
+    if _has_clear_header(candidate) or (len(token.line.text) > 1 and not token.text.isdigit()):
         return True
     return any(line.score >= MIN_CERTAIN_SCORE and WORD_PATTERN.search(line.text) for line in candidate.block.lines)
 
@@ -101,7 +101,8 @@ def _is_on_label(candidate: SizeCandidate) -> bool:
     if token.kind is Kind.NUMBER and line.score < MIN_CERTAIN_SCORE:
         return False
     if candidate.is_alone:
-        return _has_context(candidate) or view is View.LABEL
+        is_clear_letter = token.kind is Kind.LETTER and line.score >= MIN_UNSUPPORTED_SCORE
+        return _has_context(candidate) or is_clear_letter or view is View.LABEL
     if token.kind is Kind.WAIST_LENGTH:
         return "l" in token.text
     return token.kind is Kind.LETTER and bool(TRAILING_SIZE_PATTERN.search(line.text))
@@ -121,7 +122,7 @@ def _is_reliable(candidate: SizeCandidate) -> bool:
     if token.line.score < (MIN_CERTAIN_SCORE if is_supported else MIN_UNSUPPORTED_SCORE):
         return False
     if not is_bare_number:
-        return True
+        return is_supported or block.photo.garment.view is View.LABEL
     if candidate.is_beside_table or (token.text in WASH_TEMPERATURES and CARE_PATTERN.search(block.folded_text)):
         return False
     if len(token.text) == 1 and (block.photo.garment.view is View.WHOLE or not _has_context(candidate)):

@@ -77,8 +77,8 @@ _PATTERNS_BY_KIND = {
     Kind.LETTER: [
         rf"(?:xs[/-]s|s[/-]m|m[/-]l|l[/-]xl|xl[/-]xxl){_END}",
         r"(?:x+|extra)[ -](?:small|large)",
-        r"xs(?=xs ?\d)|s(?=s ?26)|m(?=m ?\d)|l(?=l ?\d)|xl(?=xl ?\d)",  # A table's joined cells: MM28.
-        rf"{_LETTER}(?={_JOINED_SYSTEM}|[^a-z'&.]|\.?$)",
+        r"xs(?=xs ?\d)|m(?=m ?\d)|l(?=l ?\d)|xl(?=xl ?\d)",  # A table's joined cells: MM28.
+        rf"(?<!\d){_LETTER}(?={_JOINED_SYSTEM}|[^a-z'&.]|\.?$)",
     ],
     Kind.KEYWORD: [rf"(?!tg$){_KEYWORD}{_END}", rf"{_JOINED_KEYWORD}(?=[a-z]{{1,3}}{_END})", r"^t(?=[. ]*[345]\d$)"],
     Kind.TRANSLATED_LETTER: [_join_alternatives(LETTER_BY_TRANSLATION) + _END],

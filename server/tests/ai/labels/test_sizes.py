@@ -69,6 +69,8 @@ def test_size_is_read_from_its_layout(rows, expected):
         ["LAVER A L'ENVERS"],
         ["MENOS DE 40 GRADOS"],
         ["08/2022"],
+        ["SS26"],
+        ["50m"],
     ],
 )
 def test_other_label_text_is_no_size(rows):
@@ -85,3 +87,9 @@ def test_size_is_a_suggestion_when_two_labels_disagree():
     size = read_labels([create_photo("SIZE M"), create_photo("SIZE L")]).size
 
     assert not size.is_certain
+
+
+def test_lone_letter_outside_a_label_view_is_a_suggestion():
+    size = read_labels([create_photo("S", view=View.DETAIL)]).size
+
+    assert (size.value, size.is_certain) == ("S", False)
