@@ -8,7 +8,7 @@ import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 
-const TONE_ICONS: Record<Tone, IconName> = {
+export const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-circle-outline',
   success: 'checkmark-circle-outline',
   warning: 'warning-outline',

@@ -6,7 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToastStore } from '../store/toastStore';
 import { defineStyles } from '../theme/defineStyles';
 import { HEADER_HEIGHT } from '../theme/tokens';
-import { Notice } from './Notice';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { TONE_ICONS } from './Notice';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -25,21 +28,28 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <Animated.View entering={FadeInUp} exiting={FadeOut} style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
-      <Notice tone={toast.tone} message={toast.message} />
+    <Animated.View entering={FadeInUp} exiting={FadeOut} style={[styles.host, { top: insets.top + HEADER_HEIGHT }]}>
+      <Row role={toast.tone === 'danger' ? 'alert' : 'status'} gap="sm" style={styles.toast}>
+        <Icon name={TONE_ICONS[toast.tone]} size={18} color="page" />
+        <AppText variant="smallStrong" color="page" style={styles.message}>
+          {toast.message}
+        </AppText>
+      </Row>
     </Animated.View>
   );
 }
 
 const useStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
+  host: { position: 'absolute', left: spacing.xxl, right: spacing.xxl, alignItems: 'center', pointerEvents: 'none' },
+  // Inverted colours distinguish the toast from the cards and notices beneath it.
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    maxWidth: '100%',
     marginTop: spacing.sm,
-    borderRadius: radii.sm,
-    backgroundColor: colors.card,
-    pointerEvents: 'none',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.text,
     ...shadows.large,
   },
+  message: { flexShrink: 1 },
 }));
