@@ -554,6 +554,26 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
   /extension/session:
+    get:
+      operationId: extension_session_retrieve
+      description: Return the account's current settings for the extension.
+      tags:
+      - extension
+      security:
+      - extensionTokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtensionSettings'
+          description: ''
+        default:
+          description: ''
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
     delete:
       operationId: extension_session_destroy
       description: Revoke the token of this request.
@@ -2149,6 +2169,13 @@ components:
       required:
       - interfaceLanguage
       - token
+    ExtensionSettings:
+      type: object
+      properties:
+        interfaceLanguage:
+          $ref: '#/components/schemas/InterfaceLanguage'
+      required:
+      - interfaceLanguage
     FieldError:
       type: object
       properties:

@@ -31,6 +31,14 @@ export async function unpairExtension(): Promise<void> {
   await replacePairing(null);
 }
 
+/** Stores the account's current language, so that the popup also has it before its next request. */
+export async function refreshSettings(): Promise<void> {
+  const client = await createClient();
+  const settings = await readData(client.GET('/extension/session'));
+  const pairing = await storedPairing.getValue();
+  if (pairing) await storedPairing.setValue({ ...pairing, ...settings });
+}
+
 export async function listItems(cursor: string | undefined): Promise<Schemas['PaginatedItemList']> {
   const client = await createClient();
   return readData(client.GET('/extension/items', { params: { query: { cursor } } }));

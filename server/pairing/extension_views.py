@@ -18,7 +18,7 @@ from listings.views.photos import PhotoFileView
 from listings.views.pushes import PushReportView, PushReservationView
 from pairing.authentication import ExtensionTokenAuthentication
 from pairing.models import ExtensionToken
-from pairing.serializers import ExtensionSessionSerializer, PairingSerializer
+from pairing.serializers import ExtensionSessionSerializer, ExtensionSettingsSerializer, PairingSerializer
 from pairing.services import redeem_pairing_code
 
 
@@ -42,6 +42,11 @@ class ExtensionView(AuthenticatedView):
 
 
 class ExtensionSessionView(ExtensionView):
+    @extend_schema(responses=ExtensionSettingsSerializer)
+    def get(self, request: Request) -> Response:
+        """Return the account's current settings for the extension."""
+        return Response(ExtensionSettingsSerializer(self.user).data)
+
     @extend_schema(responses={204: None})
     def delete(self, request: Request) -> Response:
         """Revoke the token of this request."""

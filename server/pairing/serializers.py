@@ -22,6 +22,10 @@ class PairingSerializer(CamelCaseSerializer):
     name = serializers.CharField(max_length=100, help_text='Shown in Settings, such as "Chrome on Windows".')
 
 
+class ExtensionSettingsSerializer(CamelCaseSerializer):
+    interface_language = serializers.ChoiceField(InterfaceLanguage.choices)
+
+
 class ExtensionSessionSerializer(CamelCaseSerializer):
     token = serializers.CharField()
     interface_language = serializers.ChoiceField(InterfaceLanguage.choices, source="account.interface_language")

@@ -77,6 +77,12 @@ def test_app_can_revoke_an_extension(api_client, extension_client):
     assert get_error(extension_client.get("/extension/items")) == (401, "unauthenticated")
 
 
+def test_extension_reads_a_language_chosen_after_pairing(api_client, extension_client):
+    api_client.patch("/account", {"interfaceLanguage": "fr"})
+
+    assert get_json(extension_client.get("/extension/session")) == {"interfaceLanguage": "fr"}
+
+
 def test_extension_can_unpair_itself(api_client, extension_client):
     extension_client.delete("/extension/session")
 
