@@ -5,6 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import type { NotificationPermission } from '../../services/device/notifications';
 import { useSearchCheckStore } from '../../store/alerts/searchChecks';
+import { useBlockStore } from '../../store/shop/blockStore';
 import { Notice } from '../Notice';
 
 interface Props {
@@ -18,6 +19,7 @@ export function AlertNotices({ permission, requestPermission }: Props): ReactEle
   const { device } = useServices();
   const isOnline = useIsOnline();
   const hasCheckFailed = useSearchCheckStore(({ hasFailed }) => hasFailed);
+  const { isBlocked } = useBlockStore();
   const allowNotifications = permission === 'blocked' ? () => void device.openSystemSettings() : requestPermission;
 
   return (
@@ -31,7 +33,7 @@ export function AlertNotices({ permission, requestPermission }: Props): ReactEle
           actions={[{ label: t(`permission.${permission}.action`), onPress: allowNotifications }]}
         />
       )}
-      {hasCheckFailed && isOnline && (
+      {hasCheckFailed && isOnline && !isBlocked && (
         <Notice tone="danger" title={t('checkFailed')} message={t('checkFailedMessage')} />
       )}
     </>

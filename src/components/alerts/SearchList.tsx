@@ -15,6 +15,7 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { OfflineNotice } from '../OfflineNotice';
 import { ScreenScrollView } from '../ScreenScrollView';
+import { ChecksStoppedNotice } from '../shop/ChecksStoppedNotice';
 import { AlertNotices } from './AlertNotices';
 import { SearchCard } from './SearchCard';
 import { SearchEditorSheet } from './SearchEditorSheet';
@@ -48,6 +49,7 @@ export function SearchList({ searches, limit, currency, refetchSearches }: Props
     <>
       <ScreenScrollView refreshControl={refreshControl}>
         <OfflineNotice message={t('offline')} />
+        <ChecksStoppedNotice />
         {searches.some(({ enabled }) => enabled) && <AlertNotices {...permissionState} />}
         {searches.map((search) => (
           <SearchCard

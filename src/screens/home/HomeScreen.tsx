@@ -16,6 +16,7 @@ import { Column } from '../../components/Layout';
 import { LoadingState } from '../../components/LoadingState';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
+import { ChecksStoppedNotice } from '../../components/shop/ChecksStoppedNotice';
 import { useRecentBatches } from '../../hooks/batches/useRecentBatches';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useQuota } from '../../hooks/useQuota';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactElement {
         ListHeaderComponent={
           <Column gap="md" style={styles.row}>
             <OfflineNotice message={t('offline')} />
+            <ChecksStoppedNotice />
             <NewBatchCard />
             <QuotaCard />
             <ShopToolsCard />

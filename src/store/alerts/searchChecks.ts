@@ -9,6 +9,7 @@ import type { Listing, Shop } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { getConnectedShop } from '../marketplaceLinkStore';
 import { useSessionStore } from '../sessionStore';
+import { stopChecksIfBlocked } from '../shop/blockStore';
 import { notifyMatches } from './matchNotifications';
 import { buildSearchQuery, meetsSearch } from './searchCriteria';
 
@@ -61,8 +62,9 @@ async function checkDueSearches(services: Services): Promise<void> {
       for (const { listingId } of matches) notifiedListingIds.add(listingId);
     }
     useSearchCheckStore.setState({ hasFailed: false });
-  } catch {
+  } catch (error) {
     useSearchCheckStore.setState({ hasFailed: true });
+    await stopChecksIfBlocked(error);
   }
   void services.queryClient.invalidateQueries({ queryKey: SAVED_SEARCHES_KEY });
 }

@@ -8,6 +8,7 @@ import type { Listing } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { getConnectedShop } from '../marketplaceLinkStore';
 import { useSessionStore } from '../sessionStore';
+import { stopChecksIfBlocked } from './blockStore';
 import { isPriceApplied, reportPriceChange, writePrice } from './priceChanges';
 import {
   fetchPriceRules,
@@ -77,6 +78,7 @@ async function checkConnectedShop(services: Services): Promise<void> {
     await checkShop(services, shop.id);
   } catch (error) {
     useLikeCheckStore.setState({ error });
+    await stopChecksIfBlocked(error);
   }
   useLikeCheckStore.setState({ isChecking: false });
   invalidatePricingQueries(services.queryClient, shop.id);

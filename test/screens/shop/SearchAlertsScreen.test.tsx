@@ -8,6 +8,9 @@ import { createAlertServices, createMatch, createSearch } from '../../support/al
 import { failNetwork } from '../../support/fakeServer';
 import { renderScreen } from '../../support/renderScreen';
 
+// FlatList updates its state on a timer, which must fire inside act().
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
 jest.mock('expo-crypto', () => ({ randomUUID: () => 's-1' }));
 
 const SAVE_ROUTE = 'PUT /saved-searches/s-1';

@@ -1,5 +1,6 @@
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import { checkSavedSearches, useSearchCheckStore } from '../../../src/store/alerts/searchChecks';
+import { runShopChecks } from '../../../src/store/shop/shopChecks';
 import { createAlertServices, createMatch, createSearch } from '../../support/alerts';
 import { createErrorResponse } from '../../support/fakeServer';
 import { createListing } from '../../support/pricing';
@@ -78,4 +79,14 @@ test.each([{ isConnected: false }, { isSignedIn: false }])('claims nothing with 
   await checkSavedSearches(services);
 
   expect(server.getRequestBodies('POST /saved-searches/claim')).toEqual([]);
+});
+
+test('a block stops the scheduled checks', async () => {
+  const { services, server, marketplace } = await setUpDueSearches([]);
+  marketplace.searchListings.mockRejectedValue(new MarketplaceError('blocked', 'Blocked'));
+  await runShopChecks(services);
+
+  await runShopChecks(services);
+
+  expect(server.getRequestBodies('POST /saved-searches/claim')).toHaveLength(1);
 });

@@ -1,6 +1,9 @@
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
+import { loadAccountStores } from '../../../src/store/accountStore';
 import { connectShop } from '../../../src/store/marketplaceLinkStore';
 import { checkLikeDrops } from '../../../src/store/shop/likeDrops';
+import { runShopChecks } from '../../../src/store/shop/shopChecks';
+import { ACCOUNT } from '../../support/fakeServer';
 import { createListing, createPricingServices, LIKE_DROP, PRICE_RULE, SHOP_PATH } from '../../support/pricing';
 import { SHOP } from '../../support/testServices';
 
@@ -95,4 +98,15 @@ test('a call during a check resolves only when that check has ended', async () =
   await checkLikeDrops(services);
 
   expect(marketplace.setPrice).toHaveBeenCalledTimes(2);
+});
+
+test('a block stops the scheduled checks, also after a restart', async () => {
+  const { services, marketplace } = await createCheckServices();
+  marketplace.listListings.mockRejectedValue(new MarketplaceError('blocked', 'Blocked'));
+  await runShopChecks(services);
+  await loadAccountStores(ACCOUNT.id);
+
+  await runShopChecks(services);
+
+  expect(marketplace.listListings).toHaveBeenCalledTimes(1);
 });

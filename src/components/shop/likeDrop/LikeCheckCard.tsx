@@ -6,6 +6,7 @@ import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
+import { useBlockStore } from '../../../store/shop/blockStore';
 import { checkLikeDrops, useLikeCheckStore } from '../../../store/shop/likeDrops';
 import type { PriceRule } from '../../../store/shop/shopQueries';
 import { AppText } from '../../AppText';
@@ -23,6 +24,7 @@ export function LikeCheckCard({ enabledRules }: { enabledRules: PriceRule[] }): 
   const isOnline = useIsOnline();
   const usage = useUsage().data?.likeDrop;
   const { isChecking, error } = useLikeCheckStore();
+  const { isBlocked } = useBlockStore();
   const checkTimes = enabledRules.flatMap(({ lastCheckedAt }) => (lastCheckedAt ? Date.parse(lastCheckedAt) : []));
 
   return (
@@ -43,11 +45,11 @@ export function LikeCheckCard({ enabledRules }: { enabledRules: PriceRule[] }): 
           label={t('likeDrop.check.action')}
           busyLabel={t('likeDrop.check.busy')}
           isBusy={isChecking}
-          disabled={!isOnline}
+          disabled={!isOnline || isBlocked}
           onPress={() => void checkLikeDrops(services)}
         />
       </Row>
-      {!!error && isOnline && (
+      {!!error && isOnline && !isBlocked && (
         <Notice tone="danger" title={t('likeDrop.check.failed')} message={getErrorMessage(error)} />
       )}
       <AppText variant="caption" color="secondaryText">

@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import { Column } from '../../Layout';
 import { Notice } from '../../Notice';
 import { OfflineNotice } from '../../OfflineNotice';
+import { ChecksStoppedNotice } from '../ChecksStoppedNotice';
 import { LikeCheckCard } from './LikeCheckCard';
 
 /** Explains the tool until a rule is on, and shows its checks from then on. */
@@ -17,6 +18,7 @@ export function LikeDropStatus({ rules }: { rules: RulesByListingId }): ReactEle
   return (
     <Column gap="md">
       <OfflineNotice message={t('offline')} />
+      <ChecksStoppedNotice />
       {enabledRules.length > 0 ? (
         <LikeCheckCard enabledRules={enabledRules} />
       ) : (
