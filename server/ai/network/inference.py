@@ -12,7 +12,6 @@ from scipy.special import expit, softmax
 
 from ai.analysis import GarmentAnalysis
 from ai.network.arrays import Array, Size, get_size
-from ai.network.histogram import compute_lab_histogram
 from ai.network.masks import encode_mask, measure_uncertainty
 from ai.onnx_sessions import create_session
 from ai.taxonomy import Category, Colour, Pattern, View
@@ -27,7 +26,7 @@ SECOND_PASS_PIXEL_COUNT = 288 * 384
 MAX_ASPECT_RATIO = 3
 MIN_GARMENT_PROBABILITY = 0.15
 """Low, because rejecting a real garment loses its label, while accepting another picture costs one deletion."""
-DESCRIPTOR_NAMES = ("lab_histogram", "embedding", "features_stride_8", "features_stride_16", "features_stride_32")
+DESCRIPTOR_NAMES = ("embedding", "features_stride_16")
 STORED_DECIMALS = 4
 
 
@@ -59,7 +58,6 @@ class GarmentNetwork:
 
         outputs = self._run_model(small_image)
         has_garment = softmax(outputs["has_garment"])[1] >= MIN_GARMENT_PROBABILITY
-        outputs["lab_histogram"] = compute_lab_histogram(np.asarray(small_image), expit(outputs["mask"]))
         mask_uncertainty = 1.0
         if has_garment and list(View)[outputs["view"].argmax()] is View.WHOLE:
             outputs, mask_uncertainty = self._refine_whole_view(large_image, outputs)

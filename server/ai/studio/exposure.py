@@ -16,9 +16,13 @@ MAX_GAIN_DELTA_E = 3
 GAIN_TOLERANCE = 0.02
 
 
-def apply_gain(pixels: Array, gain: float) -> Array:
-    table = np.interp(LINEAR_LEVELS * gain, LINEAR_LEVELS, np.arange(256))
-    return cv2.LUT(pixels, np.rint(table).astype(np.uint8))
+def build_gain_table(gain: float) -> list[int]:
+    """Return the sRGB level that each sRGB level has after the gain."""
+    return [round(level) for level in np.interp(LINEAR_LEVELS * gain, LINEAR_LEVELS, np.arange(256))]
+
+
+def apply_gain(samples: Array, gain: float) -> Array:
+    return cv2.LUT(samples, np.array(build_gain_table(gain), np.uint8))
 
 
 def measure_colour_difference(first_samples: Array, second_samples: Array) -> float:

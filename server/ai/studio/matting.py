@@ -2,6 +2,7 @@
 
 import cv2
 import numpy as np
+from PIL import Image
 
 from ai.network.arrays import Array, Size, get_size
 
@@ -19,6 +20,8 @@ NEIGHBOURHOOD_SIGMA_PIXELS = 6
 RAMP_RADIUS_PIXELS = 3
 OUTLINE_SIGMA_PIXELS = 1.8
 COLOUR_MODEL_SCALE = 0.2
+PATTERN_VARIANCE_WEIGHT = 6
+PATTERN_KERNEL = np.ones((7, 7), np.uint8)
 NOISE_VARIANCE = 150
 """In squared sRGB levels. A contrast below this says little about the side of the outline."""
 OPACITY_CURVE = np.interp(np.arange(256), (128, 184), (0, 255)).astype(np.uint8)
@@ -71,7 +74,9 @@ def compute_colour_evidence(pixels: Array, distance: Array) -> Array:
     outside_colour, outside_variance = estimate_local_colour(small_pixels, small_distance < 0)
     difference = inside_colour - outside_colour
     contrast = np.vecdot(difference, difference) + 1
-    reliability = contrast / (contrast + 4 * inside_variance + outside_variance + NOISE_VARIANCE)
+    # A print may have the background's colour at the outline, so any variance nearby weakens the evidence.
+    pattern_variance = PATTERN_VARIANCE_WEIGHT * cv2.dilate(inside_variance, PATTERN_KERNEL)
+    reliability = contrast / (contrast + pattern_variance + outside_variance + NOISE_VARIANCE)
     slopes = 2 * difference / contrast[..., None]
     offsets = -np.vecdot(slopes, inside_colour + outside_colour) / 2
     size = get_size(pixels)
@@ -80,13 +85,14 @@ def compute_colour_evidence(pixels: Array, distance: Array) -> Array:
     return evidence
 
 
-def compute_opacity(pixels: Array, probability: Array) -> Array:
-    """Return the garment's opacity, from 0 to 255, at the size of `pixels`."""
+def compute_opacity(image: Image.Image, probability: Array) -> Array:
+    """Return the garment's opacity, from 0 to 255, at the size of `image`."""
     scale = WORKING_SIDE_PIXELS / max(probability.shape)
     working_size = round(probability.shape[1] * scale), round(probability.shape[0] * scale)
     distance = compute_outline_distance(remove_specks(probability), working_size)
-    shift = MAX_INWARD_SHIFT_PIXELS * compute_colour_evidence(cv2.resize(pixels, working_size), distance)
+    pixels = np.asarray(image.resize(working_size, Image.Resampling.NEAREST))
+    shift = MAX_INWARD_SHIFT_PIXELS * compute_colour_evidence(pixels, distance)
     distance += np.minimum(shift, MAX_OUTWARD_SHIFT_PIXELS)
     ramp = 127.5 * (1 + (distance / RAMP_RADIUS_PIXELS).clip(-1, 1))
     coverage = cv2.GaussianBlur(ramp.astype(np.uint8), (0, 0), OUTLINE_SIGMA_PIXELS)
-    return cv2.LUT(cv2.resize(coverage, get_size(pixels)), OPACITY_CURVE)
+    return cv2.LUT(cv2.resize(coverage, image.size), OPACITY_CURVE)

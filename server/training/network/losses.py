@@ -41,9 +41,10 @@ def compute_embedding_loss(embeddings: Tensor, garment_indexes: Tensor) -> Tenso
 
 def compute_losses(outputs: Outputs, batch: Batch) -> dict[str, Tensor]:
     weights = torch.where(batch.view == list(View).index(View.WHOLE), 1, CLOSE_UP_WEIGHT)
+    has_garment = batch.view != UNKNOWN_INDEX
     return {
-        "mask": MASK_WEIGHT * (weights * compute_mask_losses(outputs.mask, batch.masks)).mean(),
-        "has_garment": compute_class_losses(outputs.has_garment, (batch.view != UNKNOWN_INDEX).long()).mean(),
+        "mask": MASK_WEIGHT * (has_garment * weights * compute_mask_losses(outputs.mask, batch.masks)).mean(),
+        "has_garment": compute_class_losses(outputs.has_garment, has_garment.long()).mean(),
         "view": 0.5 * compute_class_losses(outputs.view, batch.view).mean(),
         "category": (weights * compute_class_losses(outputs.category, batch.category)).mean(),
         "colour": 0.7 * (weights * compute_class_losses(outputs.colour, batch.colour)).mean(),

@@ -33,10 +33,7 @@ class Outputs(NamedTuple):
     colour: Tensor
     pattern: Tensor
     embedding: Tensor
-    features_stride_4: Tensor
-    features_stride_8: Tensor
     features_stride_16: Tensor
-    features_stride_32: Tensor
 
 
 def build_layer(input_channels: int, output_channels: int, kernel_size: int) -> nn.Sequential:
@@ -145,5 +142,5 @@ class GarmentModel(nn.Module):
             self.colour(appearance),
             self.pattern(garment_features),
             functional.normalize(self.embedding(torch.cat([appearance, garment_features], dim=1))),
-            *pooled,
+            pooled[-2],
         )

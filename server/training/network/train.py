@@ -12,18 +12,21 @@ import torch
 from torch import distributed
 from torch.nn.parallel import DistributedDataParallel
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
+from torch.utils.data import DataLoader
 
-from training.network.batches import BatchSampler, BatchShape
+from training.network.batches import BatchShape, BatchStream
 from training.network.losses import compute_losses
 from training.network.model import GarmentModel
 from training.network.sources import Sources, list_fabrics, list_records
+from training.network.synthesis.garments import GarmentSampler
 
-SMALL_PORTRAIT = BatchShape((192, 256), garment_count=12, paired_count=6, negative_count=1)
-SMALL_SQUARE = BatchShape((224, 224), garment_count=12, paired_count=6, negative_count=1)
-LARGE_PORTRAIT = BatchShape((288, 384), garment_count=9, paired_count=0, negative_count=0)
+SMALL_PORTRAIT = BatchShape((192, 256), garment_count=12, paired_count=6, negative_count=3)
+SMALL_SQUARE = BatchShape((224, 224), garment_count=12, paired_count=6, negative_count=3)
+LARGE_PORTRAIT = BatchShape((288, 384), garment_count=8, paired_count=1, negative_count=1)
+LARGE_SQUARE = BatchShape((320, 320), garment_count=8, paired_count=1, negative_count=1)
 SCHEDULES = {
     "small": (SMALL_PORTRAIT,) * 5 + (SMALL_SQUARE,),
-    "mixed": (SMALL_PORTRAIT, LARGE_PORTRAIT),
+    "mixed": (SMALL_PORTRAIT, LARGE_PORTRAIT, LARGE_PORTRAIT) * 3 + (SMALL_SQUARE, LARGE_SQUARE),
 }
 """The batch shapes that the steps cycle through."""
 ENCODER_LEARNING_RATE_RATIO = 0.25
@@ -86,18 +89,18 @@ def measure_progress(start_time: float, minutes: float) -> float:
     return float(progress)
 
 
-def train_model(model: GarmentModel, sampler: BatchSampler, arguments: argparse.Namespace) -> None:
+def train_model(model: GarmentModel, sampler: GarmentSampler, arguments: argparse.Namespace) -> None:
     average = AveragedModel(model, multi_avg_fn=get_ema_multi_avg_fn(0.99), use_buffers=True)
     parallel_model = DistributedDataParallel(model, forward_sync_buffers=False, gradient_as_bucket_view=True)
     optimizer = build_optimizer(model)
-    shapes = SCHEDULES[arguments.schedule]
+    batches = iter(DataLoader(BatchStream(sampler, SCHEDULES[arguments.schedule]), batch_size=None, num_workers=1))
     recent_losses = defaultdict(list)
     start_time, step, progress = time.monotonic(), 0, 0.0
     while progress < 1:
         decay = min(1, progress / WARM_UP_PROGRESS) * math.cos(progress * math.pi / 2)
         for group in optimizer.param_groups:
             group["lr"] = arguments.learning_rate * group["ratio"] * decay
-        batch = sampler.sample_batch(shapes[step % len(shapes)])
+        batch = next(batches)
         losses = compute_losses(parallel_model(batch.images), batch)
         optimizer.zero_grad()
         torch.stack(list(losses.values())).sum().backward()
@@ -124,7 +127,7 @@ def main() -> None:
     torch.set_flush_denormal(True)
     torch.manual_seed(arguments.seed)
     rng = np.random.default_rng([arguments.seed, distributed.get_rank()])
-    train_model(load_model(arguments), BatchSampler(load_sources(arguments), rng), arguments)
+    train_model(load_model(arguments), GarmentSampler(load_sources(arguments), rng), arguments)
     distributed.destroy_process_group()
 
 

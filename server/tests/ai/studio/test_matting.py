@@ -1,4 +1,5 @@
 import numpy as np
+from PIL import Image
 
 from ai.studio.matting import compute_opacity
 from tests.ai.studio.scenes import GARMENT, GREEN, RED, create_pixels, create_probability
@@ -7,13 +8,13 @@ from tests.ai.studio.scenes import GARMENT, GREEN, RED, create_pixels, create_pr
 def test_oversized_mask_keeps_no_background():
     pixels = create_pixels()
 
-    opacity = compute_opacity(pixels, create_probability(np.s_[197:603, 147:453]))
+    opacity = compute_opacity(Image.fromarray(pixels), create_probability(np.s_[197:603, 147:453]))
 
     assert opacity[(pixels == GREEN).all(axis=2)].max() < 32
 
 
 def test_garment_stays_opaque_up_to_its_outline():
-    opacity = compute_opacity(create_pixels(), create_probability(GARMENT))
+    opacity = compute_opacity(Image.fromarray(create_pixels()), create_probability(GARMENT))
 
     assert opacity[203:597, 153:447].min() == 255
 
@@ -23,7 +24,7 @@ def test_small_separate_part_is_removed():
     pixels = create_pixels()
     pixels[handle] = RED
 
-    assert compute_opacity(pixels, create_probability(GARMENT, handle))[handle].max() == 0
+    assert compute_opacity(Image.fromarray(pixels), create_probability(GARMENT, handle))[handle].max() == 0
 
 
 def test_second_part_of_a_pair_is_kept():
@@ -31,7 +32,7 @@ def test_second_part_of_a_pair_is_kept():
     pixels = create_pixels()
     pixels[second_part] = RED
 
-    assert compute_opacity(pixels, create_probability(GARMENT, second_part))[400, 530] == 255
+    assert compute_opacity(Image.fromarray(pixels), create_probability(GARMENT, second_part))[400, 530] == 255
 
 
 def test_print_in_the_background_colour_stays_opaque():
@@ -39,11 +40,11 @@ def test_print_in_the_background_colour_stays_opaque():
     pixels = create_pixels()
     pixels[motif] = GREEN
 
-    assert compute_opacity(pixels, create_probability(GARMENT))[motif].min() == 255
+    assert compute_opacity(Image.fromarray(pixels), create_probability(GARMENT))[motif].min() == 255
 
 
 def test_pinhole_in_the_mask_is_filled():
     probability = create_probability(GARMENT)
     probability[96, 72] = 0
 
-    assert compute_opacity(create_pixels(), probability)[380:420, 280:320].min() == 255
+    assert compute_opacity(Image.fromarray(create_pixels()), probability)[380:420, 280:320].min() == 255

@@ -56,6 +56,12 @@ def test_close_up_is_skipped(view):
     assert (result.jpeg, result.skip_reason, result.mask) == (None, StudioSkipReason.NOT_WHOLE_VIEW, None)
 
 
+def test_garment_that_continues_beyond_the_frame_is_skipped():
+    result = render_studio(PHOTO, create_analysis(regions=[np.s_[200:, 100:500]]))
+
+    assert result.skip_reason is StudioSkipReason.NOT_WHOLE_VIEW
+
+
 def test_photo_without_a_garment_is_skipped():
     assert render_studio(PHOTO, create_analysis(has_garment=False)).skip_reason is StudioSkipReason.NO_GARMENT
 

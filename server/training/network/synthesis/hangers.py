@@ -9,12 +9,14 @@ from ai.taxonomy import Category
 from training.network.sources import Garment
 from training.network.synthesis.drawing import (
     Rgb,
+    apply_shading,
     blend_images,
     cast_shadow,
     choose_one,
     create_mask,
     draw_stroke,
     sample_colour,
+    sample_noise,
     scale_colour,
     vary_colour,
 )
@@ -22,7 +24,8 @@ from training.network.synthesis.drawing import (
 Stroke = tuple[Array, Rgb, float]
 """Points, colour and thickness, in the pixels of the garment's source photo."""
 
-BLACK, WOOD, WHITE, METAL = (16, 15, 17), (205, 145, 75), (228, 225, 220), (130, 125, 118)
+BLACK, WOOD, DARK_WOOD, WHITE, METAL = (16, 15, 17), (205, 145, 75), (165, 85, 45), (228, 225, 220), (130, 125, 118)
+CATEGORIES_WITHOUT_HANGER = (Category.SHOES, Category.HAT, Category.BAG)
 CLIPPED_CATEGORIES = (Category.TROUSERS, Category.JEANS, Category.SHORTS, Category.SKIRT)
 
 
@@ -45,7 +48,9 @@ def trace_hanger(rng: Generator, garment: Garment) -> list[Stroke]:
     left, right = np.quantile(shoulder_columns, (0.12, 0.88), method="nearest")
     left_top, right_top = is_garment[:, [left, right]].argmax(axis=0)
     span = float(right - left)
-    colour = vary_colour(rng, choose_one(rng, (BLACK, BLACK, BLACK, WOOD, WOOD, WHITE, sample_colour(rng))), 3)
+    colour = vary_colour(
+        rng, choose_one(rng, (BLACK, BLACK, BLACK, WOOD, WOOD, DARK_WOOD, WHITE, sample_colour(rng))), 3
+    )
 
     if garment.attributes.category in CLIPPED_CATEGORIES:
         bar_y = top - span * rng.uniform(0.0, 0.12)
@@ -62,6 +67,9 @@ def trace_hanger(rng: Generator, garment: Garment) -> list[Stroke]:
     drops = np.where(positions < 0, left_top, right_top) + thickness * rng.uniform(0, 1.5) - apex[1]
     arms = apex + np.column_stack([positions * span / 2, drops * np.abs(positions) ** rng.uniform(0.7, 1.6)])
     strokes = [(arms, colour, thickness)]
+    if rng.random() < 0.4:
+        # A wooden hanger widens into a block below the hook.
+        strokes.append((np.array([arms[5], apex - (0, 0.7 * thickness), arms[9]]), colour, 1.5 * thickness))
     if rng.random() < 0.4:
         strokes.append((arms[[0, -1]], colour, thickness / 2))
     return strokes + trace_hook(rng, apex, span, colour)
@@ -81,4 +89,5 @@ def add_hanger(rng: Generator, background: Array, garment: Garment, transform: A
         mask = cv2.morphologyEx(mask, cv2.MORPH_GRADIENT, np.ones((2, 2), np.uint8))
     if rng.random() < 0.6:
         background = cast_shadow(rng, background, mask)
-    return blend_images(background, cv2.blur(layer, (2, 2)), mask)
+    grain = sample_noise(rng, get_size(layer), 30, 70) * rng.uniform(0, 0.15)
+    return blend_images(background, apply_shading(cv2.blur(layer, (2, 2)), 1 + grain), mask)

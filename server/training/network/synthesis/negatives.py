@@ -6,7 +6,7 @@ from numpy.random import Generator
 from ai.network.arrays import Array, Size, get_size
 from training.network.sources import Sources, read_image
 from training.network.synthesis.backgrounds import render_room
-from training.network.synthesis.drawing import choose_one, create_canvas, draw_stroke, sample_colour
+from training.network.synthesis.drawing import choose_one, create_canvas, draw_polygon, draw_stroke, sample_colour
 from training.network.synthesis.labels import render_text
 
 SCREEN_COLOURS = ((255, 255, 255), (242, 242, 246), (0, 0, 0), (28, 28, 32))
@@ -34,13 +34,22 @@ def render_screenshot(rng: Generator, size: Size, sources: Sources) -> Array:
 def crop_picture(rng: Generator, size: Size, sources: Sources) -> Array:
     picture = read_image(choose_one(rng, sources.negative_paths))
     width, height = get_size(picture)
-    left, right = rng.integers(width // 3, size=2)
-    top, bottom = rng.integers(height // 3, size=2)
+    left, right = rng.integers(width // 4, size=2)
+    top, bottom = rng.integers(height // 4, size=2)
     return cv2.resize(picture[top : height - bottom, left : width - right], size)
 
 
+def render_drawing(rng: Generator, size: Size) -> Array:
+    """Render a few flat shapes, or none."""
+    canvas = create_canvas(size, choose_one(rng, (choose_one(rng, SCREEN_COLOURS), sample_colour(rng))))
+    for _ in range(choose_one(rng, (0, 0, 1, 2, 3))):
+        draw_polygon(canvas, rng.uniform(-0.3, 1.3, (3, 2)) * size, sample_colour(rng))
+        draw_stroke(canvas, [rng.uniform((0, 0), size)] * 2, sample_colour(rng), rng.uniform(10, 80))
+    return canvas
+
+
 def render_negative(rng: Generator, size: Size, sources: Sources) -> Array:
-    match rng.choice(["picture", "screenshot", "room", "blank"], p=[0.45, 0.25, 0.2, 0.1]):
+    match rng.choice(["picture", "screenshot", "room", "drawing"], p=[0.74, 0.11, 0.08, 0.07]):
         case "picture":
             return crop_picture(rng, size, sources)
         case "screenshot":
@@ -48,4 +57,4 @@ def render_negative(rng: Generator, size: Size, sources: Sources) -> Array:
         case "room":
             return render_room(rng, size)
         case _:
-            return create_canvas(size, choose_one(rng, (choose_one(rng, SCREEN_COLOURS), sample_colour(rng))))
+            return render_drawing(rng, size)

@@ -7,17 +7,18 @@ import numpy as np
 from numpy.random import Generator
 
 from ai.network.arrays import Array, Size
-from ai.taxonomy import Category, View
+from ai.taxonomy import View
 from training.network.sources import Attributes, Garment, Sources
 from training.network.synthesis import camera
 from training.network.synthesis.backgrounds import render_room, render_surface
 from training.network.synthesis.drawing import blend_images, cast_shadow, choose_one, create_mask, vary_colour
 from training.network.synthesis.fabrics import add_weave
-from training.network.synthesis.hangers import add_hanger
+from training.network.synthesis.hangers import CATEGORIES_WITHOUT_HANGER, add_hanger
 from training.network.synthesis.labels import add_fingers, add_label
 from training.network.synthesis.negatives import render_negative
 
-CATEGORIES_WITHOUT_HANGER = (Category.SHOES, Category.HAT, Category.BAG)
+MIN_BACKGROUND_LEVEL = 50
+"""On a darker background, a black garment has no visible outline to learn."""
 
 
 @dataclass(frozen=True)
@@ -38,14 +39,16 @@ def warp_image(image: Array, transform: Array, size: Size) -> Array:
 
 
 def render_background(rng: Generator, garment: Garment, size: Size, sources: Sources) -> Array:
-    match rng.choice(["room", "surface", "same colour"], p=[0.55, 0.22, 0.23]):
+    match rng.choice(["room", "surface", "same colour"], p=[0.55, 0.18, 0.27]):
         case "room":
             return render_room(rng, size)
         case "surface":
             return render_surface(rng, size, choose_one(rng, sources.records).load_garment())
         case _:
-            colour = np.array(cv2.mean(garment.pixels, garment.mask)[:3]) + rng.uniform(-10, 30)
-            return render_room(rng, size, vary_colour(rng, colour))
+            # The brightest of a few pixels: on a patterned garment, that is the part that resembles a wall.
+            colours = rng.choice(garment.pixels[::8, ::8][garment.mask[::8, ::8] > 127], 4)
+            colour = colours[colours.sum(axis=1).argmax()] + rng.uniform(-15, 25)
+            return render_room(rng, size, vary_colour(rng, colour.clip(MIN_BACKGROUND_LEVEL)))
 
 
 def render_composite(
@@ -65,7 +68,7 @@ def render_composite(
 
 def render_whole_view(rng: Generator, garment: Garment, size: Size, sources: Sources) -> Sample:
     attributes = garment.attributes
-    if garment.has_background and rng.random() < 0.42:
+    if garment.has_background and rng.random() < 0.5:
         is_stretched = size[0] >= size[1]
         transform = camera.frame_photo(rng, garment.mask, size, is_stretched)
         pixels, mask = warp_image(garment.pixels, transform, size), warp_image(garment.mask, transform, size)
