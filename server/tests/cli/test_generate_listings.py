@@ -53,17 +53,17 @@ def output_directory(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-def listings(output_directory):
+def sample_listings(output_directory):
     return read_listings(output_directory)
 
 
-def test_each_garment_gets_one_listing_with_its_front_back_and_label(listings):
+def test_each_garment_gets_one_listing_with_its_front_back_and_label(sample_listings):
     expected = [[path.name for path in list_sample_photos(name)] for name in ("jumper", "jeans", "t-shirt", "dress")]
 
-    assert [[photo["fileName"] for photo in listing["photos"]] for listing in listings] == expected
+    assert [[photo["fileName"] for photo in listing["photos"]] for listing in sample_listings] == expected
 
 
-def test_listing_states_what_the_photos_show(listings):
+def test_listing_states_what_the_photos_show(sample_listings):
     expected = {
         "batchName": "spring",
         "language": "en",
@@ -75,28 +75,28 @@ def test_listing_states_what_the_photos_show(listings):
         "currency": "EUR",
     }
 
-    assert {key: listings[0][key] for key in expected} == expected
+    assert {key: sample_listings[0][key] for key in expected} == expected
 
 
-def test_description_includes_the_composition(listings):
-    assert "98% cotton, 2% elastane" in listings[1]["description"]
+def test_description_includes_the_composition(sample_listings):
+    assert "98% cotton, 2% elastane" in sample_listings[1]["description"]
 
 
-def test_prices_are_ascending_strings_with_two_decimals(listings):
-    prices = [listings[0][key] for key in ("priceQuick", "priceFair", "priceMax")]
+def test_prices_are_ascending_strings_with_two_decimals(sample_listings):
+    prices = [sample_listings[0][key] for key in ("priceQuick", "priceFair", "priceMax")]
 
     assert prices == [f"{price:.2f}" for price in sorted(map(Decimal, prices))]
 
 
-def test_whole_view_gets_a_studio_photo_and_a_greyscale_mask_of_its_size(listings, output_directory):
-    cover = listings[0]["photos"][0]
+def test_whole_view_gets_a_studio_photo_and_a_greyscale_mask_of_its_size(sample_listings, output_directory):
+    cover = sample_listings[0]["photos"][0]
 
     studio, mask = (Image.open(output_directory / cover[key]) for key in ("studioFile", "maskFile"))
     assert (studio.size, mask.size, mask.mode) == ((1200, 1600), (1200, 1600), "L")
 
 
-def test_label_gets_no_studio_photo(listings):
-    assert listings[0]["photos"][-1] == {
+def test_label_gets_no_studio_photo(sample_listings):
+    assert sample_listings[0]["photos"][-1] == {
         "fileName": "03-jumper-label.jpg",
         "view": "label",
         "studioFile": None,
