@@ -8,17 +8,23 @@ interface Rectangle extends PixelSize {
 /** The share of the frame that the region fills. The rest shows the label around the text. */
 const REGION_FILL_RATIO = 0.85;
 
-/** Returns the position and size of `photo` that centres `region`, given in fractions of the photo, in `frame`. */
+/** Centres the point at `centreRatio` of the photo along one axis, as far as the photo still covers the frame. */
+function getOffset(centreRatio: number, photoLength: number, frameLength: number): number {
+  return Math.min(0, Math.max(frameLength - photoLength, frameLength / 2 - centreRatio * photoLength));
+}
+
+/** Returns the position and size of `photo` that covers `frame` around `region`, given in fractions of the photo. */
 export function getCropLayout(photo: PixelSize, region: Rectangle, frame: PixelSize): Rectangle {
-  const scale =
-    REGION_FILL_RATIO *
-    Math.min(frame.width / (region.width * photo.width), frame.height / (region.height * photo.height));
+  const widthScale = frame.width / photo.width;
+  const heightScale = frame.height / photo.height;
+  const regionScale = REGION_FILL_RATIO * Math.min(widthScale / region.width, heightScale / region.height);
+  const scale = Math.max(regionScale, widthScale, heightScale);
   const width = photo.width * scale;
   const height = photo.height * scale;
   return {
     width,
     height,
-    left: frame.width / 2 - (region.left + region.width / 2) * width,
-    top: frame.height / 2 - (region.top + region.height / 2) * height,
+    left: getOffset(region.left + region.width / 2, width, frame.width),
+    top: getOffset(region.top + region.height / 2, height, frame.height),
   };
 }

@@ -13,7 +13,13 @@ test('centres the region in the frame', () => {
 });
 
 test('fits a tall region to the height of the frame without distorting the photo', () => {
-  const layout = getCropLayout(PHOTO, { left: 0, top: 0, width: 0.05, height: 0.25 }, FRAME);
+  const layout = getCropLayout(PHOTO, { left: 0, top: 0, width: 0.05, height: 0.125 }, FRAME);
 
-  expect(layout).toMatchObject({ width: expect.closeTo(68), height: expect.closeTo(136) });
+  expect(layout).toMatchObject({ width: expect.closeTo(136), height: expect.closeTo(272) });
+});
+
+test('keeps the frame covered for a region in a corner of the photo', () => {
+  const layout = getCropLayout(PHOTO, { left: 0.9, top: 0, width: 0.1, height: 0.1 }, FRAME);
+
+  expect([layout.left + layout.width, layout.top]).toEqual([expect.closeTo(FRAME.width), 0]);
 });
