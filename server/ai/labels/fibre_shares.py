@@ -36,6 +36,8 @@ MAX_WORD_DISTANCE = 4
 # Shorter words are matched exactly: with one letter changed they are other words.
 MIN_INEXACT_WORD_LENGTH = 5
 MIN_WORD_SIMILARITY = 82
+# A word this similar to a known one is not searched for shorter ones: "Boumwolle" is cotton, although "Wolle" is wool.
+MIN_WHOLE_WORD_SIMILARITY = 88
 # After a percentage, these also count when the next word is joined to them, as in "100% SILKSOIE".
 SHORT_WORD_LENGTH = 4
 SHORT_FIBRE_WORDS = tuple(word for word in FIBRE_BY_WORD if len(word) == SHORT_WORD_LENGTH)
@@ -105,6 +107,8 @@ def _match_term(word: str) -> str | Part | None:
     """Match a word that may be joined to another, cut off or misread, unless it could be either of two terms."""
     if word in TERM_BY_WORD or len(word) < MIN_INEXACT_WORD_LENGTH:
         return TERM_BY_WORD.get(word)
+    if match := process.extractOne(word, LONG_WORDS, scorer=fuzz.ratio, score_cutoff=MIN_WHOLE_WORD_SIMILARITY):
+        return TERM_BY_WORD[match[0]]
     matches = [known for known in LONG_WORDS if known in word or known.startswith(word)] or [
         known for known, _, _ in process.extract(word, LONG_WORDS, scorer=fuzz.ratio, score_cutoff=MIN_WORD_SIMILARITY)
     ]

@@ -58,8 +58,10 @@ class SizeCandidate:
                 return f"{text.upper()} / {LETTER_BY_TRANSLATION[text]}"
             case Kind.WAIST_LENGTH:
                 return " / ".join(map("".join, zip("WL", re.findall(r"\d+", text), strict=False)))
+            case Kind.NUMBER_PAIR:
+                return " / ".join(re.findall(r"\d+", text))
             case Kind.AGE | Kind.HEIGHT:
-                number, unit = re.split(r"(?<=\d)(?=[a-z])", text.replace(" ", ""))
+                number, unit = re.split(r"(?<=\d)(?=[a-z])", re.sub("1[/⁄]2-", "½-", text).replace(" ", ""))
                 return f"{number} {unit}" if len(unit) > 1 else number + unit.upper()
             case Kind.NUMBER:
                 return f"{self.system or ''} {text.replace(',', '.')}".strip()

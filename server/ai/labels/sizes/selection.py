@@ -6,7 +6,7 @@ from collections import Counter
 from ai.labels.layout import Block
 from ai.labels.sizes.candidates import SizeCandidate, find_size_candidates
 from ai.labels.sizes.tokens import SYSTEMS, Kind
-from ai.labels.vocabulary import CARE_PATTERN
+from ai.labels.vocabulary import CARE_PATTERN, split_words
 from ai.normalization import normalize_key
 from ai.results import Reading
 from ai.taxonomy import View
@@ -18,6 +18,7 @@ KIND_PREFERENCE = (
     Kind.ONE_SIZE,
     Kind.AGE,
     Kind.CODE,
+    Kind.NUMBER_PAIR,
     Kind.TRANSLATED_LETTER,
     Kind.NUMBER,
     Kind.HEIGHT,
@@ -30,6 +31,8 @@ MIN_LINE_HEIGHT_PIXELS = 12
 MAX_SMALL_LABEL_LINE_COUNT = 8
 MIN_NUMBER_HEIGHT_RATIO = 0.45
 MIN_PROMINENT_HEIGHT_RATIO = 1.2
+# A block with more numbers in lines without letters is a grid, a ruler or a table of measurements.
+MAX_NUMBER_COUNT = 5
 # Higher text in a whole view is a print, such as a shirt's number.
 MAX_WHOLE_VIEW_HEIGHT_RATIO = 0.03
 # Alone, these are more often a seam, an eyelet or the dry-cleaning symbol than a size.
@@ -117,7 +120,7 @@ def _is_print(candidate: SizeCandidate) -> bool:
 
 def _is_reliable(candidate: SizeCandidate) -> bool:
     block, token = candidate.block, candidate.token
-    is_bare_number = token.kind is Kind.NUMBER and not _has_clear_header(candidate)
+    is_bare_number = token.kind in (Kind.NUMBER, Kind.NUMBER_PAIR) and not _has_clear_header(candidate)
     is_supported = _has_context(candidate) and not is_bare_number
     if token.line.score < (MIN_CERTAIN_SCORE if is_supported else MIN_UNSUPPORTED_SCORE):
         return False
@@ -125,8 +128,14 @@ def _is_reliable(candidate: SizeCandidate) -> bool:
         return is_supported or block.photo.garment.view is View.LABEL
     if candidate.is_beside_table or (token.text in WASH_TEMPERATURES and CARE_PATTERN.search(block.folded_text)):
         return False
+    if _count_numbers(block) > MAX_NUMBER_COUNT:
+        return False
     if len(token.text) == 1 and (block.photo.garment.view is View.WHOLE or not _has_context(candidate)):
         return False
     is_small_label = len(block.lines) <= MAX_SMALL_LABEL_LINE_COUNT
     min_height_ratio = MIN_NUMBER_HEIGHT_RATIO if is_small_label else MIN_PROMINENT_HEIGHT_RATIO
     return token.line.height >= min_height_ratio * block.median_line_height
+
+
+def _count_numbers(block: Block) -> int:
+    return sum(len(re.findall(r"\d[\d.,/-]*", line.text)) for line in block.lines if not split_words(line.text))

@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import lru_cache
+from itertools import permutations
 
 from ai.labels.layout import Line
 from ai.labels.vocabulary import CACHE_SIZE, ORIGIN_PATTERN, fold_text, invert_table, load_data
@@ -18,6 +19,8 @@ class Kind(StrEnum):
     HEIGHT = auto()
     CODE = auto()
     """A plus, petite, toddler, bra or tailoring size, such as 2X, PM, 4T, 34B or 40R."""
+    NUMBER_PAIR = auto()
+    """One size in two systems, such as 8/29 on American jeans."""
     LETTER = auto()
     KEYWORD = auto()
     TRANSLATED_LETTER = auto()
@@ -43,6 +46,11 @@ _AGE_UNIT = _join_alternatives(_WORDS["age_units"].split())
 _JOINED_SYSTEM = "(?:eur|usa|mex|uk|us|eu|mx)"
 _JOINED_KEYWORD = "(?:size|talla|taille|taglia)"
 _END = r"(?![a-z])"
+# American jeans print a size and its waist, which is 24 to 26 inches plus half the size. Other pairs may be dates.
+_JEANS_SIZES = [(size, waist + size // 2) for size in range(19) for waist in (24, 25, 26)]
+# Children's clothes print an age and its height, which is 80 cm plus 6 cm a year.
+_CHILD_SIZES = [(age, 80 + 6 * age) for age in range(2, 17)]
+_NUMBER_PAIRS = [f"{first} / {second}" for pair in _JEANS_SIZES + _CHILD_SIZES for first, second in permutations(pair)]
 # The first pattern that matches decides a token's kind.
 _PATTERNS_BY_KIND = {
     Kind.IGNORED: [
@@ -59,7 +67,9 @@ _PATTERNS_BY_KIND = {
         r"[2-5]\d ?w[ /x-]*[23]\d ?l",  # 32W 34L
         r"[2-5]\d ?[x×] ?[23]\d(?!\d)",  # 32x34
     ],
+    Kind.NUMBER_PAIR: [rf"(?<![\d/]){_join_alternatives(_NUMBER_PAIRS)}[rslp]?(?![a-z\d/])"],
     Kind.AGE: [
+        rf"11[/⁄]2-2 ?(?:{_AGE_UNIT}|y){_END}",  # 1½-2Y
         rf"(?:\d\d? ?[-/] ?)?(?:1?\d|24|36)(?: ?{_AGE_UNIT}| ?y|[ma]){_END}",  # 5-6 years, 12M, 8A
         rf"(?:\d\d?-\d\d?|12|18|24) m{_END}",
     ],
@@ -69,6 +79,8 @@ _PATTERNS_BY_KIND = {
         for code in (
             "[0-5]x|[01]xl|[12][02468]w",  # Plus sizes.
             "p(?:xs|s|m|l|xl)|(?:xs|m|l|xl)p|1?[02468]p",  # Petite sizes.
+            "[2-4]?xlt",  # Tall sizes.
+            "[67] ?[1357][/⁄][48]",  # Hat sizes.
             "[2-5]t|t[1-6]",  # American toddlers' and French numbered sizes.
             r"[2-5]\d[rsl]|1?[02468]r",  # A size with its length.
             "(?:[34][02468]|[7-9][05]|10[05])(?:dd|[b-g])",  # Bra sizes.
@@ -81,7 +93,8 @@ _PATTERNS_BY_KIND = {
         rf"(?<!\d){_LETTER}(?={_JOINED_SYSTEM}|[^a-z'&.]|\.?$)",
     ],
     Kind.KEYWORD: [rf"(?!tg$){_KEYWORD}{_END}", rf"{_JOINED_KEYWORD}(?=[a-z]{{1,3}}{_END})", r"^t(?=[. ]*[345]\d$)"],
-    Kind.TRANSLATED_LETTER: [_join_alternatives(LETTER_BY_TRANSLATION) + _END],
+    # A single letter beside a digit is a misread digit or a part of a code: 3G, P40.
+    Kind.TRANSLATED_LETTER: [rf"(?<!\d)(?![gp]\d){_join_alternatives(LETTER_BY_TRANSLATION)}{_END}"],
     Kind.SYSTEM: [
         _join_alternatives(SYSTEM_BY_WORD) + _END,
         rf"{_JOINED_SYSTEM}(?=(?:{_LETTER}|{_JOINED_SYSTEM}){{1,5}}{_END})",

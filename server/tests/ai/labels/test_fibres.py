@@ -16,6 +16,7 @@ from tests.ai.labels.photos import create_photo, get_filled_value, rotate_upside
         pytest.param(["95% COTTON", "95% COTON", "5% ELASTANE", "5% ÉLASTHANNE"], id="translated shares"),
         pytest.param(["95%COTTO", "5%SPANDE"], id="cut off"),
         pytest.param(["95% ORGANICCOTTON", "5% ELASIANE"], id="joined and misread"),
+        pytest.param(["95% Boumwolle", "5% Elasthan"], id="misread word that contains another fibre"),
         pytest.param(["75% cotton", "20% recycled cotton", "5% elastane"], id="partly recycled"),
         pytest.param(["LINING: 100% POLYESTER", "SHELL: 95% COTTON 5% ELASTANE"], id="lining first"),
         pytest.param(["95% COTTON 5% ELASTANE", "100% POLYESTER"], id="unnamed second fabric"),

@@ -41,6 +41,11 @@ from tests.ai.labels.photos import create_photo, get_filled_value
         (["501 W 32 L 34"], "W32 / L34"),
         (["W 32;L 34"], "W32"),
         (["34x30"], "W34 / L30"),
+        (["LOFT", "8/29R"], "8 / 29"),
+        (["SIZE 10/140"], "10 / 140"),
+        (["YLG/JG/G"], "L"),
+        (["7 3/8"], "7 3/8"),
+        (["1½-2Y"], "1½-2Y"),
         (["2X"], "2X"),
         (["PM"], "PM"),
         (["8P"], "8P"),
@@ -70,6 +75,7 @@ def test_size_is_read_from_its_layout(rows, expected):
         ["MENOS DE 40 GRADOS"],
         ["08/2022"],
         ["SS26"],
+        ["G402"],
         ["50m"],
     ],
 )
@@ -81,6 +87,12 @@ def test_number_printed_on_the_garment_is_no_size():
     photo = create_photo(("TIGERS", 120), ("42", 300), view=View.WHOLE)
 
     assert read_labels([photo]).size is None
+
+
+def test_number_in_a_grid_of_numbers_is_not_filled_in():
+    photo = create_photo("10;11;12;13", "14;15;16", ("17", 70), "MARLOWEN")
+
+    assert get_filled_value(read_labels([photo]).size) is None
 
 
 def test_size_is_a_suggestion_when_two_labels_disagree():
