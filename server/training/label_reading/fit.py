@@ -1,4 +1,4 @@
-"""Fits the weights of the brand model on simulated labels and on real garments."""
+"""Fits the weights of the brand model on simulated and written labels, and on real garments."""
 
 import json
 from collections.abc import Iterable
@@ -12,12 +12,14 @@ from ai.labels.brands.features import Features
 from ai.labels.brands.selection import WEIGHTS_PATH, Weights
 from evaluation.seller_photos import create_argument_parser
 from training.label_reading.examples import Example, load_examples
-from training.label_reading.synthetic.simulated_ocr import simulate_examples
+from training.label_reading.synthetic.simulated_ocr import simulate_examples, simulate_lines
+from training.label_reading.written.loading import TUNING_PATH, load_written_examples
 
 SIMULATED_GARMENT_COUNT = 5000
 LISTED_SEED, UNLISTED_SEED = 1, 2
 # About this share of real garments have a brand that the lexicon lacks.
 UNLISTED_BRAND_RATIO = 0.35
+WRITTEN_REPETITION_COUNT = 4
 REAL_SAMPLE_WEIGHT = 8.0
 L2_PENALTY = 2.0
 
@@ -38,6 +40,11 @@ def create_simulated_samples(garment_count: int = SIMULATED_GARMENT_COUNT) -> li
     return [_create_sample(example, is_brand_listed=True) for example in listed] + [
         _create_sample(example, is_brand_listed=False) for example in unlisted
     ]
+
+
+def create_written_samples() -> list[Sample]:
+    examples = load_written_examples(TUNING_PATH, simulate_lines, WRITTEN_REPETITION_COUNT)
+    return [_create_sample(example, is_listed) for example in examples for is_listed in (True, False)]
 
 
 def create_real_samples(examples: Iterable[Example]) -> list[Sample]:
@@ -75,7 +82,7 @@ def fit_weights(samples: list[Sample]) -> Weights:
 def main() -> None:
     arguments = create_argument_parser(__doc__).parse_args()
     examples = load_examples(arguments.data_directory, arguments.cache_directory)
-    weights = fit_weights(create_simulated_samples() + create_real_samples(examples))
+    weights = fit_weights(create_simulated_samples() + create_written_samples() + create_real_samples(examples))
     WEIGHTS_PATH.write_text(json.dumps(weights, indent=2) + "\n", encoding="utf-8")
 
 

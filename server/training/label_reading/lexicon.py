@@ -13,10 +13,14 @@ from ai.labels.brands.mentions import FILLER_WORDS, get_stem
 from ai.normalization import normalize_key
 
 CORRECTIONS_PATH = Path(__file__).parent / "brand_names.toml"
+# Model-written names of the brands of each region.
+REGIONAL_BRANDS_DIRECTORY = Path(__file__).parent / "regional_brands"
 # The catalogue has about this many items for each row of the listing data.
 CATALOGUE_ITEMS_PER_LISTING = 500
 # The listing count credited to a shop chain or an additional brand, which the listing data under-represents.
 CHAIN_LISTING_COUNT = 100
+REGIONAL_LISTING_COUNT = 40
+MAX_LICENSED_LISTING_COUNT = 5
 MAX_LISTING_COUNT = 100_000
 MIN_KEY_LENGTH = 2
 MIN_PARENT_POPULARITY = 0.65
@@ -26,23 +30,30 @@ def build_lexicon(rows: list[dict[str, str]]) -> dict[str, Brand]:
     corrections = tomllib.loads(CORRECTIONS_PATH.read_text(encoding="utf-8"))
     non_brand_keys = set(map(normalize_key, _split_names(corrections["non_brands"])))
     filler_brand_keys = set(map(normalize_key, _split_names(corrections["label_word_brands"])))
+    licensed_keys = set(map(normalize_key, _split_names(corrections["licensed_names"])))
     counted_names = [(_count_listings(row), row["brand"].strip()) for row in rows]
     counted_names += [(CHAIN_LISTING_COUNT, name) for name in _split_names(corrections["additional_brands"])]
+    counted_names += [(REGIONAL_LISTING_COUNT, name) for name in _load_regional_names()]
     lexicon: dict[str, Brand] = {}
     for listing_count, name in sorted(counted_names, reverse=True):
         key = normalize_key(name)
         if len(key) < MIN_KEY_LENGTH or key in non_brand_keys or (_is_filler(name) and key not in filler_brand_keys):
             continue
         is_typed_carelessly = listing_count < CHAIN_LISTING_COUNT and name.islower()
-        popularity = min(1.0, math.log1p(listing_count) / math.log(MAX_LISTING_COUNT))
+        credited_count = min(listing_count, MAX_LICENSED_LISTING_COUNT) if key in licensed_keys else listing_count
+        popularity = min(1.0, math.log1p(credited_count) / math.log(MAX_LISTING_COUNT))
         brand = Brand(string.capwords(name) if is_typed_carelessly else name.replace("´", "'"), round(popularity, 2))
         for spelling in (name, name.replace(" & ", " and ")):
             lexicon.setdefault(normalize_key(spelling), brand)
-    lexicon = {key: _find_parent(brand, lexicon) for key, brand in lexicon.items()}
     for alias, name in corrections["aliases"].items():
         if normalize_key(name) in lexicon:
             lexicon[normalize_key(alias)] = lexicon[normalize_key(name)]
-    return lexicon
+    return {key: _find_parent(brand, lexicon) for key, brand in lexicon.items()}
+
+
+def _load_regional_names() -> list[str]:
+    paths = REGIONAL_BRANDS_DIRECTORY.glob("*.txt")
+    return [name for path in paths for name in _split_names(path.read_text(encoding="utf-8"))]
 
 
 def _find_parent(brand: Brand, lexicon: dict[str, Brand]) -> Brand:

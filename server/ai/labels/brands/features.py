@@ -1,7 +1,8 @@
 """The evidence that a mention is the garment's brand. Each feature is between 0 and 1."""
 
+import re
 from functools import lru_cache
-from itertools import chain, takewhile
+from itertools import chain, pairwise, takewhile
 
 from rapidfuzz import fuzz
 
@@ -16,6 +17,7 @@ from ai.labels.vocabulary import (
     ORIGIN_PATTERN,
     PLACES,
     SLOGAN_WORDS,
+    fold_text,
     split_words,
 )
 from ai.normalization import normalize_key
@@ -30,6 +32,9 @@ MIN_WORD_SCORE = 0.75
 MIN_SIZE_SCORE = 0.85
 MIN_CLEAR_SCORE = 0.93
 CONNECTIVES = frozenset(["&", "+", "and", "by", "de", "for", "of", "the"])
+# A line that ends or starts like this belongs to the name below or above it, however small its font.
+NAME_START_PATTERN = re.compile(r"^(the|la|le|les|el|miss|mr|st|saint|maison|atelier|casa|sartoria)\.?$|(&| of| and)$")
+NAME_END_PATTERN = re.compile(r"[&+]|(and|et|of|from|de|du|des|di|del|con) ")
 # The lines of one name differ less in height than a name and its tagline.
 MIN_SAME_FONT_HEIGHT_RATIO = 0.75
 
@@ -102,9 +107,19 @@ def _describe_layout(mention: Mention) -> Features:
         "is_multiline": len(mention.lines) > 1,
         "font_difference": _scale_value(height_ratio, 0.9, 0.6),
         "has_same_font_neighbour": any(_is_same_font(line, other) for line in mention.lines for other in other_names),
+        "is_name_continued": _is_name_continued(mention),
         "continues_instruction": _measure_adjacent_instructions(mention),
         "other_name_count": _scale_value(len(other_names), 0, 5),
     }
+
+
+def _is_name_continued(mention: Mention) -> bool:
+    """Tell whether the line above or below `mention` is a part of its name, as in "Maison / Clarisse"."""
+    return any(
+        (lower is mention.lines[0] or upper is mention.lines[-1])
+        and (NAME_START_PATTERN.search(fold_text(upper.text)) or NAME_END_PATTERN.match(fold_text(lower.text)))
+        for upper, lower in pairwise(mention.block.lines)
+    )
 
 
 @lru_cache(maxsize=CACHE_SIZE)

@@ -19,6 +19,9 @@ WORD_LANGUAGES = ("en", "fr", "es", "de", "it", "pt")
 # A key of this length or more may have one misread letter, and one more for each further step.
 MIN_MISREAD_KEY_LENGTH = 4
 LETTERS_PER_MISREADING = 5
+MIN_CUT_OFF_KEY_LENGTH = 5
+MIN_VISIBLE_RATIO = 0.7
+MIN_COMPLETION_POPULARITY = 0.4
 MIN_TRIGRAM_COUNT = 4
 MIN_FRAGMENT_POPULARITY = 0.5
 
@@ -34,6 +37,9 @@ class Lexicon:
     def __init__(self, brand_by_key: Mapping[str, Brand]) -> None:
         self.brand_by_key = brand_by_key
         self._keys_by_length = {length: list(keys) for length, keys in groupby(sorted(brand_by_key, key=len), key=len)}
+        self._well_known_keys = [
+            key for key, brand in brand_by_key.items() if brand.popularity >= MIN_COMPLETION_POPULARITY
+        ]
 
     def find_brand(self, key: str) -> Brand | None:
         return self.brand_by_key.get(key)
@@ -46,7 +52,22 @@ class Lexicon:
         lengths = range(len(key) - max_distance, len(key) + max_distance + 1)
         keys = list(chain.from_iterable(self._keys_by_length.get(length, []) for length in lengths))
         matches = process.extract(key, keys, scorer=Levenshtein.distance, score_cutoff=max_distance)
-        return [(self.brand_by_key[match], int(distance)) for match, distance, _ in matches if distance > 0]
+        distance_by_key = {match: int(distance) for match, distance, _ in matches if distance > 0}
+        # A hidden start or end counts as one edit, whatever its length.
+        distance_by_key |= dict.fromkeys(self._find_completions(key), 1)
+        return [(self.brand_by_key[match], distance) for match, distance in distance_by_key.items()]
+
+    def _find_completions(self, key: str) -> list[str]:
+        """Return the keys of the well-known brands of which a fold may have left `key`."""
+        if len(key) < MIN_CUT_OFF_KEY_LENGTH:
+            return []
+        return [
+            other
+            for other in self._well_known_keys
+            if key in other
+            and (other.startswith(key) or other.endswith(key))
+            and MIN_VISIBLE_RATIO <= len(key) / len(other) < 1
+        ]
 
 
 @cache

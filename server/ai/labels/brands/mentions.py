@@ -2,13 +2,13 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
 
-from ai.labels.brands.lexicon import Brand, Lexicon
+from ai.labels.brands.lexicon import Brand, Lexicon, get_zipf_frequency
 from ai.labels.layout import Block, Line, join_text
 from ai.labels.sizes.tokens import LETTER_BY_WORD, is_size_line
-from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, ORIGIN_PATTERN, PLACES, fold_text
+from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, ORIGIN_PATTERN, PLACES, fold_text, split_words
 from ai.normalization import normalize_key
 
 MAX_NAME_LINE_COUNT = 3
@@ -16,6 +16,12 @@ MAX_NAME_WORD_COUNT = 5
 MIN_UNLISTED_LETTER_COUNT = 3
 MAX_UNLISTED_INSTRUCTION_COVERAGE = 0.7
 MAX_ACRONYM_LENGTH = 3
+# Many small brands differ in one letter, so a reading with this score is corrected only to a common brand.
+MIN_EXACT_SCORE = 0.98
+MIN_COMMON_POPULARITY = 0.4
+MIN_OBVIOUS_POPULARITY = 0.8
+MIN_JOINED_WORD_LENGTH = 4
+MIN_JOINED_BRAND_POPULARITY = 0.45
 WEB_ADDRESS_PATTERN = re.compile(r"(?:www\.?)?([a-z][a-z\d-]+)\.(?:com|net|co\.uk|fr|de|es|it|pt|nl|pl|eu)\b", re.I)
 WORD_PATTERN = re.compile(r"[A-Za-zÀ-ž\d&+][A-Za-zÀ-ž\d&+'’.!-]*")
 SUFFIX_WORDS = DESCRIPTORS.words | PLACES.words | {*LETTER_BY_WORD, "size", "made", "in", "tm", "ltd", "inc"}
@@ -79,12 +85,38 @@ def find_mentions(block: Block, lexicon: Lexicon) -> Iterator[Mention]:
             for end in range(first_end, min(len(words), start + MAX_NAME_WORD_COUNT) + 1):
                 text, other_words = " ".join(words[start:end]), words[:start] + words[end:]
                 key = normalize_key(text)
-                if brand := lexicon.find_brand(key):
+                if brand := lexicon.find_brand(key) or _find_brand_with_joined_suffix(text, lexicon):
                     yield Mention(block, lines, text, other_words, brand)
                 elif start == 0 and name_end > 0 and end in (name_end, name_end + 1) and _may_be_name(text):
-                    yield Mention(block, lines, text, other_words)
-                    for brand, distance in lexicon.find_similar_brands(key):
-                        yield Mention(block, lines, text, other_words, brand, distance)
+                    yield from _find_interpretations(Mention(block, lines, text, other_words), lexicon)
+
+
+def _find_interpretations(mention: Mention, lexicon: Lexicon) -> Iterator[Mention]:
+    """Yield an unlisted `mention` as it was read and as each brand of which it may be a misreading."""
+    similar_brands = lexicon.find_similar_brands(mention.text_key)
+    if not _is_obvious_misreading(mention.text, similar_brands):
+        yield mention
+    for brand, distance in similar_brands:
+        is_cut_off = mention.text_key in normalize_key(brand.name)
+        if is_cut_off or mention.score < MIN_EXACT_SCORE or brand.popularity >= MIN_COMMON_POPULARITY:
+            yield replace(mention, brand=brand, edit_distance=distance)
+
+
+def _is_obvious_misreading(text: str, similar_brands: list[tuple[Brand, int]]) -> bool:
+    """Tell whether `text` is no word and one edit from one of the most listed brands: "ZABA", but not "SARA"."""
+    is_similar = any(distance == 1 and brand.popularity >= MIN_OBVIOUS_POPULARITY for brand, distance in similar_brands)
+    return is_similar and not all(map(get_zipf_frequency, split_words(text)))
+
+
+def _find_brand_with_joined_suffix(text: str, lexicon: Lexicon) -> Brand | None:
+    """Return the popular brand that OCR has joined to its range or city, as in "HOLLISTERCALIFORNIA"."""
+    word = fold_text(text)
+    for index in range(MIN_JOINED_WORD_LENGTH, len(word) - MIN_JOINED_WORD_LENGTH + 1):
+        if word[index - 1] != " " and word[index:] in SUFFIX_WORDS:
+            brand = lexicon.find_brand(normalize_key(word[:index]))
+            if brand and brand.popularity >= MIN_JOINED_BRAND_POPULARITY:
+                return brand
+    return None
 
 
 def _find_line_runs(block: Block) -> Iterator[list[Line]]:

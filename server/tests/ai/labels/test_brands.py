@@ -17,11 +17,16 @@ def create_neck_label(*name_rows):
         pytest.param(["MNG"], "Mango", id="alias"),
         pytest.param(["RIVERISLAND"], "River Island", id="joined"),
         pytest.param(["BERSHKR"], "Bershka", id="one misread letter"),
+        pytest.param(["ZABA"], "Zara", id="one misread letter in a short popular name"),
+        pytest.param(["STRADIVAR"], "Stradivarius", id="hidden end"),
+        pytest.param(["HOLLISTERCALIFORNIA"], "Hollister", id="joined to its city"),
+        pytest.param([("MAISON", 65), "MARLOWEN"], "Maison Marlowen", id="smaller first word"),
         pytest.param(["THE", "NORTH", "FACE"], "The North Face", id="three lines"),
         pytest.param(["MARLOWEN"], "Marlowen", id="unlisted"),
         pytest.param(["MARLOWEN", ("PARIS", 50)], "Marlowen", id="city below"),
         pytest.param(["MARLOWEN", ("made to wander", 45)], "Marlowen", id="tagline below"),
         pytest.param(["HOLLIS", "VERDANT"], "Hollis Verdant", id="unlisted on two lines"),
+        pytest.param(["DORTELLE"], "Dortelle", id="clear reading one letter from a rare brand"),
         pytest.param(["MANGO HARBOUR"], "Mango Harbour", id="listed word in a longer name"),
     ],
 )
@@ -45,6 +50,18 @@ def test_label_without_a_name_gives_no_brand(rows):
 
 def test_slogan_print_is_no_brand():
     photo = create_photo(("WANDERLUST", 140), view=View.WHOLE)
+
+    assert get_filled_value(read_labels([photo, photo]).brand) is None
+
+
+def test_band_print_is_no_brand():
+    photo = create_photo(("NIRVANA", 140), view=View.WHOLE)
+
+    assert get_filled_value(read_labels([photo, photo]).brand) is None
+
+
+def test_print_with_a_smaller_second_line_is_no_brand():
+    photo = create_photo(("HARVARD", 130), ("UNIVERSITY", 55), view=View.WHOLE)
 
     assert get_filled_value(read_labels([photo, photo]).brand) is None
 

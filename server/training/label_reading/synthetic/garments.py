@@ -49,7 +49,8 @@ def generate_garment(random: Random, has_rare_brand: bool) -> SyntheticGarment:
     has_logo = random.random() < (brand.popularity - MIN_LOGO_POPULARITY) / 2
     printings = _photograph_print(random, name_rows) if has_logo else []
     if not has_logo and _occurs(random, "slogan"):
-        printings += _photograph_print(random, choose_phrase(random, "slogans", 2))
+        slogan_rows = [Row(row.cells, random.uniform(1, 3)) for row in choose_phrase(random, "slogans")]
+        printings += _photograph_print(random, slogan_rows)
     if _occurs(random, "background_text"):
         printings.append(Printing(choose_phrase(random, "backgrounds"), View.WHOLE, random.uniform(12, 40), 0))
     if not _occurs(random, "brand_label"):
@@ -79,7 +80,7 @@ def _occurs(random: Random, event: str) -> bool:
 
 
 def _photograph_print(random: Random, rows: list[Row]) -> list[Printing]:
-    views = random.sample([View.WHOLE, View.WHOLE, View.DETAIL], random.randint(1, 2))
+    views = random.sample([View.WHOLE, View.DETAIL], random.choice((1, 1, 2, 2, 3, 4)), counts=[4, 2])
     return [Printing(rows, view, random.uniform(18, 90), random.gauss(0, 0.1)) for view in views]
 
 
