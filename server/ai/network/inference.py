@@ -24,8 +24,10 @@ SIDE_MULTIPLE = 32
 FIRST_PASS_PIXEL_COUNT = 192 * 256
 SECOND_PASS_PIXEL_COUNT = 288 * 384
 MAX_ASPECT_RATIO = 3
-MIN_GARMENT_PROBABILITY = 0.15
-"""Low, because rejecting a real garment loses its label, while accepting another picture costs one deletion."""
+MIN_GARMENT_PROBABILITY = 0.4
+"""Below a half: rejecting a real garment loses its label, while accepting another picture costs one deletion."""
+WHOLE_VIEW_LOGIT_OFFSET = -2
+"""Real close-ups are sharper than the enlarged crops of training, and score too high as whole views."""
 DESCRIPTOR_NAMES = ("embedding", "features_stride_16")
 STORED_DECIMALS = 4
 
@@ -57,6 +59,7 @@ class GarmentNetwork:
         small_image = large_image.resize(small_size, Image.Resampling.HAMMING)
 
         outputs = self._run_model(small_image)
+        outputs["view"][list(View).index(View.WHOLE)] += WHOLE_VIEW_LOGIT_OFFSET
         has_garment = softmax(outputs["has_garment"])[1] >= MIN_GARMENT_PROBABILITY
         mask_uncertainty = 1.0
         if has_garment and list(View)[outputs["view"].argmax()] is View.WHOLE:

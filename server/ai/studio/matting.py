@@ -3,9 +3,12 @@
 import cv2
 import numpy as np
 from PIL import Image
+from scipy.ndimage import binary_dilation, binary_fill_holes
 
 from ai.network.arrays import Array, Size, get_size
 
+MIN_CORE_PROBABILITY = 0.7
+"""A less probable region on the outside of a garment is usually its shadow or a piece of its hanger."""
 MIN_PART_AREA_RATIO = 0.1
 """Relative to the garment's area. The second shoe of a pair is above this, and a door handle is below it."""
 MAX_PINHOLE_AREA_RATIO = 0.0005
@@ -34,16 +37,16 @@ def find_small_regions(is_member: Array, max_area: float) -> Array:
     return is_small
 
 
-def remove_specks(probability: Array) -> Array:
-    """Remove the parts that are too small to belong to the garment, and fill its pinholes."""
-    is_garment = probability > 0.5
+def clean_mask(probability: Array) -> Array:
+    """Remove doubtful fringes and parts that are too small to belong to the garment, and fill its pinholes."""
+    is_garment = (probability > 0.5) & binary_dilation(binary_fill_holes(probability > MIN_CORE_PROBABILITY))
     area = is_garment.sum()
     is_speck = find_small_regions(is_garment, MIN_PART_AREA_RATIO * area)
     is_pinhole = find_small_regions(~is_garment, MAX_PINHOLE_AREA_RATIO * area)
     is_kept = (is_garment & ~is_speck | is_pinhole).astype(np.float32)
     # The probability is retained only along the outline, where it gives the sub-pixel position.
-    kernel = np.ones((3, 3), np.uint8)
-    cleaned: Array = probability.clip(cv2.erode(is_kept, kernel), cv2.dilate(is_kept, kernel))
+    smoothed = cv2.blur(is_kept, (3, 3))
+    cleaned: Array = probability.clip(smoothed - 0.25, smoothed + 0.25)
     return cleaned
 
 
@@ -89,7 +92,7 @@ def compute_opacity(image: Image.Image, probability: Array) -> Array:
     """Return the garment's opacity, from 0 to 255, at the size of `image`."""
     scale = WORKING_SIDE_PIXELS / max(probability.shape)
     working_size = round(probability.shape[1] * scale), round(probability.shape[0] * scale)
-    distance = compute_outline_distance(remove_specks(probability), working_size)
+    distance = compute_outline_distance(clean_mask(probability), working_size)
     pixels = np.asarray(image.resize(working_size, Image.Resampling.NEAREST))
     shift = MAX_INWARD_SHIFT_PIXELS * compute_colour_evidence(pixels, distance)
     distance += np.minimum(shift, MAX_OUTWARD_SHIFT_PIXELS)

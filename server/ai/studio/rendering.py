@@ -15,7 +15,10 @@ from ai.studio.matting import compute_opacity
 from ai.taxonomy import View
 
 MAX_DELTA_E = 5
-MAX_MASK_UNCERTAINTY = 0.08
+MAX_MASK_UNCERTAINTY = 0.075
+"""Masks that miss a sleeve or a panel measure more than this."""
+MIN_WHOLE_VIEW_PROBABILITY = 0.05
+"""Below this a photo is clearly a close-up, and its mask is not computed."""
 MAX_SIDE_COVERAGE = 0.55
 """A garment that covers more of one side of the frame continues beyond it: the photo shows a part."""
 SAMPLE_GRID_SIZE = (64, 64)
@@ -44,13 +47,13 @@ def render_studio(image: Image.Image, analysis: PhotoAnalysis) -> StudioResult:
     garment = analysis.garment
     if not garment.has_garment:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NO_GARMENT, mask=None)
-    if garment.view is not View.WHOLE:
+    if garment.view_probabilities[View.WHOLE] < MIN_WHOLE_VIEW_PROBABILITY:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=None)
 
     opacity = compute_opacity(image, decode_mask(garment.mask_png))
     mask = Image.fromarray(opacity)
     is_garment = sample_grid(mask) == 255
-    if is_cut_by_frame(is_garment):
+    if garment.view is not View.WHOLE or is_cut_by_frame(is_garment):
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=mask)
     if garment.mask_uncertainty > MAX_MASK_UNCERTAINTY or is_garment.mean() < MIN_GARMENT_AREA_RATIO:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.SHAPE_GUARD, mask=mask)

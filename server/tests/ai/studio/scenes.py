@@ -30,10 +30,10 @@ def create_probability(*regions):
     return cv2.resize(probability, (144, 192), interpolation=cv2.INTER_AREA)
 
 
-def create_analysis(view=View.WHOLE, has_garment=True, mask_uncertainty=0.0, regions=(GARMENT,)):
+def create_analysis(view=View.WHOLE, view_probability=1.0, has_garment=True, mask_uncertainty=0.0, regions=(GARMENT,)):
     garment = GarmentAnalysis(
         has_garment=has_garment,
-        view_probabilities={view: 1.0},
+        view_probabilities=dict.fromkeys(View, (1 - view_probability) / 2) | {view: view_probability},
         category_probabilities={},
         colour_probabilities={},
         pattern_probabilities={},

@@ -48,3 +48,15 @@ def test_pinhole_in_the_mask_is_filled():
     probability[96, 72] = 0
 
     assert compute_opacity(Image.fromarray(create_pixels()), probability)[380:420, 280:320].min() == 255
+
+
+def test_doubtful_region_beside_the_garment_is_removed():
+    probability = create_probability(GARMENT) + 0.6 * create_probability(np.s_[200:600, 450:520])
+
+    assert compute_opacity(Image.fromarray(create_pixels()), probability)[400, 490] == 0
+
+
+def test_doubtful_region_inside_the_garment_is_kept():
+    probability = create_probability(GARMENT) - 0.4 * create_probability(np.s_[300:500, 250:350])
+
+    assert compute_opacity(Image.fromarray(create_pixels()), probability)[400, 300] == 255

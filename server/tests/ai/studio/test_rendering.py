@@ -56,6 +56,12 @@ def test_close_up_is_skipped(view):
     assert (result.jpeg, result.skip_reason, result.mask) == (None, StudioSkipReason.NOT_WHOLE_VIEW, None)
 
 
+def test_doubtful_close_up_is_skipped_with_its_mask():
+    result = render_studio(PHOTO, create_analysis(view=View.DETAIL, view_probability=0.6))
+
+    assert (result.skip_reason, result.mask.size) == (StudioSkipReason.NOT_WHOLE_VIEW, PHOTO.size)
+
+
 def test_garment_that_continues_beyond_the_frame_is_skipped():
     result = render_studio(PHOTO, create_analysis(regions=[np.s_[200:, 100:500]]))
 
