@@ -10,8 +10,8 @@ from ai.grouping.photo_order import order_photos
 from ai.grouping.times import sort_by_time
 from ai.results import AnalysedPhoto, PhotoGroup
 
-# A group is uncertain when another partition is at least e^-2.5, or 8 %, as probable.
-MIN_CERTAIN_MARGIN = 2.5
+# A group is uncertain when another partition is at least e^-3, or 5 %, as probable.
+MIN_CERTAIN_MARGIN = 3.0
 # A second order gives two similar garments a second chance to be neighbours, so it has to fit clearly better.
 MIN_TIME_ORDER_GAIN = 5.0
 

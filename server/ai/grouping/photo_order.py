@@ -9,7 +9,7 @@ from ai.taxonomy import View
 
 VIEW_ORDER = (View.WHOLE, View.DETAIL, View.LABEL)
 # The network cannot tell a front from a back. Sellers shoot the front first, so a later photo must be clearly better.
-COVER_PROBABILITY_TOLERANCE = 0.25
+COVER_PROBABILITY_TOLERANCE = 0.4
 
 
 def order_photos(analyses: Sequence[PhotoAnalysis]) -> list[int]:
