@@ -18,6 +18,7 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', currencyCode: 'EUR' }],
   getCalendars: () => [{ timeZone: 'Europe/Paris' }],
