@@ -9,7 +9,7 @@ import cv2
 from ai.network.arrays import Array
 from ai.taxonomy import Category, Colour, Pattern
 
-LABELS_PATH = Path(__file__).parent.parent / "labels" / "garments.csv"
+LABELS_PATH = Path(__file__).with_name("garments.csv")
 VALIDATION_SENDER_MODULUS = 16
 """A contributor whose id is a multiple of this is held out, since one contributor's photos resemble each other."""
 FABRIC_DIRECTORY_NAMES = {
