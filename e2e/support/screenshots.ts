@@ -6,8 +6,10 @@ import { ROOT_DIRECTORY } from '../../dev/stack/stack';
 
 /** Sheets and images animate in JavaScript, which Playwright does not wait for. */
 const ANIMATION_DURATION_MS = 900;
+const CONNECTION_TOAST_PATTERN = /^(Connected to|Mit) seller\./;
 
 export async function captureScreen(page: Page, name: string) {
+  await page.getByText(CONNECTION_TOAST_PATTERN).waitFor({ state: 'detached' });
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`) });
 }
