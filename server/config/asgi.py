@@ -1,5 +1,6 @@
 """The ASGI entry point: `uvicorn config.asgi:application`."""
 
+import gc
 import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -36,6 +37,8 @@ async def route_request(scope: Scope, receive: Receive, send: Send) -> None:
 async def warm_up_process(app: ASGIApp) -> AsyncIterator[None]:
     import_module(settings.ROOT_URLCONF)
     warm_up_api()
+    # Each full garbage collection would otherwise pause all requests to traverse the loaded modules and price models.
+    gc.freeze()
     yield
 
 

@@ -33,7 +33,7 @@ class ServerProcess:
         with self.log_path.open("ab") as log:
             self._log_offset = log.tell()
             self._process = subprocess.Popen(
-                self.command, cwd=BASE_DIRECTORY, env=self.environment, stdout=log, stderr=log, start_new_session=True
+                self.command, cwd=BASE_DIRECTORY, env=self.environment, stdout=log, stderr=log, process_group=0
             )
 
     def is_ready(self) -> bool:

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from threading import BoundedSemaphore
+from threading import Lock
 from typing import BinaryIO
 from uuid import UUID
 
@@ -22,8 +22,8 @@ from listings.services.ownership import get_owned
 
 # Re-encoding at this quality keeps the small print of labels legible.
 ORIGINAL_JPEG_QUALITY = 92
-# A decoded 65 megapixel photo takes 260 MB, so each API process decodes few at a time.
-DECODE_SEMAPHORE = BoundedSemaphore(3)
+# Each API process decodes one photo at a time: it can take 260 MB, and parallel ones take the CPU from reads.
+DECODE_LOCK = Lock()
 
 
 @dataclass(frozen=True)
@@ -68,7 +68,7 @@ def _decode_upload(upload: Upload) -> DecodedPhoto:
     if not connection.in_atomic_block:
         connection.close()  # Returns it to the pool, so that waiting uploads do not block other requests.
     try:
-        with DECODE_SEMAPHORE:
+        with DECODE_LOCK:
             return decode_photo(upload.file.read())
     except PhotoError as error:
         raise ApiError(ErrorCode(error.code), str(error)) from error
