@@ -38,8 +38,8 @@ export function GenerateBar({ groups, generation }: Props): ReactElement {
   return (
     <BottomBar>
       <Column>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-          {t('grouping.defaultsHint')}
+        <AppText variant="caption" color="secondaryText">
+          {t(defaults.department ? 'grouping.defaultsHint' : 'grouping.departmentHint')}
         </AppText>
         <ChipGroup
           layout="scroll"
