@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import type { DraftStatus } from '../../services/marketplace/types';
 import { getDraftsUrl, getDraftUrl, getListingUrl } from '../../services/marketplace/urls';
@@ -22,12 +23,13 @@ export function useDraftStatus(draftId: string | null): DraftStatus | undefined 
 
 /** Returns a function that opens a draft on the marketplace's website, or the list of drafts when `draftId` is null. */
 export function useDraftPage(): (draftId: string | null, status?: DraftStatus) => void {
+  const { t } = useTranslation('items');
   const navigation = useNavigation();
   const { marketplace } = useServices().config;
 
   return (draftId, status) => {
     const getUrl = status === 'published' ? getListingUrl : getDraftUrl;
     const url = draftId === null ? getDraftsUrl(marketplace) : getUrl(marketplace, draftId);
-    navigation.navigate('MarketplacePage', { url, title: marketplace.name });
+    navigation.navigate('MarketplacePage', { url, title: t('marketplacePageTitle') });
   };
 }
