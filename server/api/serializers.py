@@ -1,16 +1,17 @@
-"""Serializer bases whose fields are snake_case in Python and camelCase in JSON, errors and the schema."""
+"""Serializer bases whose fields are snake_case in Python and camelCase in JSON, errors and the schema.
 
+Their class methods share one instance among all requests, so a serializer must keep no state.
+"""
+
+from collections.abc import Iterable
 from functools import cache
 from typing import Any, TypeVar
 
 from django.db.models import Model
-from pydantic import alias_generators
+from pydantic.alias_generators import to_camel
 from rest_framework import serializers
 
 ModelType = TypeVar("ModelType", bound=Model)
-
-# Every request converts the name of every field.
-to_camel = cache(alias_generators.to_camel)
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
@@ -30,9 +31,21 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
     @classmethod
     def parse_data(cls, data: object, *, partial: bool = False) -> dict[str, Any]:
         """Return the validated values by their snake_case names, or raise ValidationError."""
-        serializer = cls(data=data, partial=partial)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return dict(cls._get_shared_instance(partial=partial).run_validation(data))
+
+    @classmethod
+    def serialize_object(cls, instance: object) -> dict[str, Any]:
+        return cls._get_shared_instance(partial=False).to_representation(instance)
+
+    @classmethod
+    def serialize_list(cls, instances: Iterable[object]) -> list[dict[str, Any]]:
+        return [cls.serialize_object(instance) for instance in instances]
+
+    @classmethod
+    @cache
+    def _get_shared_instance(cls, *, partial: bool) -> "CamelCaseSerializer":
+        """DRF builds the fields anew for each instance, which takes longer than serializing one object."""
+        return cls(partial=partial)
 
 
 class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[ModelType]):

@@ -40,11 +40,11 @@ class BatchSerializer(BatchSummarySerializer):
 
     @extend_schema_field(ItemSerializer(many=True))
     def get_items(self, summary: BatchSummary) -> Any:
-        return ItemSerializer(summary.batch.items.prefetch_related("photos", "label_readings"), many=True).data
+        return ItemSerializer.serialize_list(summary.batch.items.prefetch_related("photos", "label_readings"))
 
     @extend_schema_field(PhotoSerializer(many=True))
     def get_ungrouped_photos(self, summary: BatchSummary) -> Any:
-        return PhotoSerializer(summary.batch.photos.filter(item=None), many=True).data
+        return PhotoSerializer.serialize_list(summary.batch.photos.filter(item=None))
 
     def get_overflow_batch_ids(self, summary: BatchSummary) -> list[UUID]:
         return list(summary.batch.overflow_batches.order_by("created_at").values_list("id", flat=True))

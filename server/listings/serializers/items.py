@@ -78,4 +78,4 @@ class ItemSerializer(CamelCaseModelSerializer[Item]):
 
     @extend_schema_field(PushSerializer(allow_null=True))
     def get_push(self, item: Item) -> dict[str, Any] | None:
-        return PushSerializer(item).data if item.status == ItemStatus.PUSHING else None
+        return PushSerializer.serialize_object(item) if item.status == ItemStatus.PUSHING else None

@@ -28,7 +28,7 @@ class BatchListView(AuthenticatedView):
     @extend_schema(responses=BatchSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
         batches = self.paginate_queryset(Batch.objects.filter(user=self.user)) or []
-        return self.get_paginated_response(BatchSummarySerializer(summarize_batches(batches), many=True).data)
+        return self.get_paginated_response(BatchSummarySerializer.serialize_list(summarize_batches(batches)))
 
     @extend_schema(request=BatchCreationSerializer, responses=BatchSerializer)
     def post(self, request: Request) -> Response:
@@ -70,4 +70,4 @@ class BatchGenerationView(AuthenticatedView):
 
 
 def _build_response(batch: Batch) -> Response:
-    return Response(BatchSerializer(summarize_batches([batch])[0]).data)
+    return Response(BatchSerializer.serialize_object(summarize_batches([batch])[0]))

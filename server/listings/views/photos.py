@@ -46,7 +46,7 @@ class PhotoView(PhotoFileView):
     def put(self, request: Request, id: UUID) -> Response:
         """Upload a JPEG, PNG, WebP or HEIC file, or return the photo if it exists."""
         photo = store_photo(self.user, id, Upload(**PhotoUploadSerializer.parse_data(request.data)))
-        return Response(PhotoSerializer(photo).data)
+        return Response(PhotoSerializer.serialize_object(photo))
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:
