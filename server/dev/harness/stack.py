@@ -20,6 +20,7 @@ from dev.settings import BASE_DIRECTORY
 
 HOST = "127.0.0.1"
 PYTHON_MODULE = (sys.executable, "-m")
+UVICORN = (*PYTHON_MODULE, "uvicorn", "config.asgi:application", "--timeout-keep-alive=75")
 CELERY = (*PYTHON_MODULE, "celery", "--app", "config.celery")
 
 
@@ -49,8 +50,7 @@ class Stack:
 
     def start_api(self) -> None:
         port = find_free_port()
-        command = (*PYTHON_MODULE, "uvicorn", "config.asgi:application", f"--host={HOST}", f"--port={port}")
-        self.start_process("api", *command, ready_text="Uvicorn running")
+        self.start_process("api", *UVICORN, f"--host={HOST}", f"--port={port}", ready_text="Uvicorn running")
         self.api_urls.append(f"http://{HOST}:{port}")
 
     def start_worker(self, concurrency: int) -> None:
