@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from enum import StrEnum
 from io import BytesIO
+from typing import Self
 
 from PIL import ExifTags, Image, ImageCms, ImageOps
 from pillow_heif import register_heif_opener
@@ -33,6 +34,10 @@ class PhotoError(ValueError):
     def __init__(self, code: PhotoErrorCode, message: str) -> None:
         super().__init__(message)
         self.code = code
+
+    def __reduce__(self) -> tuple[type[Self], tuple[PhotoErrorCode, str]]:
+        """Pickle both arguments, so that the error can pass from one process to another."""
+        return type(self), (self.code, str(self))
 
 
 @dataclass(frozen=True)

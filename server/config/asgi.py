@@ -20,6 +20,7 @@ django_application = get_asgi_application()
 # These modules import models, which exist only after get_asgi_application() has set Django up.
 from accounts.event_stream import EventStreamConsumer  # noqa: E402
 from api.body_limit import BodyLimitMiddleware  # noqa: E402
+from listings.services.conversion_process import conversion_process  # noqa: E402
 from listings.services.warm_up import warm_up_api  # noqa: E402
 
 event_stream_application = EventStreamConsumer.as_asgi()
@@ -34,16 +35,17 @@ async def route_request(scope: Scope, receive: Receive, send: Send) -> None:
 
 
 @asynccontextmanager
-async def warm_up_process(app: ASGIApp) -> AsyncIterator[None]:
+async def manage_lifespan(app: ASGIApp) -> AsyncIterator[None]:
     import_module(settings.ROOT_URLCONF)
     warm_up_api()
     # Each full garbage collection would otherwise pause all requests to traverse the loaded modules and price models.
     gc.freeze()
     yield
+    conversion_process.shut_down()
 
 
 router = Router(
-    [Mount("/static", admin_static_files)], default=route_request, redirect_slashes=False, lifespan=warm_up_process
+    [Mount("/static", admin_static_files)], default=route_request, redirect_slashes=False, lifespan=manage_lifespan
 )
 application = CORSMiddleware(
     BodyLimitMiddleware(router),

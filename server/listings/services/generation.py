@@ -31,7 +31,7 @@ def generate_item(job: Job) -> None:
     appearance = get_listing_ai().classify_appearance(analyses)
     studio_output = render_studio_photos(photos if item.is_studio_enabled else [], analysis_by_photo)
 
-    with stage_images(studio_output.jpeg_by_photo_id) as key_by_photo_id, complete_job(job):
+    with stage_images(studio_output.files_by_photo_id) as key_by_photo_id, complete_job(job):
         # The seller may have edited the item while the AI ran.
         item.refresh_from_db()
         save_studio_photos(key_by_photo_id, studio_output.skip_reason_by_photo_id)

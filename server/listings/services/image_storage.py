@@ -19,18 +19,10 @@ from PIL import Image
 
 from config.celery import app
 from listings.models import Photo, UnreferencedImage
+from listings.services.image_encoding import ImageFiles
 
-# Half the width of a phone's screen at three pixels a point.
-THUMBNAIL_SIDE_PIXELS = 560
-THUMBNAIL_JPEG_QUALITY = 80
 # Far longer than any request or job that could still commit a reference to the image.
 UNCOMMITTED_IMAGE_LIFETIME = timedelta(hours=1)
-
-
-def encode_jpeg(image: Image.Image, quality: int) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=quality)
-    return output.getvalue()
 
 
 def get_thumbnail_key(storage_key: str) -> str:
@@ -47,14 +39,14 @@ def load_image(storage_key: str) -> Image.Image:
 
 
 @contextmanager
-def stage_images(jpeg_by_photo_id: Mapping[UUID, bytes]) -> Iterator[dict[UUID, str]]:
+def stage_images(files_by_photo_id: Mapping[UUID, ImageFiles]) -> Iterator[dict[UUID, str]]:
     """Store the images and yield their keys. On exit, delete those for which no keep_images() call committed."""
-    key_by_photo_id = {photo_id: _generate_storage_key() for photo_id in jpeg_by_photo_id}
+    key_by_photo_id = {photo_id: _generate_storage_key() for photo_id in files_by_photo_id}
     delete_after = timezone.now() + UNCOMMITTED_IMAGE_LIFETIME
     UnreferencedImage.objects.bulk_create(UnreferencedImage(key, delete_after) for key in key_by_photo_id.values())
     try:
         for photo_id, key in key_by_photo_id.items():
-            _save_image(key, jpeg_by_photo_id[photo_id])
+            _save_image(key, files_by_photo_id[photo_id])
         yield key_by_photo_id
     finally:
         _delete_images(UnreferencedImage.objects.filter(storage_key__in=key_by_photo_id.values()))
@@ -83,12 +75,9 @@ def _generate_storage_key() -> str:
     return f"photos/{name[:2]}/{name}.jpg"
 
 
-def _save_image(storage_key: str, jpeg: bytes) -> None:
-    thumbnail = Image.open(BytesIO(jpeg))
-    # A reducing gap of 1 lets the JPEG decoder do most of the downscaling.
-    thumbnail.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS), reducing_gap=1)
-    default_storage.save(storage_key, ContentFile(jpeg))
-    default_storage.save(get_thumbnail_key(storage_key), ContentFile(encode_jpeg(thumbnail, THUMBNAIL_JPEG_QUALITY)))
+def _save_image(storage_key: str, files: ImageFiles) -> None:
+    default_storage.save(storage_key, ContentFile(files.jpeg))
+    default_storage.save(get_thumbnail_key(storage_key), ContentFile(files.thumbnail_jpeg))
 
 
 def _delete_images(images: QuerySet[UnreferencedImage]) -> None:

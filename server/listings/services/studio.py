@@ -7,13 +7,14 @@ from uuid import UUID
 from ai.analysis import PhotoAnalysis
 from listings.choices import StudioSkipReason
 from listings.models import Item, Photo
+from listings.services.image_encoding import ImageFiles, build_image_files
 from listings.services.image_storage import keep_images, load_image
 from listings.services.listing_ai import get_listing_ai
 
 
 @dataclass
 class StudioOutput:
-    jpeg_by_photo_id: dict[UUID, bytes] = field(default_factory=dict)
+    files_by_photo_id: dict[UUID, ImageFiles] = field(default_factory=dict)
     skip_reason_by_photo_id: dict[UUID, str] = field(default_factory=dict)
 
 
@@ -27,7 +28,7 @@ def render_studio_photos(photos: Sequence[Photo], analysis_by_photo: Mapping[Pho
             continue
         result = get_listing_ai().render_studio(load_image(photo.storage_key), analysis_by_photo[photo])
         if result.jpeg:
-            output.jpeg_by_photo_id[photo.id] = result.jpeg
+            output.files_by_photo_id[photo.id] = build_image_files(result.jpeg)
         else:
             output.skip_reason_by_photo_id[photo.id] = str(result.skip_reason)
     return output

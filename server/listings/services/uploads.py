@@ -1,8 +1,8 @@
 """Creation of batches and photos. Their ids come from the device, so a repeated request changes nothing."""
 
+from concurrent.futures.process import BrokenProcessPool
 from dataclasses import dataclass
 from datetime import datetime
-from threading import Lock
 from typing import BinaryIO
 from uuid import UUID
 
@@ -10,20 +10,17 @@ from django.db import connection
 
 from accounts.locking import lock_account
 from accounts.models import User
-from ai.images import DecodedPhoto, PhotoError, decode_photo
+from ai.images import PhotoError
 from api.errors import ApiError, ErrorCode
 from listings.choices import JobKind
 from listings.limits import MAX_PHOTOS_PER_ACCOUNT, MAX_PHOTOS_PER_BATCH, MAX_PHOTOS_PER_ITEM
 from listings.models import Batch, Item, Photo
-from listings.services.image_storage import encode_jpeg, keep_images, stage_images
+from listings.services.conversion_process import conversion_process
+from listings.services.image_storage import keep_images, stage_images
 from listings.services.item_state import check_editable, save_item
 from listings.services.job_queue import enqueue_job
 from listings.services.ownership import get_owned
-
-# Re-encoding at this quality keeps the small print of labels legible.
-ORIGINAL_JPEG_QUALITY = 92
-# Each API process decodes one photo at a time: it can take 260 MB, and parallel ones take the CPU from reads.
-DECODE_LOCK = Lock()
+from listings.services.photo_conversion import ConvertedPhoto, convert_photo
 
 
 @dataclass(frozen=True)
@@ -45,16 +42,15 @@ def store_photo(user: User, photo_id: UUID, upload: Upload) -> Photo:
     """Store an upright sRGB JPEG without metadata, and enqueue its analysis."""
     if Photo.objects.filter(id=photo_id).exists():
         return get_owned(Photo, user, photo_id)
-    _build_photo(user, photo_id, upload)  # Refuses a full batch before the costly decoding.
-    decoded = _decode_upload(upload)
-    jpeg = encode_jpeg(decoded.image, ORIGINAL_JPEG_QUALITY)
+    _build_photo(user, photo_id, upload)  # Refuses a full batch before the costly conversion.
+    converted = _convert_upload(upload)
 
-    with stage_images({photo_id: jpeg}) as key_by_photo_id, lock_account(user.id):
+    with stage_images({photo_id: converted.files}) as key_by_photo_id, lock_account(user.id):
         if Photo.objects.filter(id=photo_id).exists():
             return get_owned(Photo, user, photo_id)
         photo = _build_photo(user, photo_id, upload)
-        photo.captured_at = upload.captured_at or decoded.captured_at
-        photo.width, photo.height = decoded.image.size
+        photo.captured_at = upload.captured_at or converted.captured_at
+        photo.width, photo.height = converted.size
         photo.storage_key = key_by_photo_id[photo_id]
         photo.save()
         keep_images([photo.storage_key])
@@ -64,12 +60,13 @@ def store_photo(user: User, photo_id: UUID, upload: Upload) -> Photo:
     return photo
 
 
-def _decode_upload(upload: Upload) -> DecodedPhoto:
+def _convert_upload(upload: Upload) -> ConvertedPhoto:
     if not connection.in_atomic_block:
         connection.close()  # Returns it to the pool, so that waiting uploads do not block other requests.
     try:
-        with DECODE_LOCK:
-            return decode_photo(upload.file.read())
+        return conversion_process.call_function(convert_photo, upload.file)
+    except BrokenProcessPool as error:
+        raise ApiError(ErrorCode.PHOTO_UNREADABLE, "The decoder crashed or exceeded its CPU time limit.") from error
     except PhotoError as error:
         raise ApiError(ErrorCode(error.code), str(error)) from error
 

@@ -7,6 +7,7 @@ import pytest
 from listings import tasks
 from listings.models import Batch, Item, Job
 from listings.services import image_storage
+from listings.services.image_encoding import build_image_files
 from tests.support.clients import get_error
 from tests.support.fake_ai import encode_test_photo
 from tests.support.flows import (
@@ -89,7 +90,7 @@ def test_image_staged_by_a_crashed_process_is_deleted_after_an_hour(
 ):
     with monkeypatch.context() as patch:
         patch.setattr(image_storage, "_delete_images", Mock())
-        with image_storage.stage_images({uuid4(): encode_test_photo()}):
+        with image_storage.stage_images({uuid4(): build_image_files(encode_test_photo())}):
             time_machine.move_to(age)
 
     tasks.delete_unreferenced_images()

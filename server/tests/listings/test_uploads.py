@@ -1,13 +1,15 @@
 from io import BytesIO
-from unittest.mock import Mock
+from unittest.mock import DEFAULT, Mock
 from uuid import uuid4
 
 import pytest
+from django.core.files.storage import default_storage
 from PIL import ExifTags, Image
 
 from listings.models import Batch, Job, Photo
-from listings.services import image_storage, uploads
+from listings.services import uploads
 from tests.support.clients import call_concurrently, create_session_client, get_error, get_json
+from tests.support.conversions import kill_process
 from tests.support.flows import create_batch, get_batch, list_stored_files, run_jobs, upload_photo
 
 
@@ -91,6 +93,12 @@ def test_bad_file_is_refused_with_its_code(api_client, batch_id, content, expect
     assert get_error(upload_photo(api_client, batch_id, content)) == (400, expected_code)
 
 
+def test_photo_that_crashes_the_decoder_is_refused_as_unreadable(api_client, batch_id, monkeypatch):
+    monkeypatch.setattr(uploads, "convert_photo", kill_process)
+
+    assert get_error(upload_photo(api_client, batch_id)) == (400, "photoUnreadable")
+
+
 @pytest.mark.parametrize(
     ("limit_name", "expected_code"), [("MAX_PHOTOS_PER_BATCH", "batchFull"), ("MAX_PHOTOS_PER_ACCOUNT", "storageFull")]
 )
@@ -119,7 +127,8 @@ def test_upload_to_another_accounts_item_is_refused(other_client, ready_item):
 
 
 def test_failed_storage_write_leaves_no_photo_and_no_file(api_client, batch_id, monkeypatch):
-    monkeypatch.setattr(image_storage, "encode_jpeg", Mock(side_effect=OSError("No space left on device")))
+    write_outcomes = [DEFAULT, OSError("No space left on device")]
+    monkeypatch.setattr(default_storage, "save", Mock(wraps=default_storage.save, side_effect=write_outcomes))
     api_client.raise_request_exception = False
 
     response = upload_photo(api_client, batch_id)

@@ -22,7 +22,7 @@ from ai.results import (
     StudioSkipReason,
 )
 from ai.taxonomy import Category, Colour, Condition, Pattern, View
-from listings.services.image_storage import encode_jpeg
+from listings.services.image_encoding import encode_jpeg
 
 # Wider than the error that JPEG compression adds to a flat colour.
 CHANNEL_STEP = 5

@@ -11,6 +11,7 @@ from accounts.models import User
 from dev.views import SAMPLE_PHOTO_DIRECTORY
 from listings.choices import AnalysisStatus, BatchStatus, ItemStatus, LabelField
 from listings.models import Batch, Item, LabelReading, Photo
+from listings.services.image_encoding import build_image_files
 from listings.services.image_storage import keep_images, stage_images
 from shop.limits import MAX_PRICE_RULES_PER_ACCOUNT
 from shop.models import PriceChange, PriceRule
@@ -32,7 +33,8 @@ class Command(BaseCommand):
         parser.add_argument("emails", nargs="+")
 
     def handle(self, *args: Any, **options: Any) -> None:
-        with stage_images({uuid4(): min(SAMPLE_PHOTO_DIRECTORY.glob("*.jpg")).read_bytes()}) as key_by_photo_id:
+        files = build_image_files(min(SAMPLE_PHOTO_DIRECTORY.glob("*.jpg")).read_bytes())
+        with stage_images({uuid4(): files}) as key_by_photo_id:
             [storage_key] = key_by_photo_id.values()
             keep_images([storage_key])
         for email in options["emails"]:

@@ -1,0 +1,38 @@
+import os
+import signal
+from concurrent.futures.process import BrokenProcessPool
+from io import BytesIO
+
+import pytest
+
+from listings.services.conversion_process import ConversionProcess
+from tests.support.conversions import get_niceness, get_process_id, kill_process, loop_forever
+
+
+@pytest.fixture
+def process():
+    process = ConversionProcess(max_cpu_seconds=0.5)
+    yield process
+    process.shut_down()
+
+
+def test_call_runs_at_a_lower_priority(process):
+    assert process.call_function(get_niceness, BytesIO()) == min(os.nice(0) + 10, 19)
+
+
+def test_call_after_a_crash_succeeds(process):
+    with pytest.raises(BrokenProcessPool):
+        process.call_function(kill_process, BytesIO())
+
+    assert process.call_function(len, BytesIO(b"abc")) == 3
+
+
+def test_call_succeeds_after_the_idle_process_was_killed(process):
+    os.kill(process.call_function(get_process_id, BytesIO()), signal.SIGKILL)
+
+    assert process.call_function(len, BytesIO(b"abc")) == 3
+
+
+def test_call_ends_at_the_cpu_time_limit(process):
+    with pytest.raises(BrokenProcessPool):
+        process.call_function(loop_forever, BytesIO())
