@@ -2366,6 +2366,9 @@ components:
           - $ref: '#/components/schemas/Push'
           nullable: true
           readOnly: true
+        isPushPrepaid:
+          type: boolean
+          description: Whether a push uses no free listing even on the Free plan.
         marketplaceDraftId:
           type: string
           nullable: true
@@ -2390,6 +2393,7 @@ components:
       - hashtags
       - id
       - isGroupUncertain
+      - isPushPrepaid
       - isReadingLabels
       - isStudioEnabled
       - isTextEdited

@@ -21,6 +21,7 @@ from listings.choices import (
     StudioSkipReason,
     StudioStatus,
 )
+from plans.models import ChargeKind
 
 
 class Batch(models.Model):
@@ -107,6 +108,12 @@ class Item(models.Model):
     @property
     def is_push_lease_expired(self) -> bool:
         return self.push_lease_expires_at is not None and self.push_lease_expires_at <= timezone.now()
+
+    @property
+    def is_push_prepaid(self) -> bool:
+        if self.push_charge_id:
+            return True
+        return self.generation_charge is not None and self.generation_charge.kind == ChargeKind.PAID_GENERATION
 
     @property
     def has_unprocessed_photos(self) -> bool:

@@ -57,7 +57,7 @@ def filter_items(
     user: User, search: str = "", status: Collection[str] = (), batch_id: UUID | None = None
 ) -> QuerySet[Item]:
     """Return the user's items. Each word of `search` must occur, whatever its case, accents and punctuation."""
-    items = Item.objects.filter(user=user).prefetch_related("photos", "label_readings")
+    items = preload_item_relations(Item.objects.filter(user=user))
     for word in search.split():
         items = items.filter(search_text__contains=normalize_key(word))
     if status:
@@ -65,3 +65,8 @@ def filter_items(
     if batch_id:
         items = items.filter(batch_id=batch_id)
     return items
+
+
+def preload_item_relations(items: QuerySet[Item]) -> QuerySet[Item]:
+    """Add every relation that ItemSerializer reads."""
+    return items.select_related("generation_charge").prefetch_related("photos", "label_readings")

@@ -55,6 +55,7 @@ export function createItem(overrides: Partial<Item> = {}): Item {
     priceChoice: 'fair',
     priceBasis: { sampleCount: 1234, brand: "Levi's", isRough: false },
     push: null,
+    isPushPrepaid: false,
     marketplaceDraftId: null,
     errorMessage: null,
     ...overrides,

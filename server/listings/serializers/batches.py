@@ -7,7 +7,7 @@ from rest_framework import serializers
 from api.serializers import CamelCaseSerializer
 from listings.choices import BatchStatus, ItemStatus
 from listings.limits import MAX_ITEMS_PER_BATCH, MAX_PHOTOS_PER_BATCH, MAX_PHOTOS_PER_ITEM
-from listings.queries import BatchSummary
+from listings.queries import BatchSummary, preload_item_relations
 from listings.serializers.fields import IdListField
 from listings.serializers.item_requests import GenerationSerializer
 from listings.serializers.items import ItemSerializer
@@ -40,7 +40,7 @@ class BatchSerializer(BatchSummarySerializer):
 
     @extend_schema_field(ItemSerializer(many=True))
     def get_items(self, summary: BatchSummary) -> Any:
-        return ItemSerializer.serialize_list(summary.batch.items.prefetch_related("photos", "label_readings"))
+        return ItemSerializer.serialize_list(preload_item_relations(summary.batch.items.all()))
 
     @extend_schema_field(PhotoSerializer(many=True))
     def get_ungrouped_photos(self, summary: BatchSummary) -> Any:

@@ -54,6 +54,7 @@ class ItemSerializer(CamelCaseModelSerializer[Item]):
     can_undo_regeneration = serializers.SerializerMethodField()
     price_basis = PriceBasisSerializer(allow_null=True)
     push = serializers.SerializerMethodField()
+    is_push_prepaid = serializers.BooleanField(help_text="Whether a push uses no free listing even on the Free plan.")
 
     class Meta:
         model = Item
@@ -64,7 +65,7 @@ class ItemSerializer(CamelCaseModelSerializer[Item]):
             *("label_readings", "is_reading_labels", "has_hang_tag"),
             *("language", "title", "description", "hashtags", "is_text_edited", "can_undo_regeneration"),
             *("currency", "price_quick", "price_fair", "price_max", "price_chosen", "price_choice", "price_basis"),
-            *("push", "marketplace_draft_id", "error_message"),
+            *("push", "is_push_prepaid", "marketplace_draft_id", "error_message"),
         ]
 
     def get_is_reading_labels(self, item: Item) -> bool:

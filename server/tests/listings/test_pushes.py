@@ -6,7 +6,9 @@ import pytest
 from tests.support.clients import get_error, get_json
 from tests.support.flows import (
     create_generating_item,
+    create_ready_items,
     edit_item,
+    purchase_plan,
     push_item,
     reload_item,
     report_push,
@@ -31,6 +33,17 @@ def test_reported_push_stores_the_draft_id(api_client, ready_item):
     item = push_item(api_client, ready_item)
 
     assert (item["status"], item["marketplaceDraftId"], item["push"]) == ("pushed", "draft-1", None)
+
+
+def test_item_generated_on_a_paid_plan_is_prepaid(api_client):
+    purchase_plan(api_client)
+
+    assert create_ready_items(api_client)[0]["isPushPrepaid"]
+
+
+def test_item_generated_on_the_free_plan_is_prepaid_once_it_was_pushed(api_client, ready_item):
+    assert not ready_item["isPushPrepaid"]
+    assert push_item(api_client, ready_item)["isPushPrepaid"]
 
 
 def test_refused_push_keeps_the_marketplaces_message(api_client, reserved_item):
