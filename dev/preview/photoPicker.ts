@@ -1,27 +1,37 @@
 import { load as loadExif } from 'exifreader';
 
 import { parseCaptureTime } from '../../src/domain/captureTime';
-import { photoPicker, type PhotoPicker, type PickerSource } from '../../src/services/device/photoPicker';
+import type { PhotoPicker, PickedPhoto, PickerSource } from '../../src/services/device/photoPicker';
 
 /** A browser never denies its file chooser. Set `localStorage.deniedPhotoSources = 'library camera'` to imitate it. */
 function isDenied(source: PickerSource): boolean {
   return localStorage.getItem('deniedPhotoSources')?.includes(source) ?? false;
 }
 
-async function readCaptureTime(uri: string): Promise<string | null> {
-  const response = await fetch(uri);
-  return parseCaptureTime(loadExif(await response.arrayBuffer()).DateTimeOriginal?.description);
+/** In a browser, expo-image-picker reads no EXIF data, and rejects a selection with a type unknown to it, such as HEIC. */
+function chooseFiles(source: PickerSource): Promise<File[]> {
+  const input = document.createElement('input');
+  Object.assign(input, { type: 'file', accept: 'image/*,.heic,.heif', multiple: source === 'library', hidden: true });
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      resolve(Array.from(input.files ?? []));
+      input.remove();
+    };
+    document.body.appendChild(input).click();
+  });
 }
 
-/** expo-image-picker opens the browser's file chooser, but reads no EXIF data there. */
+async function readCaptureTime(file: File): Promise<string | null> {
+  return parseCaptureTime(loadExif(await file.arrayBuffer()).DateTimeOriginal?.description);
+}
+
+async function readPhoto(file: File): Promise<PickedPhoto> {
+  return { uri: URL.createObjectURL(file), capturedAt: await readCaptureTime(file).catch(() => null) };
+}
+
 export const previewPhotoPicker: PhotoPicker = {
   getAccess: (source) => Promise.resolve(isDenied(source) ? 'denied' : 'granted'),
   requestAccess: (source) => Promise.resolve(!isDenied(source)),
   recoverPhotos: () => Promise.resolve([]),
-  async pickPhotos(source, limit) {
-    const photos = await photoPicker.pickPhotos(source, limit);
-    return Promise.all(
-      photos.map(async ({ uri }) => ({ uri, capturedAt: await readCaptureTime(uri).catch(() => null) })),
-    );
-  },
+  pickPhotos: async (source) => Promise.all((await chooseFiles(source)).map(readPhoto)),
 };
