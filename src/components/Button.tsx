@@ -28,6 +28,8 @@ interface Props extends ButtonAction {
   accessibilityLabel?: string;
 }
 
+export type ButtonAppearance = Pick<Props, 'variant' | 'size' | 'fill'>;
+
 const CONTENT_COLORS: Record<Variant, ColorRole> = {
   primary: 'onPrimary',
   danger: 'onPrimary',

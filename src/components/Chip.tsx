@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { defineStyles } from '../theme/defineStyles';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
@@ -8,14 +8,23 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
-interface Props extends ButtonAction {
+interface Props extends ButtonAction, PropsWithChildren {
   /** Makes the chip a radio button. Without it, the chip is a button. */
   isSelected?: boolean;
   icon?: IconName;
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, disabled, isSelected, icon, accessibilityLabel }: Props): ReactElement {
+/** `children` appear before the label. */
+export function Chip({
+  label,
+  onPress,
+  disabled,
+  isSelected,
+  icon,
+  accessibilityLabel,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -26,7 +35,8 @@ export function Chip({ label, onPress, disabled, isSelected, icon, accessibility
       disabled={disabled}
       style={styles.target}
     >
-      <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
+      <Row style={[styles.chip, isSelected && styles.selected]}>
+        {children}
         {icon && <Icon name={icon} size={15} color={isSelected ? 'onPrimary' : 'primary'} />}
         <AppText variant="smallStrong" color={isSelected ? 'onPrimary' : 'text'} style={styles.label}>
           {label}
@@ -39,6 +49,7 @@ export function Chip({ label, onPress, disabled, isSelected, icon, accessibility
 const useStyles = defineStyles(({ colors, radii }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
+    gap: 6,
     justifyContent: 'center',
     paddingHorizontal: 14,
     paddingVertical: 7,

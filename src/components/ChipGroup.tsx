@@ -5,7 +5,8 @@ import { spacing } from '../theme/tokens';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice';
 
-const PREVIOUS_CHIP_VISIBLE_WIDTH = 120;
+/** Leaves the end of an earlier chip in view, which shows that the row scrolls. */
+const SCROLL_INSET = 28;
 
 interface Props<Value extends string> extends ChoiceProps<Value> {
   /** A scrolling row extends through its parent's 16 dp side padding. */
@@ -22,22 +23,26 @@ export function ChipGroup<Value extends string>({
   disabled,
 }: Props<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const selectedIndex = choices.findIndex((choice) => choice.value === value);
+  const firstVisibleIndex = Math.max(0, selectedIndex - 1);
 
-  function revealChip(event: LayoutChangeEvent): void {
-    const x = Math.max(0, event.nativeEvent.layout.x - PREVIOUS_CHIP_VISIBLE_WIDTH);
+  function scrollToChip(event: LayoutChangeEvent): void {
+    const x = Math.max(0, event.nativeEvent.layout.x - SCROLL_INSET);
     scrollViewRef.current?.scrollTo({ x, animated: false });
   }
 
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, styles[layout]]}>
-      {choices.map((choice) => (
-        <View key={choice.value} onLayout={choice.value === value ? revealChip : undefined}>
+      {choices.map((choice, index) => (
+        <View key={choice.value} onLayout={index === firstVisibleIndex ? scrollToChip : undefined}>
           <Chip
             label={choice.label}
             isSelected={choice.value === value}
             onPress={() => onChange(choice.value)}
             disabled={disabled}
-          />
+          >
+            {choice.icon}
+          </Chip>
         </View>
       ))}
     </View>

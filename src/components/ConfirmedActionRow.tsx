@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { ConfirmDialog } from './ConfirmDialog';
 import type { IconName } from './Icon';
 import { MenuRow } from './MenuRow';
 
-interface Props {
+interface Props extends PropsWithChildren {
   icon: IconName;
   tone?: 'primary' | 'danger';
   label: string;
@@ -23,6 +23,7 @@ export function ConfirmedActionRow({
   description,
   dialog,
   runAction,
+  children,
 }: Props): ReactElement {
   const getErrorMessage = useErrorMessage();
   const [isOpen, setIsOpen] = useState(false);
@@ -35,7 +36,9 @@ export function ConfirmedActionRow({
 
   return (
     <>
-      <MenuRow icon={icon} tone={tone} label={label} description={description} onPress={openDialog} />
+      <MenuRow icon={icon} tone={tone} label={label} description={description} onPress={openDialog} hasChevron={false}>
+        {children}
+      </MenuRow>
       <ConfirmDialog
         {...dialog}
         isOpen={isOpen}

@@ -15,13 +15,25 @@ interface Props extends PropsWithChildren {
   description?: string;
   value?: string;
   tone?: Tone;
-  /** Makes the row a button with a chevron. */
+  /** Makes the row a button. */
   onPress?: () => void;
+  /** False for a button that runs an action instead of opening a screen or a list. */
+  hasChevron?: boolean;
   disabled?: boolean;
 }
 
 /** An icon, a label and a description. `value` and `children` appear at the right. */
-export function MenuRow({ icon, label, description, value, tone, onPress, disabled, children }: Props): ReactElement {
+export function MenuRow({
+  icon,
+  label,
+  description,
+  value,
+  tone,
+  onPress,
+  hasChevron = true,
+  disabled,
+  children,
+}: Props): ReactElement {
   const row = (
     <Row gap="md" style={styles.row}>
       <IconBadge icon={icon} tone={tone} />
@@ -41,7 +53,7 @@ export function MenuRow({ icon, label, description, value, tone, onPress, disabl
         </AppText>
       )}
       {children}
-      {onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+      {onPress && hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </Row>
   );
 

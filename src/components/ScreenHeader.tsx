@@ -24,7 +24,7 @@ export function ScreenHeader({ title, subtitle, isTab = false, children }: Props
   const navigation = useNavigation();
 
   return (
-    <Row style={[styles.header, { paddingTop: insets.top }]}>
+    <Row gap="xs" style={[styles.header, { paddingTop: insets.top }]}>
       {!isTab && <IconButton icon="chevron-back" label={t('back')} onPress={() => navigation.goBack()} />}
       <Column fill style={styles.titles}>
         <AppText variant={isTab ? 'figure' : 'header'} role="heading" numberOfLines={1}>
@@ -48,5 +48,10 @@ const useStyles = defineStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  titles: { minHeight: HEADER_HEIGHT, justifyContent: 'center', padding: spacing.xs },
+  titles: {
+    minHeight: HEADER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 }));

@@ -9,7 +9,7 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactEle
   const styles = useStyles();
   return (
     <View style={[styles.mark, isSelected && styles.selected]}>
-      {isSelected && <Icon name="checkmark" size={14} color="onPrimary" />}
+      {isSelected && <Icon name="checkmark" size={16} color="onPrimary" />}
     </View>
   );
 }
@@ -19,13 +19,13 @@ const useStyles = defineStyles(({ colors, radii }) => ({
     position: 'absolute',
     top: 6,
     right: 6,
-    width: 22,
+    width: 24,
     aspectRatio: 1,
     borderRadius: radii.full,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.onScrim,
     backgroundColor: colors.scrim,
-    opacity: 0.5,
+    opacity: 0.75,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { defineStyles } from '../theme/defineStyles';
+import { getTint } from '../theme/theme';
 import { Icon } from './Icon';
 
 const FADE_IN_MS = 220;
@@ -29,6 +30,7 @@ export function Thumbnail({ source, size, aspectRatio = 1, children }: Props): R
           style={StyleSheet.absoluteFill}
         />
       )}
+      <View style={[StyleSheet.absoluteFill, styles.outline]} />
       {children}
     </View>
   );
@@ -42,4 +44,6 @@ const useStyles = defineStyles(({ colors, radii }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.mutedFill,
   },
+  // Gives a white photo an edge on a white card.
+  outline: { borderWidth: 1, borderColor: getTint(colors.text), borderRadius: radii.thumbnail, pointerEvents: 'none' },
 }));

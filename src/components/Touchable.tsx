@@ -7,11 +7,13 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button role, and visible pressed and disabled states. */
 export function Touchable({ role = 'button', style, disabled, ...pressableProps }: Props): ReactElement {
+  // A busy control reports progress, so it stays legible.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

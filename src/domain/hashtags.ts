@@ -1,4 +1,5 @@
 export const MAX_HASHTAG_COUNT = 5;
+export const MAX_HASHTAG_LENGTH = 100;
 
 /** Parses hashtags as people type them: "#denim #y2k", "denim, y2k". Those beyond the maximum are left out. */
 export function parseHashtags(text: string): { hashtags: string[]; hasExcess: boolean } {

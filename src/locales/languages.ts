@@ -14,7 +14,7 @@ const LANGUAGE_NAMES: Record<string, string | undefined> = {
 };
 
 /** Returns a language's name for itself. */
-export function getLanguageName(language: string): string {
+function getLanguageName(language: string): string {
   return LANGUAGE_NAMES[language] ?? language.toUpperCase();
 }
 

@@ -67,7 +67,7 @@ export function TabNavigator(): ReactElement {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: [
           typography.badge,
-          { marginHorizontal: -spacing.sm, maxWidth: undefined, letterSpacing: -0.2 },
+          { marginHorizontal: -spacing.sm, maxWidth: undefined, fontFamily: undefined },
         ],
         tabBarBadgeStyle: { color: colors.onPrimary, fontSize: typography.badge.fontSize },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset, paddingTop: spacing.xs, paddingBottom: bottomInset },

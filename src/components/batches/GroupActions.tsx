@@ -24,6 +24,7 @@ export function GroupActions(props: GroupActionProps): ReactElement {
         icon="trash-outline"
         tone="danger"
         label={t('actions.deleteItem')}
+        hasChevron={false}
         onPress={() => onChange(removePhotos(groups, group.photoIds))}
       />
       {group.photoIds.length > 1 && (

@@ -28,6 +28,7 @@ export function GroupEditor({ batch }: { batch: Batch }): ReactElement {
   const hasGroups = groups.length > 0;
   const groupLimit = MAX_ITEMS_PER_BATCH - (batch.itemCount - batch.itemCounts.draftLocal);
   const counts = [t('itemCount', { count: groups.length }), t('photoCount', { count: listPhotoIds(groups).length })];
+  const uncertainCount = groups.filter(isUncertain).length;
 
   function changeGroups(newGroups: Group[]): void {
     if (newGroups.length > groupLimit && groups.length <= groupLimit) {
@@ -49,7 +50,7 @@ export function GroupEditor({ batch }: { batch: Batch }): ReactElement {
           disabled={isGenerating}
           onChange={changeGroups}
           onSelect={openActions}
-          header={<GroupingNotices batch={batch} groupCount={groups.length} />}
+          header={<GroupingNotices batch={batch} groupCount={groups.length} uncertainCount={uncertainCount} />}
           bottomBar={<GenerateBar groups={groups.slice(0, groupLimit)} generation={generation} />}
         />
       )}

@@ -52,6 +52,7 @@ export function PhotoActions({ photoId, onView, ...actionProps }: Props): ReactE
         <MenuRow
           icon="star-outline"
           label={t('actions.setCover')}
+          hasChevron={false}
           onPress={() => onChange(setCover(groups, photoId))}
         />
       )}
@@ -63,6 +64,7 @@ export function PhotoActions({ photoId, onView, ...actionProps }: Props): ReactE
           icon="cut-outline"
           label={t('actions.split')}
           description={t('actions.splitDescription', { count: trailingPhotoIds.length })}
+          hasChevron={false}
           onPress={() => createGroup(trailingPhotoIds)}
         />
       )}
@@ -70,6 +72,7 @@ export function PhotoActions({ photoId, onView, ...actionProps }: Props): ReactE
         icon="trash-outline"
         tone="danger"
         label={t('actions.deletePhoto')}
+        hasChevron={false}
         onPress={() => onChange(removePhotos(groups, [photoId]))}
       />
     </Column>

@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useServices } from '../../hooks/useServices';
 import type { Batch } from '../../services/api/types';
 import { requestGrouping } from '../../store/batches/batchActions';
 import { Button } from '../Button';
@@ -14,10 +12,8 @@ import { OfflineNotice } from '../OfflineNotice';
 /** For a batch whose grouping failed, or whose photos another phone uploaded without grouping them. */
 export function UngroupedState({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation(['batches', 'common']);
-  const services = useServices();
   const isOnline = useIsOnline();
-  const showError = useErrorToast();
-  const grouping = useMutation({ mutationFn: () => requestGrouping(services, batch.id), onError: showError });
+  const grouping = useAction((services) => requestGrouping(services, batch.id));
   const hasFailed = batch.status === 'failed';
 
   return (

@@ -29,5 +29,5 @@ export function ShopToolsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: 14 },
-  tool: { flex: 1, alignItems: 'center', gap: 6 },
+  tool: { flex: 1, alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
 });

@@ -9,12 +9,13 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
 import { EmptyFieldsHint } from './EmptyFieldsHint';
-import { GenerationRetryButton, PushButton } from './ItemButtons';
+import { GenerationRetryButton } from './GenerationRetryButton';
 import { ItemCover } from './ItemCover';
 import { ItemHeadline } from './ItemHeadline';
 import { ItemNotice } from './ItemNotice';
 import { ItemPrice } from './ItemPrice';
 import { ItemStatePill } from './ItemStatePill';
+import { PushButton } from './PushButton';
 
 const COVER_WIDTH = 92;
 
@@ -38,7 +39,10 @@ export const ItemCard = memo(function ItemCard({ itemId }: { itemId: string }): 
             <Icon name="chevron-forward" size={18} color="secondaryText" />
           </Row>
           <Row gap="xs" style={styles.footer}>
-            <ItemPrice item={item} variant="header" />
+            {/* The wrapper keeps the pill at the right when there is no price. */}
+            <Column>
+              <ItemPrice item={item} variant="header" />
+            </Column>
             <ItemStatePill state={state} />
           </Row>
         </Column>

@@ -13,12 +13,12 @@ interface Props {
 
 /** The title and the main facts of an item in a list. */
 export function ItemHeadline({ item, titleVariant }: Props): ReactElement {
-  const { t } = useTranslation(['items', 'attributes']);
+  const { t } = useTranslation(['items', 'attributes', 'batches']);
   const facts = isItemGenerated(item)
     ? [item.size && t('size', { size: item.size }), t(`attributes:condition.${item.condition}`)]
         .filter(Boolean)
         .join(' · ')
-    : t('photoCount', { count: item.photos.length });
+    : t('batches:photoCount', { count: item.photos.length });
 
   return (
     <Column gap="xs">

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { PickerSourceButtons } from '../../components/batches/PickerSourceButtons';
 import { PickerIntro } from '../../components/batches/PickerIntro';
+import { PickerSourceButtons } from '../../components/batches/PickerSourceButtons';
 import { UploadBar } from '../../components/batches/UploadBar';
 import { UploadGrid } from '../../components/batches/UploadGrid';
 import { UploadProblems } from '../../components/batches/UploadProblems';
@@ -16,21 +15,18 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { MAX_PHOTOS_PER_BATCH } from '../../domain/batchLimits';
 import { filterUsable } from '../../domain/uploads';
 import { usePhotoPicker } from '../../hooks/batches/usePhotoPicker';
-import { useErrorToast } from '../../hooks/useErrorMessage';
-import { useServices } from '../../hooks/useServices';
+import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { submitBatch } from '../../store/batches/batchActions';
 import { selectBatchUploads, useUploadStore } from '../../store/batches/uploadStore';
 
 export function PhotoPickerScreen({ navigation, route }: ScreenProps<'PhotoPicker'>): ReactElement {
   const { t } = useTranslation('batches');
-  const services = useServices();
-  const showError = useErrorToast();
   const [batchId] = useState(() => route.params?.batchId ?? randomUUID());
   const uploads = useUploadStore(useShallow((state) => selectBatchUploads(state, batchId)));
   const photoCount = filterUsable(uploads).length;
   const picker = usePhotoPicker({ target: { batchId, itemId: null }, limit: MAX_PHOTOS_PER_BATCH - photoCount });
-  const submission = useMutation({ mutationFn: () => submitBatch(services, batchId), onError: showError });
+  const submission = useAction((services) => submitBatch(services, batchId));
   // The uploads are gone a moment before the next screen covers this one.
   const isSubmitting = submission.isPending || submission.data === true;
 

@@ -27,7 +27,7 @@ export interface ItemFilter {
   status: StatusFilter;
 }
 
-export const NO_ITEM_FILTER: ItemFilter = { search: '', status: 'all' };
+const NO_ITEM_FILTER: ItemFilter = { search: '', status: 'all' };
 
 export interface ItemPage {
   itemIds: string[];

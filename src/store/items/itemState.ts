@@ -37,6 +37,12 @@ export function isAwaitingPush({ status }: Item): boolean {
   return status === 'ready' || status === 'pushFailed';
 }
 
+/** Searches `items` from the one after `itemId`, and wraps around. */
+export function findNextUnpushedItem(items: Item[], itemId: string): Item | undefined {
+  const index = items.findIndex(({ id }) => id === itemId);
+  return [...items.slice(index + 1), ...items.slice(0, index)].find(isAwaitingPush);
+}
+
 export function isPushable(state: ItemState): boolean {
   return state === 'ready' || state === 'pushFailed' || state === 'pushInterrupted';
 }

@@ -107,6 +107,12 @@ test('generates nothing when the edits cannot be sent', async () => {
   expect(server.getRequestBodies(GENERATE)).toEqual([]);
 });
 
+test('counts the uncertain groups above the list', async () => {
+  await renderGrouping();
+
+  expect(screen.getByText('1 group needs a look')).toBeOnTheScreen();
+});
+
 test('marks an uncertain group until the seller changes its photos', async () => {
   await renderGrouping();
   expect(screen.getByText(/Not sure about this group/)).toBeOnTheScreen();

@@ -99,9 +99,9 @@ test('links to an overflow batch', async () => {
 });
 
 test('names the empty fields that buyers filter by', async () => {
-  await openBatch({ size: null, material: null });
+  await openBatch({ size: null, material: null, department: null });
 
-  expect(screen.getByText('Missing: Size')).toBeVisible();
+  expect(screen.getByText('Missing: Size, Department')).toBeVisible();
 });
 
 describe('Save all as drafts', () => {

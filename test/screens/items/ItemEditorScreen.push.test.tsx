@@ -69,6 +69,20 @@ test('a pushed item links to its draft', async () => {
   expect(await screen.findByText(/marketplace\.example\/drafts\/draft-1/)).toBeVisible();
 });
 
+test('a pushed item leads to the next one of its batch that awaits a push', async () => {
+  const { services } = await createItemServices([
+    createItem({ id: 'earlier' }),
+    createItem(PUSHED),
+    createItem({ id: 'pushed', ...PUSHED }),
+    createItem({ id: 'later' }),
+  ]);
+  await renderEditor(services);
+
+  await pressButton('Next item');
+
+  expect(await screen.findByText('{"itemId":"later"}')).toBeVisible();
+});
+
 test('reopens an item whose draft is gone', async () => {
   const { services, server, marketplace, updateItem } = await createItemServices([createItem(PUSHED)]);
   marketplace.getDraftStatus.mockResolvedValue('deleted');

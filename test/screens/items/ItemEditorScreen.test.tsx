@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { Schemas } from '../../../src/services/api/types';
+import { createErrorResponse } from '../../support/fakeServer';
 import { createFieldRefusal } from '../../support/itemRoutes';
 import { createPhoto } from '../../support/items';
 import { openEditor, pressButton, pressRadio } from './support';
@@ -97,6 +98,15 @@ describe('edits', () => {
     expect(await screen.findByDisplayValue('Earlier title')).toBeVisible();
   });
 
+  test('says when the item has been deleted on another phone', async () => {
+    const { services, server } = await openEditor();
+    server.setHandler('GET /items/item-1', () => createErrorResponse(404, 'notFound'));
+
+    await act(() => services.queryClient.invalidateQueries());
+
+    expect(await screen.findByText('This item is gone')).toBeVisible();
+  });
+
   test('deletes the item after a confirmation', async () => {
     const { server } = await openEditor();
     server.setHandler('DELETE /items/item-1', () => null);
@@ -105,6 +115,36 @@ describe('edits', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('Previous screen')).toBeVisible();
+  });
+});
+
+describe('hashtags', () => {
+  test('stores a new hashtag while it is being typed', async () => {
+    const { getItem } = await openEditor();
+    await pressButton('Add a hashtag');
+
+    for (const text of ['jeans', 'jeans501']) typeText('New hashtag', text);
+
+    await waitUntilSaved();
+    expect(getItem().hashtags).toEqual(['levis', 'jeans', 'jeans501']);
+  });
+
+  test('removes a hashtag with one tap', async () => {
+    const { getItem } = await openEditor();
+
+    await pressButton('Remove #levis');
+
+    await waitUntilSaved();
+    expect(getItem().hashtags).toEqual(['jeans']);
+  });
+
+  test('says that hashtags beyond the fifth are not kept', async () => {
+    await openEditor();
+    await pressButton('Add a hashtag');
+
+    typeText('New hashtag', 'blue denim vintage straight');
+
+    expect(screen.getByText('Only the first 5 hashtags are kept.')).toBeVisible();
   });
 });
 
@@ -170,8 +210,11 @@ describe('labels', () => {
     expect(screen.getByRole('radio', { name: 'New with tags' })).toBeChecked();
   });
 
-  test('offers to add a label photo when none was legible', async () => {
-    await openEditor({ labelReadings: [] });
+  test.each([
+    ['no label was legible', []],
+    ['only the brand was read', [{ ...READING, isCertain: true }]],
+  ])('offers to add a label photo when %s', async (_case, labelReadings) => {
+    await openEditor({ labelReadings });
 
     expect(screen.getByRole('button', { name: 'Add a label photo' })).toBeVisible();
   });
@@ -195,7 +238,7 @@ describe('photos', () => {
     const { getItem } = await openEditor();
 
     await pressRadio('Photo 2');
-    await pressButton('Make it the cover');
+    await pressButton('Use as cover');
 
     await waitUntilSaved();
     expect(getItem().photos).toMatchObject([{ id: 'photo-2' }, { id: 'photo-1' }]);
@@ -207,7 +250,7 @@ describe('photos', () => {
     await pressButton('Remove photo');
     await pressButton('Remove');
 
-    expect(screen.getByRole('button', { name: 'Remove photo' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Remove photo' })).toBeNull();
   });
 
   test('prefetches both thumbnails of a photo', async () => {

@@ -13,5 +13,5 @@ export function ColourSwatch({ colour }: { colour: Schemas['Colour'] }): ReactEl
 }
 
 const useStyles = defineStyles(({ colors, radii }) => ({
-  swatch: { width: 20, height: 20, borderRadius: radii.full, borderWidth: 1, borderColor: colors.divider },
+  swatch: { width: 18, height: 18, borderRadius: radii.full, borderWidth: 1, borderColor: colors.divider },
 }));

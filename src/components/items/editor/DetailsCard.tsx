@@ -33,11 +33,10 @@ export function DetailsCard({ item }: { item: Item }): ReactElement {
       />
       <SelectField
         label={t('attributes:fields.colour')}
-        choices={colours}
+        choices={colours.map((choice) => ({ ...choice, icon: <ColourSwatch colour={choice.value} /> }))}
         value={item.colour}
         onChange={(colour) => editItem(item.id, { colour })}
         onClear={() => editItem(item.id, { colour: null })}
-        renderIcon={(colour) => <ColourSwatch colour={colour} />}
       />
       <SelectField
         label={t('attributes:fields.pattern')}

@@ -11,12 +11,14 @@ import { Button } from '../../Button';
 import { Row } from '../../Layout';
 import { OfflineNotice } from '../../OfflineNotice';
 import { Sheet } from '../../Sheet';
-import { GenerationRetryButton, PushButton } from '../ItemButtons';
+import { GenerationRetryButton } from '../GenerationRetryButton';
 import { ItemNotice } from '../ItemNotice';
+import { PushButton } from '../PushButton';
 import { ShopGate } from '../ShopGate';
-import { DraftButton, PushConfirmationButtons } from './DraftButtons';
 import { PriceButton } from './PriceButton';
 import { PriceFields } from './PriceFields';
+import { PushConfirmationButtons } from './PushConfirmationButtons';
+import { PushedItemActions } from './PushedItemActions';
 
 function MainAction({ view, onEditPrice }: { view: ItemView; onEditPrice: () => void }): ReactElement | null {
   const { t } = useTranslation('items');
@@ -42,7 +44,7 @@ function MainAction({ view, onEditPrice }: { view: ItemView; onEditPrice: () => 
     case 'pushUnconfirmed':
       return item.push && <PushConfirmationButtons itemId={item.id} pushId={item.push.id} />;
     case 'pushed':
-      return <DraftButton item={item} />;
+      return <PushedItemActions item={item} />;
     default:
       return (
         <ShopGate>
@@ -73,7 +75,7 @@ function PriceSheetContent({ itemId }: { itemId: string }): ReactElement | null 
 }
 
 export function EditorBar({ view }: { view: ItemView }): ReactElement {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'common']);
   const isOnline = useIsOnline();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isPricing, setIsPricing] = useState(false);
@@ -90,6 +92,7 @@ export function EditorBar({ view }: { view: ItemView }): ReactElement {
       )}
       <Sheet title={t('price.heading')} isOpen={isPricing} onClose={() => setIsPricing(false)}>
         <PriceSheetContent itemId={view.item.id} />
+        <Button label={t('common:done')} onPress={() => setIsPricing(false)} />
       </Sheet>
     </BottomBar>
   );

@@ -11,11 +11,13 @@ export function EditorHeader({ view: { item, state, unsentEdits } }: { view: Ite
   const { t } = useTranslation(['editor', 'items']);
   const [isExporting, setIsExporting] = useState(false);
   const saveStatus = t(unsentEdits ? 'saveStatus.onPhone' : 'saveStatus.saved');
+  // `DraftCard` gives a pushed item's status, since its draft may have been published or deleted.
+  const stateLabel = state === 'pushed' ? undefined : t(`items:states.${state}`);
 
   return (
     <ScreenHeader
       title={item.title.trim() || t('items:untitled')}
-      subtitle={isAwaitingPush(item) ? saveStatus : t(`items:states.${state}`)}
+      subtitle={isAwaitingPush(item) ? saveStatus : stateLabel}
     >
       {isItemGenerated(item) && (
         <IconButton icon="share-outline" label={t('export.title')} onPress={() => setIsExporting(true)} />

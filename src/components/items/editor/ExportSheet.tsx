@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useItemAction } from '../../../hooks/items/useItemAction';
+import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
 import type { Item, Photo } from '../../../services/api/types';
@@ -25,7 +25,7 @@ const THUMBNAIL_SIZE = 72;
 
 function CopyRow({ label, text }: { label: string; text: string }): ReactElement {
   const { t } = useTranslation('editor');
-  const copy = useItemAction(async () => {
+  const copy = useAction(async () => {
     await setStringAsync(text);
     showToast(t('export.copied'));
   });
@@ -40,10 +40,8 @@ function PhotoExport({ photos }: { photos: Photo[] }): ReactElement {
   const { t } = useTranslation('editor');
   const { photoSharing, openSystemSettings } = useServices().device;
   const isOnline = useIsOnline();
-  const share = useItemAction((services, photo: Photo) =>
-    photoSharing.sharePhoto(getShownPhotoSource(services, photo)),
-  );
-  const save = useItemAction((services) =>
+  const share = useAction((services, photo: Photo) => photoSharing.sharePhoto(getShownPhotoSource(services, photo)));
+  const save = useAction((services) =>
     photoSharing.savePhotos(photos.map((photo) => getShownPhotoSource(services, photo))),
   );
 

@@ -1,47 +1,85 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { formatHashtags, MAX_HASHTAG_COUNT, parseHashtags } from '../../../domain/hashtags';
+import { MAX_HASHTAG_COUNT, MAX_HASHTAG_LENGTH, parseHashtags } from '../../../domain/hashtags';
 import { useRefusalMessage } from '../../../hooks/items/useRefusalMessage';
 import type { Item } from '../../../services/api/types';
 import { editItem } from '../../../store/items/editStore';
-import { defineStyles } from '../../../theme/defineStyles';
-import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
-import { TextField } from '../../TextField';
+import { spacing } from '../../../theme/tokens';
+import { Field } from '../../Field';
+import { InputBox } from '../../InputBox';
+import { Row } from '../../Layout';
+import { Tag } from '../../Tag';
 
-/** Edits the hashtags as one line of text, so that a half-typed one is stored like any other keystroke. */
+/** The text that is being typed, and the hashtags that the item had before it. */
+interface HashtagInput {
+  text: string;
+  earlierHashtags: string[];
+}
+
+function parseInput({ text, earlierHashtags }: HashtagInput): ReturnType<typeof parseHashtags> {
+  return parseHashtags([...earlierHashtags, text].join(' '));
+}
+
+/** Shows the hashtags as removable tags. A new one is stored with each keystroke, like any other text. */
 export function HashtagField({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('editor');
-  const styles = useStyles();
   const refusalMessage = useRefusalMessage(item.id, 'hashtags');
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const savedText = formatHashtags(item.hashtags);
-  const text =
-    typedText !== null && formatHashtags(parseHashtags(typedText).hashtags) === savedText ? typedText : savedText;
+  const [input, setInput] = useState<HashtagInput | null>(null);
+  const hasExcess = input !== null && parseInput(input).hasExcess;
 
-  function handleChange(newText: string): void {
-    setTypedText(newText);
-    editItem(item.id, { hashtags: parseHashtags(newText).hashtags });
+  function changeInput(newInput: HashtagInput): void {
+    setInput(newInput);
+    editItem(item.id, { hashtags: parseInput(newInput).hashtags });
+  }
+
+  function removeHashtag(removedHashtag: string): void {
+    setInput(null);
+    editItem(item.id, { hashtags: item.hashtags.filter((hashtag) => hashtag !== removedHashtag) });
   }
 
   return (
-    <TextField
-      label={t('listing.hashtags')}
-      value={text}
-      onChangeText={handleChange}
-      onBlur={() => setTypedText(null)}
-      multiline
-      submitBehavior="blurAndSubmit"
-      autoCapitalize="none"
-      autoCorrect={false}
-      error={
-        parseHashtags(text).hasExcess ? t('listing.tooManyHashtags', { count: MAX_HASHTAG_COUNT }) : refusalMessage
-      }
-      style={styles.input}
-    />
+    <Field
+      label={t('listing.hashtags', { count: item.hashtags.length, limit: MAX_HASHTAG_COUNT })}
+      error={hasExcess ? t('listing.tooManyHashtags', { count: MAX_HASHTAG_COUNT }) : refusalMessage}
+    >
+      <Row style={styles.tags}>
+        {item.hashtags.map((hashtag) => (
+          <Tag
+            key={hashtag}
+            action="remove"
+            label={`#${hashtag}`}
+            accessibilityLabel={t('listing.removeHashtag', { hashtag })}
+            onPress={() => removeHashtag(hashtag)}
+          />
+        ))}
+        {!input && item.hashtags.length < MAX_HASHTAG_COUNT && (
+          <Tag
+            action="add"
+            label={t('listing.addHashtag')}
+            onPress={() => setInput({ text: '', earlierHashtags: item.hashtags })}
+          />
+        )}
+      </Row>
+      {input && (
+        <InputBox
+          label={t('listing.newHashtag')}
+          placeholder={t('listing.newHashtag')}
+          value={input.text}
+          onChangeText={(text) => changeInput({ ...input, text })}
+          onBlur={() => setInput(null)}
+          maxLength={MAX_HASHTAG_LENGTH}
+          hasError={hasExcess}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      )}
+    </Field>
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
-  input: { minHeight: MIN_TOUCH_SIZE, color: colors.primary, fontWeight: '500' },
-}));
+// The negative margin offsets the touch targets' padding.
+const styles = StyleSheet.create({ tags: { flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs } });

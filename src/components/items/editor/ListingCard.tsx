@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useItemAction } from '../../../hooks/items/useItemAction';
 import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
 import { getLanguageChoices } from '../../../locales/languages';
@@ -21,8 +21,8 @@ import { SelectField } from './SelectField';
 function RegenerationButtons({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const isOnline = useIsOnline();
-  const regeneration = useItemAction((services) => rewriteText(services, item.id, 'regenerate'));
-  const undo = useItemAction((services) => rewriteText(services, item.id, 'regenerate/undo'));
+  const regeneration = useAction((services) => rewriteText(services, item.id, 'regenerate'));
+  const undo = useAction((services) => rewriteText(services, item.id, 'regenerate/undo'));
   const isDisabled = !isOnline || regeneration.isPending || undo.isPending;
 
   return (

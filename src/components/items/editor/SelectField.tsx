@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { defineStyles } from '../../../theme/defineStyles';
@@ -17,7 +17,6 @@ interface Props<Value extends string> extends ChoiceProps<Value> {
   /** Adds a choice that empties the field. */
   onClear?: () => void;
   hint?: string;
-  renderIcon?: (value: Value) => ReactNode;
 }
 
 /** A form field that shows its value, and opens a sheet to change it. */
@@ -28,17 +27,17 @@ export function SelectField<Value extends string>({
   onChange,
   onClear,
   hint,
-  renderIcon,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = choices.find((choice) => choice.value === value)?.label ?? t('notSet');
+  const selectedChoice = choices.find((choice) => choice.value === value);
+  const valueLabel = selectedChoice?.label ?? t('notSet');
 
   return (
     <Field label={label} hint={hint}>
       <Touchable aria-label={`${label}, ${valueLabel}`} onPress={() => setIsOpen(true)} style={styles.box}>
-        {value !== null && renderIcon?.(value)}
+        {selectedChoice?.icon}
         <Column fill>
           <AppText color={value === null ? 'secondaryText' : 'text'} numberOfLines={1}>
             {valueLabel}
@@ -53,7 +52,6 @@ export function SelectField<Value extends string>({
         choices={onClear ? [...choices, { value: NO_VALUE, label: t('notSet') }] : choices}
         value={value ?? NO_VALUE}
         onChange={(choice) => (choice === NO_VALUE ? onClear?.() : onChange(choice))}
-        renderIcon={(choice) => choice !== NO_VALUE && renderIcon?.(choice)}
       />
     </Field>
   );

@@ -48,7 +48,7 @@ export function BeforeAfter({ photoId }: { photoId: string }): ReactElement {
             </Animated.View>
             <Animated.View testID="before-after-divider" style={[styles.divider, dividerStyle]}>
               <View style={styles.handle}>
-                <Icon name="code" size={18} color="text" />
+                <Icon name="code" size={18} color="viewer" />
               </View>
             </Animated.View>
           </View>
@@ -71,7 +71,7 @@ const useStyles = defineStyles(({ colors, radii, shadows }) => ({
     width: 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.card,
+    backgroundColor: colors.onScrim,
   },
   handle: {
     width: HANDLE_SIZE,
@@ -79,7 +79,7 @@ const useStyles = defineStyles(({ colors, radii, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
-    backgroundColor: colors.card,
+    backgroundColor: colors.onScrim,
     ...shadows.medium,
   },
 }));

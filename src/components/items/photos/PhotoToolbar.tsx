@@ -9,7 +9,7 @@ import { ConfirmDialog } from '../../ConfirmDialog';
 import { IconButton } from '../../IconButton';
 import { Column, Row } from '../../Layout';
 
-/** Reorders or removes the selected photo. */
+/** Reorders or removes the selected photo of an item that has several. */
 export function PhotoToolbar({ item, photo }: { item: Item; photo: Photo }): ReactElement {
   const { t } = useTranslation('editor');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -58,7 +58,6 @@ export function PhotoToolbar({ item, photo }: { item: Item; photo: Photo }): Rea
         color="danger"
         label={t('photos.remove')}
         onPress={() => setIsConfirming(true)}
-        disabled={total === 1}
       />
       <ConfirmDialog
         isOpen={isConfirming}

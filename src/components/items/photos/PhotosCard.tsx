@@ -60,7 +60,7 @@ export function PhotosCard({ item }: { item: Item }): ReactElement | null {
         />
       </Row>
       <QueuedPhotos item={item} />
-      {isEditable && <PhotoToolbar item={item} photo={photo} />}
+      {isEditable && photos.length > 1 && <PhotoToolbar item={item} photo={photo} />}
       {isAwaitingPush(item) && (
         <>
           <Divider />

@@ -1,45 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftPage, useDraftStatus } from '../../../hooks/items/useDraft';
-import { useItemAction } from '../../../hooks/items/useItemAction';
+import { useDraftPage } from '../../../hooks/items/useDraft';
+import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
-import type { Item, Schemas } from '../../../services/api/types';
-import { reopenItem } from '../../../store/items/itemActions';
+import type { Schemas } from '../../../services/api/types';
 import { reportPush } from '../../../store/items/pushReports';
 import { Button } from '../../Button';
 import { Row } from '../../Layout';
-
-/** Opens a pushed item's draft, or reopens the item if the draft is gone. */
-export function DraftButton({ item }: { item: Item }): ReactElement {
-  const { t } = useTranslation('editor');
-  const marketplace = useServices().config.marketplace.name;
-  const isOnline = useIsOnline();
-  const status = useDraftStatus(item.marketplaceDraftId);
-  const openDraftPage = useDraftPage();
-  const reopening = useItemAction((services) => reopenItem(services, item.id));
-
-  if (status === 'deleted') {
-    return (
-      <Button
-        icon="refresh"
-        label={t('reopening.action')}
-        onPress={reopening.mutate}
-        isBusy={reopening.isPending}
-        disabled={!isOnline}
-      />
-    );
-  }
-  return (
-    <Button
-      icon="open-outline"
-      label={t('draft.open', { marketplace })}
-      onPress={() => openDraftPage(item.marketplaceDraftId, status)}
-      disabled={!isOnline}
-    />
-  );
-}
 
 /** Ends a push with the seller's answer, where the app cannot find out whether it saved a draft. */
 export function PushConfirmationButtons({ itemId, pushId }: { itemId: string; pushId: string }): ReactElement {
@@ -47,7 +16,7 @@ export function PushConfirmationButtons({ itemId, pushId }: { itemId: string; pu
   const marketplace = useServices().config.marketplace.name;
   const isOnline = useIsOnline();
   const openDraftPage = useDraftPage();
-  const report = useItemAction((services, outcome: Schemas['PushOutcome']) =>
+  const report = useAction((services, outcome: Schemas['PushOutcome']) =>
     reportPush(services, itemId, { pushId, outcome }),
   );
   const isDisabled = !isOnline || report.isPending;

@@ -1,30 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { isGenerationQuotaError } from '../../services/api/errors';
-import type { Services } from '../../services/services';
 import { getPlansReason } from '../../store/batches/plansReason';
 import { retryGeneration } from '../../store/items/itemActions';
-import { useErrorToast } from '../useErrorMessage';
+import { useAction } from '../useAction';
 import { useQuota } from '../useQuota';
-import { useServices } from '../useServices';
-
-/** Runs an action on request, and shows its failure in a toast. */
-export function useItemAction<Variables = void, Result = void>(
-  runAction: (services: Services, variables: Variables) => Promise<Result>,
-): UseMutationResult<Result, Error, Variables> {
-  const services = useServices();
-  return useMutation<Result, Error, Variables>({
-    mutationFn: (variables) => runAction(services, variables),
-    onError: useErrorToast(),
-  });
-}
 
 export function useGenerationRetry(itemId: string): UseMutationResult<void, Error, void> {
   const navigation = useNavigation();
   const { refetch: refetchQuota } = useQuota();
 
-  return useItemAction(async (services) => {
+  return useAction(async (services) => {
     try {
       await retryGeneration(services, itemId);
     } catch (error) {

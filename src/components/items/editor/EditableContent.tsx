@@ -8,12 +8,10 @@ import { Notice } from '../../Notice';
 import { ScreenScrollView } from '../../ScreenScrollView';
 import { PhotosCard } from '../photos/PhotosCard';
 import { ConditionCard } from './ConditionCard';
-import { DeletionCard, ReopeningCard } from './ConfirmedActionCards';
+import { DeletionCard } from './DeletionCard';
 import { DetailsCard } from './DetailsCard';
-import { DraftCard } from './DraftCard';
 import { FormCard } from './FormCard';
 import { ListingCard } from './ListingCard';
-import { ListingSummaryCard } from './ListingSummaryCard';
 import { PriceFields } from './PriceFields';
 
 export function EditableContent({ view: { item, unsentEdits } }: { view: ItemView }): ReactElement {
@@ -39,18 +37,6 @@ export function EditableContent({ view: { item, unsentEdits } }: { view: ItemVie
         </>
       )}
       <DeletionCard item={item} />
-    </ScreenScrollView>
-  );
-}
-
-export function ReadOnlyContent({ view }: { view: ItemView }): ReactElement {
-  const { item, state } = view;
-  return (
-    <ScreenScrollView>
-      {state === 'pushed' && <DraftCard view={view} />}
-      <PhotosCard item={item} />
-      <ListingSummaryCard item={item} />
-      {state === 'pushed' && <ReopeningCard item={item} />}
     </ScreenScrollView>
   );
 }

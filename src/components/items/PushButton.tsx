@@ -1,31 +1,12 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemView } from '../../hooks/items/useItem';
-import { useGenerationRetry } from '../../hooks/items/useItemAction';
 import { usePush } from '../../hooks/items/usePush';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isPushable } from '../../store/items/itemState';
 import { pushItem } from '../../store/items/pushItem';
-import { Button } from '../Button';
-
-type ButtonAppearance = Pick<ComponentProps<typeof Button>, 'variant' | 'size' | 'fill'>;
-
-export function GenerationRetryButton({ itemId, ...appearance }: ButtonAppearance & { itemId: string }): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const retry = useGenerationRetry(itemId);
-  return (
-    <Button
-      icon="refresh"
-      label={t('retry')}
-      onPress={retry.mutate}
-      isBusy={retry.isPending}
-      disabled={!isOnline}
-      {...appearance}
-    />
-  );
-}
+import { Button, type ButtonAppearance } from '../Button';
 
 export function PushButton({
   view: { item, state },
