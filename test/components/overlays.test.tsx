@@ -5,6 +5,7 @@ import { Button } from '../../src/components/Button';
 import { ConfirmedActionRow } from '../../src/components/ConfirmedActionRow';
 import { Sheet } from '../../src/components/Sheet';
 import { SheetTextInput } from '../../src/components/SheetTextInput';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 import { createTestServices } from '../support/testServices';
 
@@ -25,7 +26,7 @@ function DialogScreen() {
 test('a sheet does not cover a screen that opens above its own', async () => {
   await renderScreen(SheetScreen, (await createTestServices()).services);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Connect' }));
+  await pressButton('Connect');
 
   expect(screen.queryByText('Price', { includeHiddenElements: true })).toBeNull();
 });
@@ -48,8 +49,8 @@ test("a sheet's input shows a new value", () => {
 
 test("Android's back button leaves a dialog open while its action runs", async () => {
   await renderScreen(DialogScreen, (await createTestServices()).services);
-  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes' }));
+  await pressButton('Delete');
+  await pressButton('Yes');
   await screen.findByRole('button', { busy: true });
 
   fireEvent(screen.getByText('Delete it?'), 'requestClose');

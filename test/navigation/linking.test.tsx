@@ -4,9 +4,10 @@ import { Linking, Text } from 'react-native';
 
 import { AppProviders } from '../../src/AppProviders';
 import type { RootRoutes, ScreenProps } from '../../src/navigation/routes';
+import { installFakeTimers } from '../support/interactions';
 import { createTestServices } from '../support/testServices';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+installFakeTimers();
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { useEffect, type ComponentType } from 'react';
@@ -6,7 +7,6 @@ import { Text } from 'react-native';
 import { AppProviders } from '../../src/AppProviders';
 import type { RootRoutes } from '../../src/navigation/routes';
 import type { Services } from '../../src/services/services';
-import { useNavigation, useRoute, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 
 const Stack = createNativeStackNavigator();
 

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { PlansScreen } from '../../../src/screens/account/PlansScreen';
 import { FREE_ENTITLEMENT } from '../../support/fakeServer';
+import { pressButton, pressRadio } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { createTestServices } from '../../support/testServices';
 
@@ -36,7 +37,7 @@ test('says why it opened', async () => {
 test('shows the yearly saving', async () => {
   await renderPlans();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Yearly' }));
+  await pressRadio('Yearly');
 
   expect(screen.getByText('Save €19.89')).toBeVisible();
 });
@@ -45,7 +46,7 @@ test('starts the trial of the chosen plan', async () => {
   const { server } = await renderPlans();
 
   await userEvent.press(screen.getByText('Starter'));
-  await userEvent.press(screen.getByRole('button', { name: 'Start free Starter trial' }));
+  await pressButton('Start free Starter trial');
 
   await screen.findByText('Previous screen');
   expect(server.getRequestBodies('POST /trial')).toEqual([{ plan: 'starter', period: 'month' }]);
@@ -55,7 +56,7 @@ test("sends the storefront's receipt once the trial is used", async () => {
   const { server, storefront } = await renderPlans({ isTrialAvailable: false });
   storefront.buyPlan.mockResolvedValue('receipt-1');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Subscribe to Pro' }));
+  await pressButton('Subscribe to Pro');
 
   await waitFor(() => expect(server.getRequestBodies('POST /purchases')).toEqual([{ receipt: 'receipt-1' }]));
 });
@@ -64,7 +65,7 @@ test('returns to the interrupted step after a restore', async () => {
   const { storefront } = await renderPlans();
   storefront.findLatestReceipt.mockResolvedValue('receipt-1');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Restore purchases' }));
+  await pressButton('Restore purchases');
 
   expect(await screen.findByText('Previous screen')).toBeVisible();
 });
@@ -73,7 +74,7 @@ test('says when there is nothing to restore', async () => {
   const { storefront } = await renderPlans();
   storefront.findLatestReceipt.mockResolvedValue(null);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Restore purchases' }));
+  await pressButton('Restore purchases');
 
   expect(await screen.findByText('We found no purchase to restore.')).toBeOnTheScreen();
 });

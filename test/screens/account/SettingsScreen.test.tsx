@@ -5,6 +5,7 @@ import { queryKeys } from '../../../src/services/api/queryKeys';
 import { setInterfaceLanguage } from '../../../src/store/displaySettingsStore';
 import { loadStoredState } from '../../../src/store/startup';
 import { ACCOUNT, failNetwork } from '../../support/fakeServer';
+import { pressButton, pressRadio } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { createTestServices } from '../../support/testServices';
 
@@ -19,7 +20,7 @@ async function renderSettings() {
 
 async function chooseOption(setting: string, option: string) {
   await userEvent.press(screen.getByText(setting));
-  await userEvent.press(screen.getByRole('radio', { name: option }));
+  await pressRadio(option);
 }
 
 afterEach(() => act(() => setInterfaceLanguage('en')));
@@ -64,7 +65,7 @@ test('shows why a deletion failed', async () => {
   server.setHandler('DELETE /account', failNetwork);
 
   await userEvent.press(screen.getByText('Delete account'));
-  await userEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+  await pressButton('Delete for good');
 
   expect(await screen.findByText(/can't be reached/)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { GroupingScreen } from '../../../src/screens/home/GroupingScreen';
 import type { Batch, Item, Quota } from '../../../src/services/api/types';
 import { createErrorResponse, failNetwork, FREE_QUOTA } from '../../support/fakeServer';
+import { pressRadio } from '../../support/interactions';
 import { createBatch, createItem, createPhoto } from '../../support/items';
 import { renderScreen } from '../../support/renderScreen';
 import { createTestServices } from '../../support/testServices';
@@ -132,8 +133,8 @@ test("pages through a group's photos full screen", async () => {
 
 test('generates with the condition and department that were chosen last time', async () => {
   await renderGrouping();
-  await userEvent.press(screen.getByRole('radio', { name: 'Good' }));
-  await userEvent.press(screen.getByRole('radio', { name: 'Men' }));
+  await pressRadio('Good');
+  await pressRadio('Men');
   screen.unmount();
   const server = await renderGrouping();
 

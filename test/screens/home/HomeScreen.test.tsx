@@ -1,18 +1,18 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Upload } from '../../../src/domain/uploads';
 import { HomeScreen } from '../../../src/screens/home/HomeScreen';
 import type { BatchSummary } from '../../../src/services/api/types';
 import { expireMarketplaceLink } from '../../../src/store/marketplaceLinkStore';
 import { failNetwork } from '../../support/fakeServer';
+import { installFakeTimers, pressButton } from '../../support/interactions';
 import { createBatch, createItem } from '../../support/items';
 import { createPhotoServices, showUploads } from '../../support/photoServices';
 import { renderScreen } from '../../support/renderScreen';
 import { createUpload } from '../../support/uploads';
 
-// FlashList updates its state on a timer, which must fire inside act().
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+installFakeTimers();
 
 const READY_BATCH = createBatch([createItem()]);
 
@@ -31,10 +31,6 @@ async function renderHome(listBatches: (body: never, url: URL) => unknown, uploa
 async function renderOfflineWithLocalBatch() {
   onlineManager.setOnline(false);
   await renderHome(failNetwork, [createUpload('queued')]);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('explains the steps to a seller without a batch', async () => {

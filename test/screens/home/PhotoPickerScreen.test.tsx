@@ -1,17 +1,17 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Upload } from '../../../src/domain/uploads';
 import { useUploadQueue } from '../../../src/hooks/batches/useUploadQueue';
 import type { ScreenProps } from '../../../src/navigation/routes';
 import { PhotoPickerScreen } from '../../../src/screens/home/PhotoPickerScreen';
+import { installFakeTimers, pressButton } from '../../support/interactions';
 import { createBatch, createPhoto } from '../../support/items';
 import { createPhotoServices, showUploads } from '../../support/photoServices';
 import { renderScreen } from '../../support/renderScreen';
 import { createPickedPhotos, createUpload } from '../../support/uploads';
 
-// FlashList updates its state on a timer, which must fire inside act().
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+installFakeTimers();
 
 const UPLOADED = createUpload('uploaded', { id: 'photo-1' });
 const FAILED = createUpload('failed', { id: 'photo-2' });
@@ -29,10 +29,6 @@ async function renderPicker(uploads: Upload[] = []) {
   await renderScreen(PickerWithQueue, services, { batchId: 'batch-1' });
   await showUploads(uploads);
   return testServices;
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('shows the allowance before any photo is picked', async () => {

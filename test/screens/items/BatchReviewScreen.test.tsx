@@ -10,10 +10,10 @@ import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import type { PushResult } from '../../../src/services/marketplace/types';
 import type { Services } from '../../../src/services/services';
 import { createErrorResponse, FREE_QUOTA } from '../../support/fakeServer';
+import { installFakeTimers, pressButton } from '../../support/interactions';
 import { createItemServices, createPushDraft, REFUSAL } from '../../support/itemRoutes';
 import { createBatch, createItem } from '../../support/items';
 import { renderScreen } from '../../support/renderScreen';
-import { installFakeTimers, pressButton } from './support';
 
 jest.mock('../../../src/services/api/events', () => ({ subscribeToEvents: jest.fn(() => jest.fn()) }));
 // Records which rows render.

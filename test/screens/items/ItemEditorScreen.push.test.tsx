@@ -1,10 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../support/fakeServer';
+import { pressButton, typeText } from '../../support/interactions';
 import { createItemServices, createPushDraft, REFUSAL } from '../../support/itemRoutes';
 import { createItem, createPush } from '../../support/items';
-import { openEditor, pressButton, renderEditor } from './support';
+import { openEditor, renderEditor } from './support';
 
 const PUSHED = { status: 'pushed', marketplaceDraftId: 'draft-1' } as const;
 
@@ -29,7 +30,7 @@ test('cannot push offline', async () => {
 test('cannot push a title that the marketplace would refuse', async () => {
   await openEditor();
 
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Blue jeans!!!');
+  typeText('Title', 'Blue jeans!!!');
 
   expect(screen.getByText('Loopstall refuses three symbols in a row.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save as draft' })).toBeDisabled();

@@ -1,12 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { Schemas } from '../../../src/services/api/types';
 import { createErrorResponse } from '../../support/fakeServer';
+import { pressButton, pressRadio, typeText } from '../../support/interactions';
 import { createFieldRefusal } from '../../support/itemRoutes';
 import { createPhoto } from '../../support/items';
-import { openEditor, pressButton, pressRadio } from './support';
+import { openEditor } from './support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -17,10 +18,6 @@ const READING: Schemas['LabelReading'] = {
   photoId: 'photo-2',
   region: { left: 0.2, top: 0.2, width: 0.5, height: 0.1 },
 };
-
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 async function waitUntilSaved() {
   await screen.findByText('All changes saved');

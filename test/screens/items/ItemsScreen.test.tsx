@@ -1,15 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ItemsScreen } from '../../../src/screens/items/ItemsScreen';
 import { queryKeys } from '../../../src/services/api/queryKeys';
 import type { Services } from '../../../src/services/services';
 import { editItem } from '../../../src/store/items/editStore';
 import { fetchEditableItems } from '../../../src/store/items/itemLists';
+import { installFakeTimers, pressButton, pressRadio, typeText } from '../../support/interactions';
 import { createItemServices } from '../../support/itemRoutes';
 import { createItem } from '../../support/items';
 import { renderScreen } from '../../support/renderScreen';
-import { installFakeTimers, pressButton, pressRadio } from './support';
 
 const JEANS = createItem();
 const DRESS = createItem({ id: 'item-2', title: 'Robe d’été', status: 'pushed' });
@@ -50,7 +50,7 @@ test('asks the server for the search and the status', async () => {
     nextCursor: null,
   }));
 
-  fireEvent.changeText(screen.getByLabelText('Search your items'), ' robe ');
+  typeText('Search your items', ' robe ');
   await pressRadio('Drafts');
 
   expect(await screen.findByText('No matching items')).toBeVisible();
@@ -71,7 +71,7 @@ test('searches the items on the phone when offline', async () => {
   await openItems();
   act(() => onlineManager.setOnline(false));
 
-  fireEvent.changeText(screen.getByLabelText('Search your items'), 'ETE');
+  typeText('Search your items', 'ETE');
 
   await waitFor(() => expect(screen.queryByText(JEANS.title)).toBeNull());
   expect(screen.getByText(DRESS.title)).toBeVisible();

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useItemSync } from '../../../src/hooks/items/useItemSync';
 import type { ScreenProps } from '../../../src/navigation/routes';
@@ -23,17 +23,4 @@ export async function openEditor(fields: Partial<Item> = {}) {
   const context = await createItemServices([createItem(fields)]);
   await renderEditor(context.services);
   return context;
-}
-
-/** FlashList and the search debounce render from timers. Fake ones fire only while the test waits. */
-export function installFakeTimers() {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function pressRadio(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
