@@ -1,6 +1,7 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { removeControlCharacters } from '../domain/typedText';
 import { defineStyles } from '../theme/defineStyles';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
@@ -22,6 +23,7 @@ export function InputBox({
   prefix,
   suffix,
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -38,6 +40,7 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
+        onChangeText={(text) => onChangeText?.(removeControlCharacters(text))}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -56,10 +56,19 @@ describe('edits', () => {
     expect(screen.getByLabelText('Brand')).toHaveProp('value', 'Pepe ');
   });
 
+  test('drops pasted control characters, and keeps all other text', async () => {
+    const { getItem } = await openEditor();
+
+    typeText('Your note', '<b>Like\0 new</b> 👩‍🎤\r\nمرحبا 12,50');
+
+    await waitUntilSaved();
+    expect(getItem().sellerNote).toBe('<b>Like new</b> 👩‍🎤\nمرحبا 12,50');
+  });
+
   test('discarding a refused edit restores the saved value', async () => {
     const { server } = await openEditor();
     server.setHandler('PATCH /items/item-1', () => createFieldRefusal('brand'));
-    typeText('Brand', 'Lee\0');
+    typeText('Brand', 'Lee');
 
     await pressButton('Discard that change');
 
