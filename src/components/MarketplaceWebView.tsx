@@ -1,9 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { useBackHandler } from '../hooks/useBackHandler';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../hooks/useServices';
+import type { WebPageHandle } from '../services/device/WebPage';
 import { MarketplaceError } from '../services/marketplace/errors';
 import { defineStyles } from '../theme/defineStyles';
 import { LoadingState } from './LoadingState';
@@ -22,8 +25,14 @@ export function MarketplaceWebView({ url, onNavigate }: Props): ReactElement {
   const { WebPage } = useServices().device;
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const navigation = useNavigation();
+  const pageRef = useRef<WebPageHandle>(null);
   const [hasLoaded, setHasLoaded] = useState(false);
   const [error, setError] = useState<Error | null>(null);
+
+  useBackHandler(useIsFocused(), () => {
+    if (!pageRef.current?.goBack()) navigation.goBack();
+  });
 
   function handleNavigation(): void {
     setHasLoaded(true);
@@ -40,6 +49,7 @@ export function MarketplaceWebView({ url, onNavigate }: Props): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <WebPage
+        ref={pageRef}
         url={url}
         onNavigate={handleNavigation}
         onError={() => setError(new MarketplaceError('network', `Cannot load ${url}`))}

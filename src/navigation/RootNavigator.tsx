@@ -20,11 +20,14 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+/** By default, iOS 26 goes back on a swipe anywhere, which would compete with a drag of the studio's divider. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const isSignedIn = useSessionStore((state) => state.session !== null);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {isSignedIn ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 /** FlashList and debounced inputs render from timers. Fake ones fire only while the test waits, inside act(). */
 export function installFakeTimers() {
@@ -15,4 +16,18 @@ export async function pressRadio(name: string | RegExp) {
 
 export function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Call it before rendering. The returned function presses Android's back button. */
+export function installBackButton() {
+  const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  // The newest listener that returns true consumes the press.
+  return () =>
+    act(() => {
+      [...listeners].reverse().some((listener) => listener({} as never));
+    });
 }

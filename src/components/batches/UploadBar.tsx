@@ -9,6 +9,7 @@ import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { OfflineNotice } from '../OfflineNotice';
 import { ProgressBar } from '../ProgressBar';
+import { WakeLock } from '../WakeLock';
 
 interface Props {
   uploads: Upload[];
@@ -33,6 +34,7 @@ export function UploadBar({ uploads, isSubmitting, onSubmit }: Props): ReactElem
 
   return (
     <BottomBar>
+      {isOnline && hasPendingUploads && <WakeLock />}
       <OfflineNotice message={t('picker.offline')} />
       {isOnline && usableCount > 0 && (
         <>

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,16 +22,16 @@ import { Button } from '../Button';
 import { Column, Row } from '../Layout';
 import { OfflineNotice } from '../OfflineNotice';
 import { ProgressBar } from '../ProgressBar';
+import { WakeLock } from '../WakeLock';
 import { ShopGate } from './ShopGate';
 
 function BatchPushProgress({ batchId, batchPush }: { batchId: string; batchPush: BatchPush }): ReactElement {
   const { t } = useTranslation('items');
-  // A locked screen would suspend the app in the middle of the run.
-  useKeepAwake(batchId, { suppressDeactivateWarnings: true });
   const { itemIndex, itemCount, isStopping } = batchPush;
   const label = t('push.batchProgress', { number: itemIndex + 1, total: itemCount });
   return (
     <Row gap="lg">
+      <WakeLock />
       <Column fill gap="sm">
         <AppText variant="bodyStrong" aria-live="polite">
           {label}

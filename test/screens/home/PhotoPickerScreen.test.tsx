@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import type { Upload } from '../../../src/domain/uploads';
 import { useUploadQueue } from '../../../src/hooks/batches/useUploadQueue';
@@ -11,6 +12,7 @@ import { createPhotoServices, showUploads } from '../../support/photoServices';
 import { renderScreen } from '../../support/renderScreen';
 import { createPickedPhotos, createUpload } from '../../support/uploads';
 
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 installFakeTimers();
 
 const UPLOADED = createUpload('uploaded', { id: 'photo-1' });
@@ -89,6 +91,14 @@ test('takes photos offline, but does not group them', async () => {
 
   expect(await screen.findByLabelText('Photo 1: Waiting')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Generate grouping' })).toBeDisabled();
+});
+
+test('keeps the screen on while a photo uploads', async () => {
+  jest.mocked(useKeepAwake).mockClear();
+
+  await renderPicker([createUpload('uploading')]);
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test('gives the reason for a refused photo, and lets the rest go on', async () => {
