@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles } from '../theme/defineStyles';
-import { useTheme, type Tone } from '../theme/theme';
+import { getTint, useTheme, type Tone } from '../theme/theme';
 
 interface Props {
   label: string;
   value: number;
   max: number;
-  tone?: Tone;
+  /** `onPrimary` is for a bar on a `HeroCard`. */
+  tone?: Tone | 'onPrimary';
 }
 
 export function ProgressBar({ label, value, max, tone = 'primary' }: Props): ReactElement {
@@ -24,7 +25,7 @@ export function ProgressBar({ label, value, max, tone = 'primary' }: Props): Rea
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, tone === 'onPrimary' && styles.heroTrack]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>
@@ -33,5 +34,6 @@ export function ProgressBar({ label, value, max, tone = 'primary' }: Props): Rea
 
 const useStyles = defineStyles(({ colors, radii }) => ({
   track: { height: 6, borderRadius: radii.full, backgroundColor: colors.mutedFill, overflow: 'hidden' },
+  heroTrack: { backgroundColor: getTint(colors.onPrimary) },
   fill: { height: '100%', borderRadius: radii.full },
 }));

@@ -6,7 +6,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ConfirmedActionRow } from '../ConfirmedActionRow';
-import { Column } from '../Layout';
 
 export function PairedBrowsersCard(): ReactElement | null {
   const { t } = useTranslation('account');
@@ -17,14 +16,9 @@ export function PairedBrowsersCard(): ReactElement | null {
 
   return (
     <Card>
-      <Column>
-        <AppText variant="section" role="heading">
-          {t('pairing.browsers')}
-        </AppText>
-        <AppText variant="small" color="secondaryText">
-          {t('pairing.revoke')}
-        </AppText>
-      </Column>
+      <AppText variant="section" role="heading">
+        {t('pairing.browsers')}
+      </AppText>
       {extensions.map(({ id, name, lastUsedAt }) => (
         <ConfirmedActionRow
           key={id}
@@ -37,7 +31,11 @@ export function PairedBrowsersCard(): ReactElement | null {
             confirmLabel: t('pairing.revokeConfirm'),
           }}
           runAction={() => revokeExtension(id)}
-        />
+        >
+          <AppText variant="smallStrong" color="danger">
+            {t('pairing.revokeConfirm')}
+          </AppText>
+        </ConfirmedActionRow>
       ))}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -12,8 +12,10 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { HeroCard } from '../HeroCard';
 import { Row } from '../Layout';
+import { ProgressBar } from '../ProgressBar';
 
 const EMPTY_CODE = '······';
+const CODE_LIFETIME_SECONDS = 10 * 60;
 
 interface Props {
   pairingCode: Schemas['PairingCode'] | undefined;
@@ -47,6 +49,14 @@ export function PairingCodeCard({ pairingCode, onRenew }: Props): ReactElement {
         <AppText testID="pairing-code" variant="display" color="onPrimary" selectable style={styles.code}>
           {validCode ?? EMPTY_CODE}
         </AppText>
+        <View aria-hidden style={styles.countdownBar}>
+          <ProgressBar
+            label={validity}
+            value={Math.max(0, remainingSeconds)}
+            max={CODE_LIFETIME_SECONDS}
+            tone="onPrimary"
+          />
+        </View>
         <AppText variant="small" color="onPrimary" style={styles.validity}>
           {pairingCode ? validity : ' '}
         </AppText>
@@ -76,5 +86,6 @@ export function PairingCodeCard({ pairingCode, onRenew }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: spacing.xxl },
   code: { letterSpacing: spacing.sm, paddingLeft: spacing.sm },
+  countdownBar: { width: '60%' },
   validity: { fontVariant: ['tabular-nums'] },
 });

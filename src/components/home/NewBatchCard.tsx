@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { defineStyles } from '../../theme/defineStyles';
 import { AppText } from '../AppText';
 import { HeroCard } from '../HeroCard';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
+import { PhotoStackIllustration } from '../PhotoStackIllustration';
 import { Touchable } from '../Touchable';
 
 export function NewBatchCard(): ReactElement {
@@ -29,20 +29,13 @@ export function NewBatchCard(): ReactElement {
             </AppText>
           </Row>
         </Column>
-        <View style={styles.illustration}>
-          <View style={[styles.print, styles.backPrint]}>
-            <Icon name="pricetag-outline" size={24} color="text" />
-          </View>
-          <View style={[styles.print, styles.frontPrint]}>
-            <Icon name="shirt" size={36} />
-          </View>
-        </View>
+        <PhotoStackIllustration />
       </HeroCard>
     </Touchable>
   );
 }
 
-const useStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = defineStyles(({ colors, radii, spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   action: {
     alignSelf: 'flex-start',
@@ -53,26 +46,4 @@ const useStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.card,
   },
   actionText: { flexShrink: 1 },
-  illustration: { width: 96, height: 112 },
-  print: {
-    position: 'absolute',
-    width: 62,
-    height: 78,
-    borderRadius: radii.thumbnail,
-    ...shadows.medium,
-  },
-  backPrint: {
-    right: 0,
-    alignItems: 'flex-end',
-    padding: spacing.sm,
-    backgroundColor: colors.accent,
-    transform: [{ rotate: '10deg' }],
-  },
-  frontPrint: {
-    bottom: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.card,
-    transform: [{ rotate: '-8deg' }],
-  },
 }));

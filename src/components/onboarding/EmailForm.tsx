@@ -11,13 +11,14 @@ const emailSchema = z
   .pipe(z.email({ pattern: z.regexes.unicodeEmail }));
 
 interface Props {
+  initialEmail?: string;
   isSending: boolean;
   onSubmit: (email: string) => void;
 }
 
-export function EmailForm({ isSending, onSubmit }: Props): ReactElement {
+export function EmailForm({ initialEmail = '', isSending, onSubmit }: Props): ReactElement {
   const { t } = useTranslation('onboarding');
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialEmail);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const email = emailSchema.safeParse(text).data;
 

@@ -7,6 +7,7 @@ import { defineStyles } from '../../theme/defineStyles';
 import { AppText } from '../AppText';
 import { HeroCard } from '../HeroCard';
 import { Column, Row } from '../Layout';
+import { WelcomeIllustration } from './WelcomeIllustration';
 
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation('onboarding');
@@ -19,6 +20,7 @@ export function WelcomeHero(): ReactElement {
           Hemlist
         </AppText>
       </Row>
+      <WelcomeIllustration />
       <Column gap="xs">
         <AppText variant="display" color="onPrimary" role="heading">
           {t('welcome.headline')}
@@ -29,7 +31,7 @@ export function WelcomeHero(): ReactElement {
   );
 }
 
-const useStyles = defineStyles(({ radii, spacing }) => ({
-  hero: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xl },
+const useStyles = defineStyles(({ radii }) => ({
+  hero: { flexGrow: 1, gap: 0 },
   logo: { width: 40, height: 40, borderRadius: radii.thumbnail },
 }));

@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { AppleSignInButton } from '../../components/onboarding/AppleSignInButton';
 import { BenefitsCard } from '../../components/onboarding/BenefitsCard';
 import { EmailForm } from '../../components/onboarding/EmailForm';
@@ -17,6 +18,7 @@ import { WelcomeHero } from '../../components/onboarding/WelcomeHero';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useSignIn, useSignInLinkRequest } from '../../hooks/onboarding/useSignIn';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../store/toastStore';
 
@@ -34,6 +36,8 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
     // A sign-in clears the previous account's query cache, which a running restore would fill again.
     if (token && !isRestoringCache) startSignIn({ type: 'link', token });
   }, [token, isRestoringCache, startSignIn]);
+
+  useBackHandler(linkRecipient !== null, () => setLinkRecipient(null));
 
   function sendLink(email: string): void {
     signIn.reset();
@@ -76,8 +80,8 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
               <WelcomeHero />
               <BenefitsCard />
               <Card>
-                {linkRequestError}
-                <EmailForm isSending={linkRequest.isPending} onSubmit={sendLink} />
+                {linkRequestError || <OfflineNotice />}
+                <EmailForm initialEmail={linkRequest.variables} isSending={linkRequest.isPending} onSubmit={sendLink} />
                 <AppleSignInButton onPress={() => startSignIn({ type: 'apple' })} />
               </Card>
               <AppText variant="caption" color="secondaryText" align="center">

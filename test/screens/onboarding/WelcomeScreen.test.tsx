@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { WelcomeScreen } from '../../../src/screens/onboarding/WelcomeScreen';
 import { useSessionStore } from '../../../src/store/sessionStore';
 import { ACCOUNT, createErrorResponse, failNetwork } from '../../support/fakeServer';
+import { installBackButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { createTestServices } from '../../support/testServices';
 
@@ -34,6 +35,18 @@ test('sends a link to the trimmed address', async () => {
 
   await screen.findByText('Check your inbox');
   expect(server.getRequestBodies('POST /auth/magic')).toEqual([{ email: 'seller@example.com', language: 'en' }]);
+});
+
+test("Android's back button returns to the form, with the address to correct", async () => {
+  const pressBackButton = installBackButton();
+  const { services } = await createSignedOutServices();
+  await renderScreen(WelcomeScreen, services);
+  await submitEmail('seller@exmaple.com');
+  await screen.findByText('Check your inbox');
+
+  pressBackButton();
+
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('seller@exmaple.com');
 });
 
 test('explains an invalid address', async () => {
