@@ -22,7 +22,7 @@ test('Photos group into items', async ({ app }) => {
   await expect(app.getByRole('dialog')).toBeHidden();
 });
 
-test('Photos picked offline upload when the connection returns', async ({ app, context }) => {
+test('Photos picked offline upload when the connection returns', { tag: '@fault' }, async ({ app, context }) => {
   await getButton(app, 'New batch').click();
   await context.setOffline(true);
   await pickPhotos(app, getSamplePhotos(2));
@@ -34,7 +34,7 @@ test('Photos picked offline upload when the connection returns', async ({ app, c
   await expect(getVisibleText(app, '2 of 2 photos uploaded')).toBeVisible();
 });
 
-test('An upload goes on after the app was closed', async ({ app, api }) => {
+test('An upload goes on after the app was closed', { tag: '@fault' }, async ({ app, api }) => {
   // A route that is never answered keeps its requests running.
   await app.route(`${API_URL}/photos/*`, () => undefined);
   await getButton(app, 'New batch').click();
@@ -49,7 +49,7 @@ test('An upload goes on after the app was closed', async ({ app, api }) => {
   expect((await readData(api.GET('/batches'))).results).toMatchObject([{ photoCount: 4 }]);
 });
 
-test('Group edits survive a restart and shape the generated items', async ({ app, api }) => {
+test('Group edits survive a restart and shape the generated items', { tag: '@fault' }, async ({ app, api }) => {
   await groupPhotos(app, getSamplePhotos(3));
   await dragPhoto(app, getButton(app, 'Item 1, photo 2'), app.getByText('Drop here to make a new item'));
   await expect(getGroups(app)).toHaveCount(2);

@@ -136,22 +136,26 @@ test('Draft push succeeds', async ({ app, api, marketplace }) => {
   expect(publishCallCount).toBe(0);
 });
 
-test('Closing the app during a push yields one draft and uses one listing', async ({ app, api, marketplace }) => {
-  const [item] = await createReadyItems(api, [JUMPER_FRONT]);
-  await openFromItemsTab(app, item.title);
-  // The marketplace gets the create call, and the app never gets the response.
-  await app.route(`${MARKETPLACE_URL}/api/v1/drafts`, (route) => route.fetch(), { times: 1 });
-  await getButton(app, 'Save as draft').click();
-  await expect.poll(async () => (await marketplace.getState()).drafts).toHaveLength(1);
+test(
+  'Closing the app during a push yields one draft and uses one listing',
+  { tag: '@fault' },
+  async ({ app, api, marketplace }) => {
+    const [item] = await createReadyItems(api, [JUMPER_FRONT]);
+    await openFromItemsTab(app, item.title);
+    // The marketplace gets the create call, and the app never gets the response.
+    await app.route(`${MARKETPLACE_URL}/api/v1/drafts`, (route) => route.fetch(), { times: 1 });
+    await getButton(app, 'Save as draft').click();
+    await expect.poll(async () => (await marketplace.getState()).drafts).toHaveLength(1);
 
-  await app.reload();
+    await app.reload();
 
-  await expect(app.getByText('Saved as a draft on Loopstall')).toBeVisible();
-  expect((await marketplace.getState()).drafts).toHaveLength(1);
-  expect(await readData(api.GET('/quota'))).toMatchObject({ remaining: 2 });
-});
+    await expect(app.getByText('Saved as a draft on Loopstall')).toBeVisible();
+    expect((await marketplace.getState()).drafts).toHaveLength(1);
+    expect(await readData(api.GET('/quota'))).toMatchObject({ remaining: 2 });
+  },
+);
 
-test('An offline edit survives a restart and reaches the server', async ({ app, api }) => {
+test('An offline edit survives a restart and reaches the server', { tag: '@fault' }, async ({ app, api }) => {
   const [item] = await createReadyItems(api, [JUMPER_FRONT]);
   await openFromItemsTab(app, item.title);
   await app.waitForFunction((title) => localStorage.getItem('query-cache')?.includes(title), item.title);

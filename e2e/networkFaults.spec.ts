@@ -24,7 +24,7 @@ async function interruptNetwork(page: Page, url: string, action: () => Promise<v
   await page.context().setOffline(false);
 }
 
-test('Going offline during an upload stores each photo once', async ({ app, api }) => {
+test('Going offline during an upload stores each photo once', { tag: '@fault' }, async ({ app, api }) => {
   await getButton(app, 'New batch').click();
 
   await interruptNetwork(app, `${API_URL}/photos/*`, () => pickPhotos(app, getSamplePhotos(4)));
@@ -33,27 +33,35 @@ test('Going offline during an upload stores each photo once', async ({ app, api 
   expect((await readData(api.GET('/batches'))).results).toMatchObject([{ photoCount: 4 }]);
 });
 
-test('Going offline during a push yields one draft and uses one listing', async ({ app, api, marketplace }) => {
-  const [item] = await createReadyItems(api, [JUMPER_PHOTOS.slice(0, 1)]);
-  await openTab(app, 'Items');
-  await openItem(app, item.title);
+test(
+  'Going offline during a push yields one draft and uses one listing',
+  { tag: '@fault' },
+  async ({ app, api, marketplace }) => {
+    const [item] = await createReadyItems(api, [JUMPER_PHOTOS.slice(0, 1)]);
+    await openTab(app, 'Items');
+    await openItem(app, item.title);
 
-  await interruptNetwork(app, `${MARKETPLACE_URL}/api/v1/drafts`, () => getButton(app, 'Save as draft').click());
+    await interruptNetwork(app, `${MARKETPLACE_URL}/api/v1/drafts`, () => getButton(app, 'Save as draft').click());
 
-  await expect(app.getByText('Saved as a draft on Loopstall')).toBeVisible();
-  expect((await marketplace.getState()).drafts).toHaveLength(1);
-  expect(await readData(api.GET('/quota'))).toMatchObject({ remaining: 2 });
-});
+    await expect(app.getByText('Saved as a draft on Loopstall')).toBeVisible();
+    expect((await marketplace.getState()).drafts).toHaveLength(1);
+    expect(await readData(api.GET('/quota'))).toMatchObject({ remaining: 2 });
+  },
+);
 
-test('Going offline during a bulk run changes and counts each price once', async ({ app, api, marketplace }) => {
-  const oldPrices = await getFirstPrices(marketplace, 3);
-  await previewFirstListings(app, 3);
+test(
+  'Going offline during a bulk run changes and counts each price once',
+  { tag: '@fault' },
+  async ({ app, api, marketplace }) => {
+    const oldPrices = await getFirstPrices(marketplace, 3);
+    await previewFirstListings(app, 3);
 
-  await interruptNetwork(app, `${MARKETPLACE_URL}/api/v1/**/price`, () => applyPreview(app));
-  await getButton(app, 'Resume').click();
+    await interruptNetwork(app, `${MARKETPLACE_URL}/api/v1/**/price`, () => applyPreview(app));
+    await getButton(app, 'Resume').click();
 
-  await expect(getVisibleText(app, '3 of 3 prices changed')).toBeVisible();
-  expect(await getFirstPrices(marketplace, 3)).toEqual(oldPrices.map((cents) => Math.round(cents * 0.9)));
-  expect((await listPriceChanges(api, marketplace)).map(({ result }) => result)).toEqual(['ok', 'ok', 'ok']);
-  expect(await readData(api.GET('/usage'))).toMatchObject({ bulkPrice: { count: 3 } });
-});
+    await expect(getVisibleText(app, '3 of 3 prices changed')).toBeVisible();
+    expect(await getFirstPrices(marketplace, 3)).toEqual(oldPrices.map((cents) => Math.round(cents * 0.9)));
+    expect((await listPriceChanges(api, marketplace)).map(({ result }) => result)).toEqual(['ok', 'ok', 'ok']);
+    expect(await readData(api.GET('/usage'))).toMatchObject({ bulkPrice: { count: 3 } });
+  },
+);
