@@ -86,7 +86,7 @@ class Stack:
 @contextmanager
 def open_stack(settings_module: str) -> Iterator[Stack]:
     """Yield a stack with Redis and a migrated database. The caller starts the other processes."""
-    # The processes are in their own sessions, so only the clean-up below ends them.
+    # The processes are in their own process groups, so only the clean-up below ends them.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with TemporaryDirectory(prefix="hemlist-") as directory, closing(Stack(Path(directory), settings_module)) as stack:
         try:

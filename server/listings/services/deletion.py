@@ -17,7 +17,7 @@ from listings.services.image_storage import delete_photos
 from listings.services.item_edits import edit_item
 from listings.services.item_state import check_editable
 from listings.services.job_queue import schedule_grouping
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 from plans.quota import release_charge
 
 # A phone that has been offline or unused for weeks can still finish its upload.
@@ -26,7 +26,7 @@ ABANDONED_UPLOAD_AGE = timedelta(days=30)
 
 def delete_photo(user: User, photo_id: UUID) -> None:
     with lock_account(user.id):
-        photo = get_owned(Photo, user, photo_id)
+        photo = get_owned_object(Photo, user, photo_id)
         if photo.item_id:
             edit_item(user, photo.item_id, removed_photo_ids=[photo.id])
         else:
@@ -38,7 +38,7 @@ def delete_photo(user: User, photo_id: UUID) -> None:
 def delete_item(user: User, item_id: UUID) -> None:
     """Delete an unpushed item with its photos, and its batch if that leaves it empty."""
     with lock_account(user.id):
-        item = get_owned(Item, user, item_id)
+        item = get_owned_object(Item, user, item_id)
         check_editable(item)
         _delete_item(item)
         publish_event(user.id, ItemChanged(item_id, item.batch_id))
@@ -48,7 +48,7 @@ def delete_item(user: User, item_id: UUID) -> None:
 
 def delete_batch(user: User, batch_id: UUID) -> None:
     with lock_account(user.id):
-        batch = get_owned(Batch, user, batch_id)
+        batch = get_owned_object(Batch, user, batch_id)
         if batch.items.filter(status=ItemStatus.PUSHING).exists():
             raise ApiError(ErrorCode.PUSH_IN_PROGRESS, f"Batch {batch_id} has an item with an unreported push.")
         _delete_batch(batch)

@@ -12,7 +12,7 @@ from listings.models import Batch, Item
 from listings.services.image_storage import delete_photos
 from listings.services.item_state import apply_account_defaults, save_item
 from listings.services.job_queue import enqueue_job, schedule_generation
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 from plans.quota import reserve_generations
 
 
@@ -22,7 +22,7 @@ def request_generation(user: User, batch_id: UUID, item_ids: Collection[UUID], *
     Items that are generating or generated are skipped, so a repeated request costs nothing.
     """
     with lock_account(user.id) as account:
-        batch = get_owned(Batch, user, batch_id)
+        batch = get_owned_object(Batch, user, batch_id)
         requested_items = batch.items.filter(id__in=item_ids)
         if requested_items.count() != len(set(item_ids)):
             raise ApiError(ErrorCode.NOT_FOUND, f"itemIds names an item that is not in batch {batch_id}.")

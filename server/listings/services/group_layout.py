@@ -14,7 +14,7 @@ from listings.choices import BatchStatus, ItemStatus
 from listings.limits import MAX_ITEMS_PER_BATCH
 from listings.models import Batch, Item, Photo
 from listings.services.item_state import apply_account_defaults
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 
 
 @dataclass(frozen=True)
@@ -27,7 +27,7 @@ class Group:
 
 def replace_groups(user: User, batch_id: UUID, groups: Sequence[Group]) -> Batch:
     with lock_account(user.id):
-        batch = get_owned(Batch, user, batch_id)
+        batch = get_owned_object(Batch, user, batch_id)
         if batch.grouping_status != BatchStatus.GROUPED:
             raise ApiError(ErrorCode.BATCH_NOT_GROUPED, f"Batch {batch_id} has status {batch.grouping_status}.")
         save_groups(batch, groups)

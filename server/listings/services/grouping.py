@@ -18,13 +18,13 @@ from listings.services.analysis import load_analyses
 from listings.services.group_layout import Group, save_groups
 from listings.services.job_queue import complete_job, schedule_grouping
 from listings.services.listing_ai import get_listing_ai
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 
 
 def request_grouping(user: User, batch_id: UUID) -> Batch:
     """Have the photos that are in no group yet grouped, once their analyses end. Existing groups stay as they are."""
     with lock_account(user.id):
-        batch = get_owned(Batch, user, batch_id)
+        batch = get_owned_object(Batch, user, batch_id)
         if not batch.photos.exists():
             raise ApiError(ErrorCode.BATCH_EMPTY, f"Batch {batch_id} has no photo.")
         if _filter_new_photos(batch).exists():

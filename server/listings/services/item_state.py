@@ -10,14 +10,14 @@ from api.errors import ApiError, ErrorCode
 from api.events import ItemChanged, publish_event
 from listings.choices import ItemStatus
 from listings.models import Item
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 
 
 @contextmanager
 def change_item(user: User, item_id: UUID) -> Iterator[Item]:
     """Yield the user's item under the account's lock, and save it on exit."""
     with lock_account(user.id):
-        item = get_owned(Item, user, item_id)
+        item = get_owned_object(Item, user, item_id)
         yield item
         save_item(item)
 

@@ -9,6 +9,6 @@ from listings.models import Batch, Item, Photo
 OwnedModel = TypeVar("OwnedModel", Batch, Item, Photo)
 
 
-def get_owned(model: type[OwnedModel], user: User, object_id: UUID) -> OwnedModel:
+def get_owned_object(model: type[OwnedModel], user: User, object_id: UUID) -> OwnedModel:
     """Return the user's row. Another account's row gives the same 404 as a missing one."""
     return get_object_or_404(model, user=user, id=object_id)

@@ -19,7 +19,7 @@ from listings.services.conversion_process import conversion_process
 from listings.services.image_storage import keep_images, stage_images
 from listings.services.item_state import check_editable, save_item
 from listings.services.job_queue import enqueue_job
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 from listings.services.photo_conversion import ConvertedPhoto, convert_photo
 
 
@@ -35,19 +35,19 @@ class Upload:
 def create_batch(user: User, batch_id: UUID) -> Batch:
     with lock_account(user.id):
         Batch.objects.get_or_create(id=batch_id, defaults={"user": user})
-        return get_owned(Batch, user, batch_id)
+        return get_owned_object(Batch, user, batch_id)
 
 
 def store_photo(user: User, photo_id: UUID, upload: Upload) -> Photo:
     """Store an upright sRGB JPEG without metadata, and enqueue its analysis."""
     if Photo.objects.filter(id=photo_id).exists():
-        return get_owned(Photo, user, photo_id)
+        return get_owned_object(Photo, user, photo_id)
     _build_photo(user, photo_id, upload)  # Refuses a full batch before the costly conversion.
     converted = _convert_upload(upload)
 
     with stage_images({photo_id: converted.files}) as key_by_photo_id, lock_account(user.id):
         if Photo.objects.filter(id=photo_id).exists():
-            return get_owned(Photo, user, photo_id)
+            return get_owned_object(Photo, user, photo_id)
         photo = _build_photo(user, photo_id, upload)
         photo.captured_at = upload.captured_at or converted.captured_at
         photo.width, photo.height = converted.size
@@ -77,9 +77,9 @@ def _build_photo(user: User, photo_id: UUID, upload: Upload) -> Photo:
         raise ApiError(ErrorCode.STORAGE_FULL, f"The account holds the maximum of {MAX_PHOTOS_PER_ACCOUNT} photos.")
     photo = Photo(id=photo_id, user=user, order=upload.order)
     if upload.item_id:
-        _append_to_item(photo, get_owned(Item, user, upload.item_id))
+        _append_to_item(photo, get_owned_object(Item, user, upload.item_id))
         return photo
-    photo.batch = get_owned(Batch, user, upload.batch_id)
+    photo.batch = get_owned_object(Batch, user, upload.batch_id)
     if photo.batch.photos.count() >= MAX_PHOTOS_PER_BATCH:
         raise ApiError(ErrorCode.BATCH_FULL, f"The batch holds the maximum of {MAX_PHOTOS_PER_BATCH} photos.")
     return photo

@@ -18,7 +18,7 @@ from listings.services.deletion import delete_batch
 from listings.services.generation_requests import request_generation
 from listings.services.group_layout import replace_groups
 from listings.services.grouping import request_grouping
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 from listings.services.uploads import create_batch
 
 
@@ -40,7 +40,7 @@ class BatchView(AuthenticatedView):
     serializer_class = BatchSerializer
 
     def get(self, request: Request, id: UUID) -> Response:
-        return _build_response(get_owned(Batch, self.user, id))
+        return _build_response(get_owned_object(Batch, self.user, id))
 
     def delete(self, request: Request, id: UUID) -> Response:
         """Delete the batch with its photos and items, pushed ones included."""

@@ -14,7 +14,7 @@ from listings.models import Photo
 from listings.serializers.photos import PhotoQuerySerializer, PhotoSerializer, PhotoUploadSerializer
 from listings.services.deletion import delete_photo
 from listings.services.image_storage import get_thumbnail_key, read_file
-from listings.services.ownership import get_owned
+from listings.services.ownership import get_owned_object
 from listings.services.uploads import Upload, store_photo
 
 # A variant's content never changes once it exists.
@@ -23,7 +23,7 @@ CACHE_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable", "Vary"
 
 class PhotoFileView(AuthenticatedView):
     def get_photo(self, photo_id: UUID) -> Photo:
-        return get_owned(Photo, self.user, photo_id)
+        return get_owned_object(Photo, self.user, photo_id)
 
     @extend_schema(parameters=[PhotoQuerySerializer], responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
     def get(self, request: Request, id: UUID) -> HttpResponse:
