@@ -66,6 +66,8 @@ class Item(models.Model):
     hashtags = ArrayField(models.CharField(), default=list)
     # One entry for each regeneration, with the seller's text that it replaced, by field name.
     regeneration_history = models.JSONField(default=list)
+    # The entries that MAX_UNDO_COUNT removed from the start of regeneration_history.
+    discarded_history_count = models.PositiveIntegerField(default=0, db_default=0)
     search_text = models.TextField()
 
     currency = models.CharField(max_length=3)

@@ -18,7 +18,7 @@ def refresh_listing(item: Item) -> None:
 
 def refresh_text(item: Item) -> None:
     # The id seeds the wording, so that the items of one batch read differently.
-    variant = item.id.int % TEXT_SEED_COUNT + len(item.regeneration_history)
+    variant = item.id.int % TEXT_SEED_COUNT + item.discarded_history_count + len(item.regeneration_history)
     text = get_listing_ai().write_text(_build_facts(item), item.language, variant)
     item.set_unless_edited(title=text.title, description=text.description, hashtags=text.hashtags)
 

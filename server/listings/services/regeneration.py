@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from accounts.models import User
+from listings.limits import MAX_UNDO_COUNT
 from listings.models import Item
 from listings.services.item_state import change_item, check_editable, check_generated
 from listings.services.listing import TEXT_FIELDS, refresh_text
@@ -14,6 +15,9 @@ def regenerate_text(user: User, item_id: UUID) -> Item:
         check_generated(item)
         edited_text = {name: getattr(item, name) for name in item.edited_fields if name in TEXT_FIELDS}
         item.regeneration_history.append(edited_text)
+        if len(item.regeneration_history) > MAX_UNDO_COUNT:
+            del item.regeneration_history[0]
+            item.discarded_history_count += 1
         item.edited_fields = [name for name in item.edited_fields if name not in TEXT_FIELDS]
         refresh_text(item)
     return item

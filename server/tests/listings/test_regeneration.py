@@ -1,3 +1,4 @@
+from listings.services import regeneration
 from tests.support.clients import get_error, get_json
 from tests.support.flows import create_generating_item, edit_item
 
@@ -30,6 +31,22 @@ def test_undo_restores_the_sellers_text_across_several_regenerations(api_client,
 
     assert (item["title"], item["description"]) == ("My favourite jeans", ready_item["description"])
     assert not item["canUndoRegeneration"]
+
+
+def test_wording_keeps_changing_beyond_the_undo_limit(api_client, ready_item, monkeypatch):
+    monkeypatch.setattr(regeneration, "MAX_UNDO_COUNT", 1)
+
+    assert len({regenerate_text(api_client, ready_item)["description"] for _ in range(3)}) == 3
+
+
+def test_undo_ends_at_its_limit(api_client, ready_item, monkeypatch):
+    monkeypatch.setattr(regeneration, "MAX_UNDO_COUNT", 1)
+    expected_description = regenerate_text(api_client, ready_item)["description"]
+    regenerate_text(api_client, ready_item)
+
+    item = undo_regeneration(api_client, ready_item)
+
+    assert (item["description"], item["canUndoRegeneration"]) == (expected_description, False)
 
 
 def test_undo_keeps_text_that_was_typed_after_the_regeneration(api_client, ready_item):
