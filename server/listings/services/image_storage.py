@@ -23,6 +23,8 @@ from listings.services.image_encoding import ImageFiles
 
 # Far longer than any request or job that could still commit a reference to the image.
 UNCOMMITTED_IMAGE_LIFETIME = timedelta(hours=1)
+# A deleted account can leave 80,000 images. Workers take their other jobs between two tasks.
+MAX_DELETIONS_PER_TASK = 50
 
 
 def get_thumbnail_key(storage_key: str) -> str:
@@ -63,11 +65,21 @@ def delete_photos(photos: QuerySet[Photo]) -> None:
     if keys:
         UnreferencedImage.objects.bulk_create(map(UnreferencedImage, keys))
         photos.delete()
-        transaction.on_commit(lambda: app.send_task("listings.tasks.delete_unreferenced_images"), robust=True)
+        _enqueue_image_deletion()
 
 
+@transaction.atomic
 def delete_unreferenced_images() -> None:
-    _delete_images(UnreferencedImage.objects.filter(delete_after__lte=timezone.now()))
+    """Delete images that are due and that no other task has locked, and enqueue a task for any that remain."""
+    due_images = UnreferencedImage.objects.filter(delete_after__lte=timezone.now()).select_for_update(skip_locked=True)
+    images = list(due_images[:MAX_DELETIONS_PER_TASK])
+    _delete_images(images)
+    if len(images) == MAX_DELETIONS_PER_TASK:
+        _enqueue_image_deletion()
+
+
+def _enqueue_image_deletion() -> None:
+    transaction.on_commit(lambda: app.send_task("listings.tasks.delete_unreferenced_images"), robust=True)
 
 
 def _generate_storage_key() -> str:
@@ -80,7 +92,7 @@ def _save_image(storage_key: str, files: ImageFiles) -> None:
     default_storage.save(get_thumbnail_key(storage_key), ContentFile(files.thumbnail_jpeg))
 
 
-def _delete_images(images: QuerySet[UnreferencedImage]) -> None:
+def _delete_images(images: Iterable[UnreferencedImage]) -> None:
     for image in images:
         default_storage.delete(image.storage_key)
         default_storage.delete(get_thumbnail_key(image.storage_key))

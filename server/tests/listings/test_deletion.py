@@ -98,6 +98,18 @@ def test_image_staged_by_a_crashed_process_is_deleted_after_an_hour(
     assert len(list_stored_files()) == expected_file_count
 
 
+@pytest.mark.django_db(transaction=True)
+def test_deletion_task_leaves_the_images_beyond_its_limit_to_another_task(api_client, send_task, monkeypatch):
+    monkeypatch.setattr(image_storage, "MAX_DELETIONS_PER_TASK", 1)
+    api_client.delete(f"/batches/{upload_garments(api_client)}")
+    send_task.reset_mock()
+
+    tasks.delete_unreferenced_images()
+
+    assert len(list_stored_files()) == 2  # The second photo and its thumbnail.
+    send_task.assert_called_once_with(tasks.delete_unreferenced_images.name)
+
+
 def test_only_uploads_idle_for_thirty_days_are_deleted(api_client, time_machine):
     upload_garments(api_client)
     resumed_batch_id = upload_garments(api_client)

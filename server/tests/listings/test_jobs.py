@@ -7,7 +7,6 @@ from django.db import connection
 from kombu.exceptions import OperationalError
 
 from ai.taxonomy import View
-from config.celery import app
 from listings import tasks
 from listings.limits import MAX_JOB_ATTEMPT_COUNT
 from listings.models import Job, Photo
@@ -33,12 +32,6 @@ PAST_THE_TIMEOUT = timedelta(seconds=61)
 def generating_item(api_client):
     purchase_plan(api_client)
     return create_generating_item(api_client)
-
-
-@pytest.fixture
-def send_task(monkeypatch):
-    monkeypatch.setattr(app, "send_task", Mock())
-    return app.send_task
 
 
 def get_outcome(client, item):
