@@ -1,5 +1,7 @@
 import os
 import signal
+import subprocess
+import sys
 from concurrent.futures.process import BrokenProcessPool
 from io import BytesIO
 
@@ -7,6 +9,13 @@ import pytest
 
 from listings.services.conversion_process import ConversionProcess
 from tests.support.conversions import get_niceness, get_process_id, kill_process, loop_forever
+
+KILLED_PARENT_SCRIPT = """
+import io, os, signal
+from listings.services.conversion_process import conversion_process
+conversion_process.call_function(len, io.BytesIO())
+os.kill(os.getpid(), signal.SIGKILL)
+"""
 
 
 @pytest.fixture
@@ -36,3 +45,12 @@ def test_call_succeeds_after_the_idle_process_was_killed(process):
 def test_call_ends_at_the_cpu_time_limit(process):
     with pytest.raises(BrokenProcessPool):
         process.call_function(loop_forever, BytesIO())
+
+
+def test_process_exits_when_its_parent_is_killed(settings):
+    command = [sys.executable, "-c", KILLED_PARENT_SCRIPT]
+
+    # The child inherits the output pipes, so run() returns only after it has exited too.
+    result = subprocess.run(command, cwd=settings.BASE_DIRECTORY, capture_output=True, timeout=60, check=False)
+
+    assert result.returncode == -signal.SIGKILL
