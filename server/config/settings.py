@@ -89,6 +89,8 @@ CHANNEL_LAYERS = {
             # socket_timeout exceeds the layer's 5 s blocking read, which would otherwise end idle streams.
             "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1000}],
             "prefix": f"{REDIS_KEY_PREFIX}:events",
+            # The streams of an API process share one queue, which by default drops the events beyond 100.
+            "capacity": 10_000,
         },
     }
 }

@@ -64,6 +64,16 @@ class Stack:
     def list_processes(self, role: str) -> list[ServerProcess]:
         return [process for process in self.processes if process.role == role]
 
+    @contextmanager
+    def suspend_processes(self, role: str) -> Iterator[None]:
+        for process in self.list_processes(role):
+            process.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            for process in self.list_processes(role):
+                process.send_signal(signal.SIGCONT)
+
     def wait_until_ready(self) -> None:
         wait_until(lambda: all(process.is_ready() for process in self.processes))
 
