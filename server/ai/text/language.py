@@ -38,7 +38,10 @@ class FactWords(Section):
 class SizeWords(Section):
     label: str
     shoe_label: str
+    label_aliases: list[str]
+    """Abbreviations and other spellings that sellers type."""
     one_size: str
+    one_size_aliases: list[str]
 
 
 class Templates(Section):
@@ -58,6 +61,8 @@ class Language(Section):
     code: str
     locale: str
     forms: list[str]
+    unknown_values: list[str]
+    """What sellers type into a field that has no value, such as "no brand"."""
     templates: Templates
     size: SizeWords
     categories: dict[Category, CategoryWords]
@@ -85,3 +90,7 @@ def resolve_language(tag: str) -> str:
 def load_language(code: str) -> Language:
     content = (LANGUAGE_DIRECTORY / f"{code}.toml").read_text(encoding="utf-8")
     return Language(code=code, **tomllib.loads(content))
+
+
+def load_all_languages() -> list[Language]:
+    return [load_language(code) for code in SUPPORTED_LANGUAGES]

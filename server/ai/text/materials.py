@@ -10,14 +10,15 @@ from babel.numbers import format_percent
 
 from ai.normalization import normalize_key
 from ai.results import Fibres
-from ai.text.language import SUPPORTED_LANGUAGES, Language, load_language, resolve_language
+from ai.text.language import Language, load_all_languages, load_language, resolve_language
 
 PHRASE = re.compile(r"[^\W\d_]+(?:[ '-][^\W\d_]+)*")
-PERCENTAGE = re.compile(r"(?<!\d)(?<!\d[.,])([0-9]{1,3})\s?%")
-SHARE = re.compile(rf"{PERCENTAGE.pattern} ?({PHRASE.pattern})")
+PERCENTAGE = re.compile(r"(?<!\d)(?<!\d[.,])(?P<percent>[0-9]{1,3})\s?%")
+PERCENT_FIRST_SHARE = re.compile(rf"{PERCENTAGE.pattern} ?(?P<name>{PHRASE.pattern})")
+NAME_FIRST_SHARE = re.compile(rf"(?P<name>{PHRASE.pattern}):? ?{PERCENTAGE.pattern}")
 WORD_SEPARATOR = re.compile(r"([ '-])")
 # The longest fibre names have three words, and so two separators.
-MAXIMUM_NAME_TOKEN_COUNT = 5
+MAX_NAME_TOKEN_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -52,16 +53,23 @@ def translate_material(text: str, language: Language) -> Material:
         sole_fibre = next(iter(fibres)) if list(fibres.values()) == [100] else None
         return Material(", ".join(shares), format_list(shares, locale=language.locale), sole_fibre)
     translated = PHRASE.sub(lambda match: translate_phrase(match[0], language), text)
-    translated = PERCENTAGE.sub(lambda match: format_percentage(int(match[1]), language), translated)
+    translated = PERCENTAGE.sub(lambda match: format_percentage(int(match["percent"]), language), translated)
     return Material(translated, "", find_fibre(text) if PHRASE.fullmatch(text) else None)
 
 
 def parse_composition(text: str) -> Fibres | None:
     """Return the shares in `text`, or None when it holds anything else or names a fibre twice."""
-    shares = SHARE.findall(text)
-    fibres = {fibre: int(percent) for percent, name in shares if (fibre := find_fibre(name))}
-    has_other_text = bool(SHARE.sub("", text).strip(" ,;/+&-"))
+    text = " ".join("," if word.lower() in list_conjunctions() else word for word in text.split())
+    pattern = NAME_FIRST_SHARE if text.endswith("%") else PERCENT_FIRST_SHARE
+    shares = list(pattern.finditer(text))
+    fibres = {fibre: int(share["percent"]) for share in shares if (fibre := find_fibre(share["name"]))}
+    has_other_text = bool(pattern.sub("", text).strip(" ,;/+&-"))
     return None if has_other_text or len(fibres) < len(shares) else fibres
+
+
+@cache
+def list_conjunctions() -> set[str]:
+    return {format_list(["", ""], locale=language.locale).strip() for language in load_all_languages()}
 
 
 def translate_phrase(phrase: str, language: Language) -> str:
@@ -69,7 +77,7 @@ def translate_phrase(phrase: str, language: Language) -> str:
     tokens = WORD_SEPARATOR.split(phrase)
     start = 0
     while start < len(tokens):
-        for end in range(min(start + MAXIMUM_NAME_TOKEN_COUNT, len(tokens)), start, -2):
+        for end in range(min(start + MAX_NAME_TOKEN_COUNT, len(tokens)), start, -2):
             if fibre := find_fibre("".join(tokens[start:end])):
                 tokens[start:end] = [language.fibres[fibre][0]]
                 break
@@ -90,7 +98,7 @@ def get_name_key(name: str) -> str:
 def index_fibre_names() -> dict[str, str]:
     return {
         get_name_key(name): fibre
-        for code in SUPPORTED_LANGUAGES
-        for fibre, names in load_language(code).fibres.items()
+        for language in load_all_languages()
+        for fibre, names in language.fibres.items()
         for name in names
     }

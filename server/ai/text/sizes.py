@@ -7,9 +7,10 @@ from babel.units import format_unit
 
 from ai.normalization import normalize_key
 from ai.taxonomy import Category
-from ai.text.language import SUPPORTED_LANGUAGES, Language, load_language
+from ai.text.language import Language, load_all_languages
 
-AGE_SIZE = re.compile(r"(?P<range_start>[0-9]{1,2}[-/])?(?P<age>[0-9]{1,2}) ?(?P<unit>\w+)")
+AGE_SIZE = re.compile(r"(?P<range_start>[0-9]{1,2} ?[-\N{EN DASH}/] ?)?(?P<age>[0-9]{1,2}) ?(?P<unit>\w+)")
+LETTER_SIZE = re.compile(r"[2-9]x[sl]|x*[sl]|m", re.IGNORECASE)
 # One number for each plural form. Polish has three: "1 rok", "2 lata" and "5 lat".
 PLURAL_FORM_EXAMPLES = (1, 2, 5)
 
@@ -17,22 +18,25 @@ PLURAL_FORM_EXAMPLES = (1, 2, 5)
 def get_size_values(size: str, category: Category, language: Language) -> dict[str, str]:
     """Return the values of the placeholders `size` ("taille M"), `size_label` ("taille") and `size_value` ("M")."""
     label = language.size.shoe_label if category == Category.SHOES else language.size.label
-    if is_one_size(size):
+    value = compile_label_prefix().sub("", size)
+    if normalize_key(size) in list_one_size_keys() or normalize_key(value) in list_one_size_keys():
         return {"size": language.size.one_size, "size_label": label, "size_value": language.size.one_size}
-    value = translate_age(compile_label_prefix().sub("", size), language)
+    value = value.upper() if LETTER_SIZE.fullmatch(value) else translate_age(value, language)
     return {"size": f"{label} {value}" if value else "", "size_label": label, "size_value": value}
 
 
-def is_one_size(size: str) -> bool:
-    return normalize_key(size) in (normalize_key(load_language(code).size.one_size) for code in SUPPORTED_LANGUAGES)
+@cache
+def list_one_size_keys() -> set[str]:
+    size_words = [language.size for language in load_all_languages()]
+    return {normalize_key(name) for words in size_words for name in (words.one_size, *words.one_size_aliases)}
 
 
 @cache
 def compile_label_prefix() -> re.Pattern[str]:
     """Match the word for "size", in any language, that a seller typed before the value."""
-    size_words = [load_language(code).size for code in SUPPORTED_LANGUAGES]
-    labels = [re.escape(label) for words in size_words for label in (words.label, words.shoe_label)]
-    return re.compile(rf"^(?:{'|'.join(labels)})[ :]+", re.IGNORECASE)
+    size_words = [language.size for language in load_all_languages()]
+    labels = [label for words in size_words for label in (words.label, words.shoe_label, *words.label_aliases)]
+    return re.compile(rf"^(?:{'|'.join(map(re.escape, labels))})(?:[ .:]+|(?=\d))", re.IGNORECASE)
 
 
 def translate_age(size: str, language: Language) -> str:
@@ -46,8 +50,8 @@ def translate_age(size: str, language: Language) -> str:
 def index_age_units() -> dict[str, str]:
     """Map the words for years and months, in every language, to Babel's unit."""
     return {
-        normalize_key(format_unit(age, unit, locale=load_language(code).locale)).removeprefix(str(age)): unit
-        for code in SUPPORTED_LANGUAGES
+        normalize_key(format_unit(age, unit, locale=language.locale)).removeprefix(str(age)): unit
+        for language in load_all_languages()
         for unit in ("duration-year", "duration-month")
         for age in PLURAL_FORM_EXAMPLES
     }

@@ -1,12 +1,12 @@
 """Chooses the words for the facts of one listing, and makes them agree with the garment's noun."""
 
-import unicodedata
 from dataclasses import dataclass, replace
 from random import Random
 from typing import Self
 
 from ai.results import ListingFacts
 from ai.taxonomy import Category, Department
+from ai.text.fields import clean_field
 from ai.text.language import FactWords, Language
 from ai.text.materials import translate_material
 from ai.text.search_words import get_search_word_weights
@@ -67,9 +67,3 @@ def choose_wording(facts: ListingFacts, language: Language, random: Random) -> W
         values[name] = inflect_text(random.choice(words.phrases), form_index)
         values[f"{name}_name"] = inflect_text(words.name, form_index)
     return Wording(values, form_index)
-
-
-def clean_field(text: str | None) -> str:
-    """Return typed text on one line with single spaces. Text without a letter or digit, such as "-", is unknown."""
-    text = " ".join(unicodedata.normalize("NFC", text or "").split())
-    return text if any(map(str.isalnum, text)) else ""

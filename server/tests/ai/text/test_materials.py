@@ -37,7 +37,9 @@ def test_every_written_fibre_translates_into_every_language(source):
     [
         ("100% ALGODON", "100% cotton"),
         ("5%elasthanne 95 % coton", "95% cotton, 5% elastane"),
-        ("Baumwolle 80 %, Wolle 20 %", "cotton 80%, wool 20%"),
+        ("Baumwolle 80 %, Wolle 20 %", "80% cotton, 20% wool"),
+        ("Laine 70% Soie 30%", "70% wool, 30% silk"),
+        ("60% coton et 40% polyester", "60% cotton, 40% polyester"),
         ("97,5% katoen", "97,5% cotton"),
         ("shell: 100% laine, lining: 100% soie", "shell: 100% wool, lining: 100% silk"),
         ("soft simili cuir", "soft faux leather"),
@@ -58,6 +60,7 @@ def test_a_composition_in_a_sentence_has_a_conjunction():
     ("typed", "expected"),
     [
         ("100% wool", "wool"),
+        ("silk 100%", "silk"),
         ("Leder", "leather"),
         ("faux leather", "faux_leather"),
         ("30% wool", None),

@@ -71,9 +71,15 @@ def test_the_title_names_the_department_unless_the_garment_implies_it(category, 
     [
         (Category.DRESS, "EU 38", "Zara taille EU 38"),
         (Category.DRESS, "Size: M", "Zara taille M"),
+        (Category.DRESS, "Gr. 38", "Zara taille 38"),
+        (Category.DRESS, "T38", "Zara taille 38"),
+        (Category.DRESS, "Xl", "Zara taille XL"),
+        (Category.DRESS, "5 - 6 years", "Zara taille 5 - 6 ans"),
         (Category.DRESS, "5-6 years", "Zara taille 5-6 ans"),
         (Category.DRESS, "12 Monate", "Zara taille 12 mois"),
         (Category.HAT, "ONE SIZE", "Zara taille unique"),
+        (Category.HAT, "OS", "Zara taille unique"),
+        (Category.HAT, "Size: one size", "Zara taille unique"),
         (Category.SHOES, "UK 6", "Zara pointure UK 6"),
     ],
 )
@@ -81,9 +87,9 @@ def test_the_size_is_written_in_the_language(category, size, expected):
     assert write_listing("fr", category=category, size=size).title.replace("\N{NO-BREAK SPACE}", " ").endswith(expected)
 
 
-@pytest.mark.parametrize("blank", ["", "  ", "-"])
-def test_a_blank_field_reads_as_an_unknown_one(blank):
-    assert write_listing(brand=blank, size=blank, material=blank) == write_listing(brand=None, size=None)
+@pytest.mark.parametrize("typed", ["", "  ", "-", "N/A", "No brand", "unbekannt"])
+def test_a_field_that_states_no_value_reads_as_an_unknown_one(typed):
+    assert write_listing(brand=typed, size=typed, material=typed) == write_listing(brand=None, size=None)
 
 
 def test_template_syntax_in_a_field_stays_text():
