@@ -7,9 +7,9 @@ from ai.results import ListingFacts, PriceSuggestion
 from ai.taxonomy import Category, Condition, Department
 
 PRICE_STEP = Decimal("0.50")
-MINIMUM_PRICE = Decimal("1.00")
+MIN_PRICE = Decimal("1.00")
 # In log(1 + price). A sum of fitted effects can fall below it for a pair that the data lacks.
-MINIMUM_SPREAD = 0.2
+MIN_SPREAD = 0.2
 # With fewer listings, the standard error of their mean price exceeds about 12 %.
 RELIABLE_SAMPLE_COUNT = 20
 
@@ -29,7 +29,7 @@ def predict_prices(model: PriceModel, facts: ListingFacts) -> PriceSuggestion:
     effects = [effect for effect in (category_effect, model.brands.get(brand_key), pair_effect) if effect]
 
     level = sum(effect.level for effect in effects) + get_condition_level(model, pair_key, facts.condition)
-    spread = max(MINIMUM_SPREAD, sum(effect.spread for effect in effects))
+    spread = max(MIN_SPREAD, sum(effect.spread for effect in effects))
     pair_count = pair_effect.sample_count if pair_effect and brand_key else 0
     return PriceSuggestion(
         quick=round_price(level + model.quick_offset * spread),
@@ -55,4 +55,4 @@ def get_condition_level(model: PriceModel, pair_key: str, condition: Condition) 
 
 def round_price(log_price: float) -> Decimal:
     step_count = round(math.expm1(log_price) / float(PRICE_STEP))
-    return max(MINIMUM_PRICE, step_count * PRICE_STEP)
+    return max(MIN_PRICE, step_count * PRICE_STEP)

@@ -6,18 +6,22 @@ from decimal import Decimal
 
 from ai.replies.language import ReplyLanguage
 
-CURRENCY_BY_MARKER = {
-    marker: currency
-    for currency, markers in {
-        "EUR": ["€", "e", "eur", "euro", "euros", "balles", "pavos", "paus"],
-        "GBP": ["£", "gbp", "pound", "pounds", "quid"],
-        "PLN": ["zł", "zl", "pln", "złote", "zlote", "złotych", "zlotych"],
-        "USD": ["$", "usd", "dollars", "bucks"],
-    }.items()
-    for marker in markers
+MARKERS_BY_CURRENCY = {
+    "CAD": ["$", "cad", "dollars", "bucks"],
+    "CHF": ["chf", "franken", "francs"],
+    "CZK": ["kč", "kc", "czk"],
+    "DKK": ["kr", "dkk"],
+    "EUR": ["€", "e", "eur", "euro", "euros", "balles", "pavos", "paus"],
+    "GBP": ["£", "gbp", "pound", "pounds", "quid"],
+    "HUF": ["huf", "forint"],
+    "PLN": ["zł", "zl", "pln", "złote", "zlote", "złotych", "zlotych"],
+    "RON": ["ron"],
+    "SEK": ["kr", "sek"],
+    "USD": ["$", "usd", "dollars", "bucks"],
 }
+CURRENCY_MARKERS = sorted({marker for markers in MARKERS_BY_CURRENCY.values() for marker in markers})
 # After a space, "e" is the Italian and Portuguese word for "and".
-SPACED_MARKERS = "|".join(re.escape(marker) for marker in CURRENCY_BY_MARKER if marker != "e")
+SPACED_MARKERS = "|".join(re.escape(marker) for marker in CURRENCY_MARKERS if marker != "e")
 AMOUNT = re.compile(
     rf"""
     (?:(?P<prefix>[€£$]|\beur|\bgbp|\bpln)\ ?|(?<!\w)(?<!\d[.,:/]))
@@ -36,16 +40,16 @@ MIN_UNMARKED_SHARE = Decimal("0.25")
 @dataclass(frozen=True)
 class Amount:
     value: Decimal
-    currency: str | None
+    currency_marker: str | None
 
 
 def parse_offer_price(text: str, price: Decimal, currency: str, language: ReplyLanguage) -> Decimal | None:
     """Return the one amount that `text` proposes for a listing at `price`, or None when there is none or several."""
     amounts = list_amounts(text, price, language)
-    if any(amount.currency not in (None, currency) for amount in amounts):
+    if any(amount.currency_marker not in (None, *MARKERS_BY_CURRENCY.get(currency, [])) for amount in amounts):
         return None
 
-    marked_values = {amount.value for amount in amounts if amount.currency and amount.value >= 1}
+    marked_values = {amount.value for amount in amounts if amount.currency_marker and amount.value >= 1}
     plausible_values = {amount.value for amount in amounts if price * MIN_UNMARKED_SHARE <= amount.value <= price}
     # "15 instead of 20" repeats the listed price.
     values = marked_values - {price} or plausible_values - {price} or plausible_values
@@ -69,7 +73,7 @@ def read_amount(match: re.Match[str], price: Decimal, language: ReplyLanguage) -
     is_discount = is_in_phrase(match, language.discount_phrases)
     if marker == "%":
         return Amount(round(price * (1 - value / 100), 2), None) if is_discount and value < 100 else None
-    return Amount(price - value if is_discount else value, CURRENCY_BY_MARKER.get(marker))
+    return Amount(price - value if is_discount else value, marker if marker in CURRENCY_MARKERS else None)
 
 
 def is_in_phrase(match: re.Match[str], phrases: list[str]) -> bool:

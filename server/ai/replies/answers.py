@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from ai.prices.suggestion import MINIMUM_PRICE
+from ai.prices.suggestion import MIN_PRICE
 from ai.replies.enquiry import Enquiry
 from ai.replies.negotiation import MAX_DISCOUNT, compute_counter_price
 from ai.results import Availability, Intent, ReplyKind, ThreadListing
@@ -47,7 +47,7 @@ def list_answers(intent: Intent, enquiry: Enquiry, listing: ThreadListing | None
 
 def list_price_answers(enquiry: Enquiry, listing: ThreadListing) -> list[Answer]:
     # A bulk change can leave the price below the floor.
-    floor_price = min(listing.floor_price or MINIMUM_PRICE, listing.price)
+    floor_price = min(listing.floor_price or MIN_PRICE, listing.price)
     asking_price = max(enquiry.quoted_price or listing.price, floor_price)
     if enquiry.offer_price and enquiry.offer_price >= listing.price:
         return [Answer("listed_price", ReplyKind.ACCEPT, listing.price)]

@@ -74,6 +74,6 @@ def find_quoted_price(
             return min(message.offer_price, listing.price)
         # A smaller amount in the seller's text is more likely the postage, or an offer that was refused.
         for amount in reversed(list_amounts(message.text, listing.price, words)):
-            if amount.currency and listing.price * (1 - MAX_DISCOUNT) <= amount.value < listing.price:
+            if amount.currency_marker and listing.price * (1 - MAX_DISCOUNT) <= amount.value < listing.price:
                 return amount.value
     return None

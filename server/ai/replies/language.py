@@ -17,6 +17,7 @@ class ReplyLanguage(Section):
     """Phrases in which `{amount}` is not what the buyer offers."""
     lining_words: list[str]
     """Words that mark a composition as that of a part, and not of the garment."""
+    negation_words: list[str]
     templates: dict[str, str]
     """Every language has the same keys and placeholders, so that one reply can be written in two languages."""
 

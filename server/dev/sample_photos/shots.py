@@ -19,7 +19,7 @@ from dev.sample_photos.scene import Scene
 
 FIRST_CAPTURE_TIME = datetime(2026, 10, 17, 10, 24, tzinfo=UTC)
 LABEL_FRAME_WIDTH = 8.8
-MAXIMUM_FILE_BYTES = 245_000
+MAX_FILE_BYTES = 245_000
 
 
 @dataclass(frozen=True)
@@ -89,12 +89,12 @@ def render_shot(shot: Shot) -> Image.Image:
 
 
 def encode_photo(image: Image.Image, captured_at: datetime) -> bytes:
-    """Return a JPEG with its capture time, at the highest quality that fits `MAXIMUM_FILE_BYTES`."""
+    """Return a JPEG with its capture time, at the highest quality that fits `MAX_FILE_BYTES`."""
     exif = Image.Exif()
     exif.get_ifd(ExifTags.IFD.Exif)[ExifTags.Base.DateTimeOriginal] = f"{captured_at:%Y:%m:%d %H:%M:%S}"
     for quality in range(92, 40, -2):
         output = BytesIO()
         image.save(output, "JPEG", quality=quality, optimize=True, progressive=True, exif=exif)
-        if output.tell() <= MAXIMUM_FILE_BYTES:
+        if output.tell() <= MAX_FILE_BYTES:
             return output.getvalue()
-    raise ValueError(f"The photo exceeds {MAXIMUM_FILE_BYTES} bytes at every JPEG quality above 40")
+    raise ValueError(f"The photo exceeds {MAX_FILE_BYTES} bytes at every JPEG quality above 40")

@@ -10,16 +10,16 @@ import pandas as pd
 
 from ai.prices.brands import get_brand_key
 from ai.prices.model import Effect, PriceModel, join_keys
-from ai.prices.suggestion import MINIMUM_SPREAD
+from ai.prices.suggestion import MIN_SPREAD
 from ai.taxonomy import Category
 from training.prices.regression import Coefficients, add_coefficients, fit_ridge, predict_targets, select_columns
 
 # A rarer pair of brand and category would add to the file's size, and almost nothing to its accuracy.
-MINIMUM_PAIR_ROW_COUNT = 3
+MIN_PAIR_ROW_COUNT = 3
 # Residuals are clipped at about four standard deviations, which limits the weight of joke prices and bundles.
-MAXIMUM_RESIDUAL = 2.2
+MAX_RESIDUAL = 2.2
 # Sources that cover all brands have 3 to 5 % of unbranded rows. Sources collected brand by brand have none.
-MINIMUM_UNBRANDED_SHARE = 0.01
+MIN_UNBRANDED_SHARE = 0.01
 QUICK_QUANTILE = 0.25
 MAXIMUM_QUANTILE = 0.80
 STORED_DECIMAL_PLACES = 2
@@ -38,7 +38,7 @@ def fit_models(listings: pd.DataFrame) -> dict[str, PriceModel]:
     log_prices = rows["price"].transform("log1p")
     penalties = SOURCE_PENALTIES | POOLED_PENALTIES
     expected = predict_targets(rows, fit_ridge(rows, log_prices, penalties))
-    rows["log_price"] = log_prices.clip(expected - MAXIMUM_RESIDUAL, expected + MAXIMUM_RESIDUAL)
+    rows["log_price"] = log_prices.clip(expected - MAX_RESIDUAL, expected + MAX_RESIDUAL)
     pooled = select_columns(fit_ridge(rows, rows["log_price"], penalties), POOLED_PENALTIES)
     return {str(currency): fit_currency(group, pooled) for currency, group in rows.groupby("currency")}
 
@@ -52,7 +52,7 @@ def add_keys(listings: pd.DataFrame) -> pd.DataFrame:
         ("pair_condition_key", "pair_key", "condition"),
     ]:
         rows[column] = list(map(join_keys, rows[first_column].tolist(), rows[second_column].tolist()))
-    is_rare_pair = rows.groupby("pair_key")["price"].transform("size") < MINIMUM_PAIR_ROW_COUNT
+    is_rare_pair = rows.groupby("pair_key")["price"].transform("size") < MIN_PAIR_ROW_COUNT
     rows.loc[is_rare_pair, "pair_key"] = None
     rows.loc[is_rare_pair | (rows["condition"] == ""), "pair_condition_key"] = None
     return rows
@@ -64,7 +64,7 @@ def compute_residuals(rows: pd.DataFrame, levels: Coefficients) -> "pd.Series[fl
 
 def fit_levels(rows: pd.DataFrame, pooled: Coefficients) -> Coefficients:
     unbranded_shares = (rows["brand_key"] == "").groupby(rows["source"]).transform("mean")
-    market_rows = rows[unbranded_shares >= MINIMUM_UNBRANDED_SHARE]
+    market_rows = rows[unbranded_shares >= MIN_UNBRANDED_SHARE]
     market = fit_ridge(market_rows, compute_residuals(market_rows, pooled), MARKET_PENALTIES | BRAND_PENALTIES)
     levels = add_coefficients(pooled, select_columns(market, MARKET_PENALTIES))
     return add_coefficients(levels, fit_ridge(rows, compute_residuals(rows, levels), BRAND_PENALTIES))
@@ -78,7 +78,7 @@ def fit_currency(rows: pd.DataFrame, pooled: Coefficients) -> PriceModel:
         {"category": pd.Series(mean_spread, index=list(map(str, Category)))},
         fit_ridge(rows, residuals.abs() - mean_spread, SPREAD_PENALTIES),
     )
-    offsets = residuals / predict_targets(rows, spreads).clip(lower=MINIMUM_SPREAD)
+    offsets = residuals / predict_targets(rows, spreads).clip(lower=MIN_SPREAD)
 
     def get_effects(column: str) -> dict[str, Effect]:
         table = pd.DataFrame({"level": levels[column], "spread": spreads[column], "count": rows[column].value_counts()})

@@ -56,7 +56,7 @@ def test_discount_is_taken_off_the_price(language, text):
     assert parse_for_30_euros(text, language) == 27
 
 
-@pytest.mark.parametrize("text", ["did you see my offer", "18 or 20?", "£20", "€0", "€40 off", "9" * 2000])
+@pytest.mark.parametrize("text", ["did you see my offer", "18 or 20?", "£20", "20 CHF", "€0", "€40 off", "9" * 2000])
 def test_doubtful_amount_is_not_guessed(text):
     assert parse_for_30_euros(text, "en") is None
 
@@ -64,6 +64,13 @@ def test_doubtful_amount_is_not_guessed(text):
 @pytest.mark.parametrize(("language", "text"), [("en", "twenty two"), ("pt", "vinte e dois euros")])
 def test_part_of_a_spelled_out_number_is_not_the_offer(language, text):
     assert parse_for_30_euros(text, language) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "currency"), [("250kr?", "SEK"), ("250kr?", "DKK"), ("250Kč", "CZK"), ("$250", "CAD")]
+)
+def test_amount_is_read_in_the_listings_currency(text, currency):
+    assert parse_offer_price(text, Decimal(300), currency, load_reply_language("en")) == 250
 
 
 @pytest.mark.parametrize("text", ["1.200 €", "1 200€", "€1,200.00"])
