@@ -3,7 +3,7 @@
 import cv2
 from PIL import Image
 
-from ai.analysis import PhotoAnalysis
+from ai.analysis import GarmentAnalysis, PhotoAnalysis, TextLine
 from ai.grouping.chromaticity import CHROMATICITY_DESCRIPTOR, compute_chromaticity
 from ai.network.inference import GarmentNetwork, round_values
 from ai.network.masks import decode_mask
@@ -25,14 +25,18 @@ class PhotoAnalyser:
         garment = self._garment_network.analyse_garment(image)
         # The text of a screenshot or a document says nothing about a garment.
         text_lines = self._text_reader.read_lines(image) if garment.has_garment else []
-        chromaticity = compute_chromaticity(image, decode_mask(garment.mask_png))
-        garment = garment.model_copy(
-            update={
-                "view_probabilities": _update_views(garment.view_probabilities, len(text_lines)),
-                "descriptors": garment.descriptors | {CHROMATICITY_DESCRIPTOR: round_values(chromaticity)},
-            }
-        )
-        return PhotoAnalysis(width=image.width, height=image.height, text_lines=text_lines, garment=garment)
+        return combine_outputs(image, garment, text_lines)
+
+
+def combine_outputs(image: Image.Image, garment: GarmentAnalysis, text_lines: list[TextLine]) -> PhotoAnalysis:
+    chromaticity = compute_chromaticity(image, decode_mask(garment.mask_png))
+    garment = garment.model_copy(
+        update={
+            "view_probabilities": _update_views(garment.view_probabilities, len(text_lines)),
+            "descriptors": garment.descriptors | {CHROMATICITY_DESCRIPTOR: round_values(chromaticity)},
+        }
+    )
+    return PhotoAnalysis(width=image.width, height=image.height, text_lines=text_lines, garment=garment)
 
 
 def _update_views(probabilities: dict[View, float], line_count: int) -> dict[View, float]:
