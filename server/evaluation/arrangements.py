@@ -5,6 +5,7 @@ from collections.abc import Callable
 from dataclasses import dataclass, replace
 from itertools import groupby
 
+from ai.grouping.photo_order import VIEW_ORDER
 from ai.results import AnalysedPhoto
 from ai.taxonomy import View
 from evaluation.seller_photos import Garment
@@ -56,6 +57,11 @@ def move_fronts_first(batch: Batch) -> Batch:
     return sorted(batch, key=lambda photo: photo not in fronts)
 
 
+def sort_by_view(batch: Batch) -> Batch:
+    """Arrange three passes over the garments: the whole views, the details and the labels."""
+    return sorted(batch, key=lambda photo: VIEW_ORDER.index(photo.view))
+
+
 def move_labels_last(batch: Batch) -> Batch:
     """Move one label of every third labelled garment to the end."""
     late_labels = select_first_photos(batch, View.LABEL)[::3]
@@ -68,6 +74,7 @@ ARRANGEMENTS: dict[str, Callable[[Batch], Batch]] = {
     "newest first, no times": lambda batch: remove_times(batch[::-1]),
     "labels added later, no times": lambda batch: remove_times(move_labels_last(batch)),
     "fronts first, no times": lambda batch: remove_times(move_fronts_first(batch)),
+    "one pass for each view, no times": lambda batch: remove_times(sort_by_view(batch)),
     "fronts only, no times": lambda batch: remove_times(select_first_photos(batch, View.WHOLE)),
     "shuffled": shuffle_photos,
     "shuffled, no times": lambda batch: remove_times(shuffle_photos(batch)),

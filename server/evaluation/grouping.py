@@ -2,6 +2,7 @@
 
 import time
 from collections.abc import Mapping
+from dataclasses import asdict
 from statistics import fmean
 
 import pandas as pd
@@ -20,20 +21,26 @@ def fit_without_each_seller(batches: list[Batch]) -> dict[str, GroupingParameter
     return {seller: fit_parameters([batch for batch in batches if batch[0].seller != seller]) for seller in sellers}
 
 
-def measure_grouping(batches: list[Batch], parameters_by_seller: Mapping[str, GroupingParameters]) -> dict[str, float]:
-    counts, cpu_seconds = [], []
+def measure_batches(batches: list[Batch], parameters_by_seller: Mapping[str, GroupingParameters]) -> pd.DataFrame:
+    """Return one row for each batch, with its GroupingCounts and its CPU time."""
+    rows = []
     for batch in batches:
         start = time.process_time()
         groups = group_photos(batch, parameters_by_seller[batch[0].seller])
-        cpu_seconds.append(time.process_time() - start)
-        counts.append(compare_groups(groups, [photo.garment_id for photo in batch]))
-    totals = pd.DataFrame(counts).sum()
+        cpu_seconds = time.process_time() - start
+        counts = compare_groups(groups, [photo.garment_id for photo in batch])
+        rows.append(asdict(counts) | {"cpu_seconds": cpu_seconds})
+    return pd.DataFrame(rows)
+
+
+def summarise_batches(rows: pd.DataFrame) -> dict[str, float]:
+    totals = rows.sum()
     return {
         "photos to move": totals["moved_photos"] / totals["photos"],
         "exact garments": totals["exact_groups"] / totals["garments"],
-        "wrong groups marked": totals["marked_wrong_groups"] / totals["wrong_groups"],
-        "exact groups marked": totals["marked_exact_groups"] / totals["exact_groups"],
-        "worst CPU seconds": max(cpu_seconds),
+        "wrong groups marked": totals["marked_wrong_groups"] / max(totals["wrong_groups"], 1),
+        "exact groups marked": totals["marked_exact_groups"] / max(totals["exact_groups"], 1),
+        "worst CPU seconds": rows["cpu_seconds"].max(),
     }
 
 
@@ -51,10 +58,12 @@ def main() -> None:
     garments = load_garments(arguments.data_directory, arguments.cache_directory)
     batches = pack_batches(garments)
     parameters_by_seller = fit_without_each_seller(batches)
-    cases = {name: list(map(arrange, batches)) for name, arrange in ARRANGEMENTS.items()}
+    cases = {name: list(map(arrange_photos, batches)) for name, arrange_photos in ARRANGEMENTS.items()}
     cases["three garments, no times"] = list(map(remove_times, pack_batches(garments, max_garment_count=3)))
     cases["one garment, no times"] = list(map(remove_times, pack_batches(garments, max_garment_count=1)))
-    results = {name: measure_grouping(case_batches, parameters_by_seller) for name, case_batches in cases.items()}
+    rows_by_case = {name: measure_batches(case_batches, parameters_by_seller) for name, case_batches in cases.items()}
+    rows_by_case["all"] = pd.concat(rows_by_case.values())
+    results = {name: summarise_batches(rows) for name, rows in rows_by_case.items()}
     print(pd.DataFrame(results).T.round(3).to_string(), end="\n\n")
 
     accuracies = pd.DataFrame(list(map(measure_appearance, garments))).mean()

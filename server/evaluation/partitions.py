@@ -6,7 +6,7 @@ from dataclasses import dataclass
 import numpy as np
 from scipy.optimize import linear_sum_assignment
 
-from ai.grouping.search import create_partition
+from ai.grouping.partitions import create_partition
 from ai.results import PhotoGroup
 
 

@@ -12,25 +12,24 @@ MIN_WHOLE_VIEW_EVIDENCE = 0.001
 def compute_group_features(groups: Array, affinities: Array, whole_probabilities: Array) -> Features:
     """Return each feature's value for each row of `groups`, from the log-likelihood ratios of the pairs of photos.
 
-    The pairs of a group are far from independent. Each photo but the first therefore adds one mean affinity: a whole
-    view that of the pairs of whole views, and a close-up that of the other pairs.
+    The pairs of a group are far from independent. Each photo therefore adds a mean affinity and not a sum: a whole view
+    with the other whole views, and a close-up both with the whole views and with the other close-ups.
     """
     members = groups.astype(float)
-    sizes = members.sum(axis=1)
-    is_present = np.sign(sizes)
-    both_whole = np.outer(whole_probabilities, whole_probabilities)
-    whole_counts = np.maximum(members @ whole_probabilities, 1)
-    close_up_means = sum_pairs(members, affinities * (1 - both_whole)) / np.maximum(
-        sum_pairs(members, 1 - both_whole), 1
-    )
+    is_present = groups.any(axis=1)
+    whole_views = members * whole_probabilities
+    close_ups = members - whole_views
+    whole_view_means = _average_affinities(whole_views, affinities)
     return {
-        "bias": is_present,
-        "whole_view_affinity": sum_pairs(members, affinities * both_whole) * 2 / whole_counts,
-        "close_up_affinity": close_up_means * (sizes - whole_counts),
+        "bias": is_present.astype(float),
+        "whole_view_affinity": np.vecdot(whole_views, whole_view_means),
+        "mixed_view_affinity": np.vecdot(close_ups, whole_view_means),
+        "close_up_affinity": np.vecdot(close_ups, _average_affinities(close_ups, affinities)),
         "has_whole_view": is_present * np.log(np.clip(members @ whole_probabilities**2, MIN_WHOLE_VIEW_EVIDENCE, 1)),
     }
 
 
-def sum_pairs(members: Array, values: Array) -> Array:
-    """For each row of `members`, sum the symmetric matrix `values` over the pairs of distinct members."""
-    return np.asarray(np.einsum("gp,gp->g", members @ np.triu(values, 1), members))
+def _average_affinities(member_weights: Array, affinities: Array) -> Array:
+    """For each row of `member_weights`, return each photo's mean affinity to the members. Its own counts as 0."""
+    sums = member_weights @ (affinities - np.diag(np.diag(affinities)))
+    return np.asarray(sums / np.maximum(member_weights.sum(axis=1, keepdims=True), 1))

@@ -3,7 +3,8 @@
 import numpy as np
 from scipy.cluster.hierarchy import fcluster, linkage
 
-from ai.grouping.search import create_partition
+from ai.grouping.evidence import Evidence
+from ai.grouping.partitions import create_partition
 from ai.network.arrays import Array
 
 MIN_WHOLE_PROBABILITY = 0.5
@@ -11,16 +12,17 @@ MIN_WHOLE_PROBABILITY = 0.5
 MIN_CLUSTER_AFFINITY = 4.0
 
 
-def split_into_runs(affinities: Array, whole_probabilities: Array) -> Array:
+def split_into_runs(evidence: Evidence) -> Array:
     """Start a group at each photo that is unlike the previous one, and at each whole view after a close-up."""
-    is_whole = whole_probabilities >= MIN_WHOLE_PROBABILITY
-    is_start = (np.diag(affinities, 1) < 0) | (is_whole[1:] & ~is_whole[:-1])
+    is_whole = evidence.whole_probabilities >= MIN_WHOLE_PROBABILITY
+    is_start = (np.diag(evidence.affinities + evidence.pair_scores, 1) < 0) | (is_whole[1:] & ~is_whole[:-1])
     return create_partition(np.cumsum([True, *is_start]))
 
 
-def cluster_around_whole_views(affinities: Array, whole_probabilities: Array) -> Array:
+def cluster_around_whole_views(evidence: Evidence) -> Array:
     """Cluster the whole views, and add each close-up to the cluster that it resembles most. The order is ignored."""
-    whole_indexes = np.flatnonzero(whole_probabilities >= MIN_WHOLE_PROBABILITY)
+    affinities = evidence.affinities
+    whole_indexes = np.flatnonzero(evidence.whole_probabilities >= MIN_WHOLE_PROBABILITY)
     if len(whole_indexes) < 2:
         return create_partition(np.zeros(len(affinities)))
     distances = affinities.max() - affinities[np.ix_(whole_indexes, whole_indexes)]

@@ -10,6 +10,7 @@ from ai.grouping.chromaticity import CHROMATICITY_DESCRIPTOR
 from ai.grouping.parameters import DescriptorMeans, Features
 from ai.network.arrays import Array
 from ai.normalization import normalize_key
+from ai.taxonomy import View
 
 DESCRIPTOR_NAMES = ("embedding", "features_stride_16", CHROMATICITY_DESCRIPTOR)
 # The fitted means count as this many photos, so that the mean of a small batch does not cancel its garments.
@@ -32,16 +33,18 @@ def compute_pair_features(
         "category_distance": both_whole * _measure_category_distances(analyses),
         "text": _compare_texts(analyses),
     }
-    view_weights = compute_view_weights(whole_probabilities)
+    view_weights = compute_view_weights(analyses, whole_probabilities)
     for name in DESCRIPTOR_NAMES:
         descriptors = stack_descriptors(analyses, name)
         features[name] = _compute_cosines(_centre_by_view(descriptors, view_weights, np.array(descriptor_means[name])))
     return features
 
 
-def compute_view_weights(whole_probabilities: Array) -> Array:
-    """Return a row of weights for the whole views and one for the close-ups."""
-    return np.stack([whole_probabilities, 1 - whole_probabilities])
+def compute_view_weights(analyses: Sequence[PhotoAnalysis], whole_probabilities: Array) -> Array:
+    """Return one row of weights each for the whole views, the details and the labels."""
+    probabilities = [analysis.garment.view_probabilities for analysis in analyses]
+    close_ups = np.array([[values[view] for values in probabilities] for view in (View.DETAIL, View.LABEL)]) + 1e-9
+    return np.vstack([whole_probabilities, (1 - whole_probabilities) * close_ups / close_ups.sum(axis=0)])
 
 
 def stack_descriptors(analyses: Sequence[PhotoAnalysis], name: str) -> Array:
@@ -49,7 +52,7 @@ def stack_descriptors(analyses: Sequence[PhotoAnalysis], name: str) -> Array:
 
 
 def _centre_by_view(descriptors: Array, view_weights: Array, prior_means: Array) -> Array:
-    """Remove what the batch's whole views share, such as the light, and what its close-ups share, such as a hand."""
+    """Remove what the batch's whole views share, such as the light, and what its labels share, such as a hand."""
     sums = view_weights @ descriptors + PRIOR_PHOTO_COUNT * prior_means
     counts = view_weights.sum(axis=1, keepdims=True) + PRIOR_PHOTO_COUNT
     return np.asarray(descriptors - view_weights.T @ (sums / counts))

@@ -17,13 +17,15 @@ Weights = dict[str, float]
 """The coefficients of a linear model, by feature name."""
 
 DescriptorMeans = dict[str, list[list[float]]]
-"""By descriptor name, its mean vector over whole views and its mean vector over close-ups."""
+"""By descriptor name, its mean vectors over whole views, details and labels."""
 
 
 class GroupingParameters(BaseModel):
     framing_weights: Weights
     pair_weights: Weights
     group_weights: Weights
+    min_certainty: float
+    """A group with a lower certainty is marked as uncertain."""
     descriptor_means: DescriptorMeans
 
 

@@ -1,18 +1,17 @@
-"""Local search for the partition with the highest score.
+"""Local search for the partition with the highest score."""
 
-A group is a row of booleans with one column for each photo, and a partition is a matrix of such rows.
-"""
-
-from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
 from typing import Protocol
 
 import numpy as np
 
+from ai.grouping.partitions import Edits
 from ai.network.arrays import Array
 
 # Above rounding errors, so that the search cannot alternate between two partitions of equal score.
 MIN_GAIN = 1e-6
+# Scoring the edits takes most of the time, so each step applies all that reach this share of the best gain.
+MIN_GAIN_RATIO = 0.4
 
 
 class ScoreTerm(Protocol):
@@ -25,67 +24,28 @@ class ScoreTerm(Protocol):
         """Score one or more partitions from the sum of their groups' statistics."""
 
 
-@dataclass(frozen=True)
-class Solution:
-    partition: Array
-    score: float
-    margins: Array
-    """For each group, the least score that is lost by an edit that changes it."""
+def score_partition(terms: Sequence[ScoreTerm], partition: Array) -> float:
+    return sum(float(term.compute_score(term.compute_statistics(partition).sum(axis=0))) for term in terms)
 
 
-class Edits:
-    """Every move of one photo, or of a group's first or last photos, to another or a new group, merges included."""
-
-    def __init__(self, partition: Array) -> None:
-        self._groups = np.pad(partition, ((0, 1), (0, 0)))
-        group_indexes = partition.argmax(axis=0)
-        parts = _list_movable_parts(is_same_group=partition[group_indexes])
-        part_sources = group_indexes[parts.argmax(axis=1)]
-        self._remainders = partition[part_sources] & ~parts
-
-        is_change = np.not_equal.outer(part_sources, np.arange(len(self._groups)))
-        is_change[:, -1] = self._remainders.any(axis=1)
-        self._part_indexes, self.target_indexes = np.nonzero(is_change)
-        self.source_indexes = part_sources[self._part_indexes]
-        self._new_targets = self._groups[self.target_indexes] | parts[self._part_indexes]
-
-    def compute_changes(self, compute_statistics: Callable[[Array], Array]) -> Array:
-        """Return each edit's change to the sum of the groups' statistics."""
-        current = compute_statistics(self._groups)
-        added = compute_statistics(self._remainders)[self._part_indexes] + compute_statistics(self._new_targets)
-        return np.asarray(added - current[self.source_indexes] - current[self.target_indexes])
-
-    def apply_edit(self, index: int) -> Array:
-        groups = self._groups.copy()
-        groups[self.source_indexes[index]] = self._remainders[self._part_indexes[index]]
-        groups[self.target_indexes[index]] = self._new_targets[index]
-        return np.compress(groups.any(axis=1), groups, axis=0)
+def compute_gains(terms: Sequence[ScoreTerm], partition: Array, edits: Edits) -> Array:
+    """Return the change that each of `edits` makes to the score of `partition`."""
+    gains = np.zeros(len(edits.target_indexes))
+    for term in terms:
+        totals = term.compute_statistics(partition).sum(axis=0)
+        new_totals = totals + edits.compute_changes(term.compute_statistics)
+        gains += term.compute_score(new_totals) - term.compute_score(totals)
+    return gains
 
 
-def create_partition(group_ids: Array) -> Array:
-    return np.asarray(np.equal.outer(np.unique(group_ids), group_ids))
-
-
-def optimise_partition(terms: Sequence[ScoreTerm], partition: Array) -> Solution:
-    """Apply the best edit to `partition` until none raises the score."""
+def optimise_partition(terms: Sequence[ScoreTerm], partition: Array, is_neighbour: Array) -> Array:
+    """Apply the best edits to `partition` until none raises the score."""
     while True:
-        edits = Edits(partition)
-        score, edit_scores = 0.0, np.zeros(len(edits.target_indexes))
-        for term in terms:
-            totals = term.compute_statistics(partition).sum(axis=0)
-            score += float(term.compute_score(totals))
-            edit_scores += term.compute_score(totals + edits.compute_changes(term.compute_statistics))
-        if not (edit_scores > score + MIN_GAIN).any():
-            break
-        partition = edits.apply_edit(int(edit_scores.argmax()))
-    margins = np.full(len(partition) + 1, np.inf)
-    np.minimum.at(margins, edits.source_indexes, score - edit_scores)
-    np.minimum.at(margins, edits.target_indexes, score - edit_scores)
-    return Solution(partition, score, margins[:-1])
-
-
-def _list_movable_parts(is_same_group: Array) -> Array:
-    """List each group's prefixes, suffixes and single photos, without duplicates."""
-    prefixes, suffixes = np.tril(is_same_group), np.triu(is_same_group)
-    has_predecessor, has_successor = prefixes.sum(axis=1) > 1, suffixes.sum(axis=1) > 1
-    return np.vstack([prefixes, suffixes[has_predecessor], (prefixes & suffixes)[has_predecessor & has_successor]])
+        edits = Edits(partition, is_neighbour)
+        gains = compute_gains(terms, partition, edits)
+        if not (gains > MIN_GAIN).any():
+            return partition
+        best_indexes = np.argsort(-gains)[: np.count_nonzero(gains >= MIN_GAIN_RATIO * gains.max())]
+        # Not every term is a sum over the groups, so edits that each raise the score can lower it together.
+        candidates = edits.apply_edits(best_indexes[:1]), edits.apply_edits(best_indexes)
+        partition = max(candidates, key=lambda candidate: score_partition(terms, candidate))

@@ -6,6 +6,7 @@ import numpy as np
 
 from ai.analysis import GarmentAnalysis, PhotoAnalysis, TextLine
 from ai.grouping.parameters import load_parameters
+from ai.grouping.photo_order import VIEW_ORDER
 from ai.network.masks import encode_mask
 from ai.results import AnalysedPhoto
 from ai.taxonomy import Category, Colour, Pattern, View
@@ -27,10 +28,10 @@ def create_descriptors(fabric_id, view, noise_seed):
         np.random.default_rng([noise_seed, fabric_id, 1]),
     )
     descriptors = {}
-    for name, (whole_mean, close_up_mean) in load_parameters().descriptor_means.items():
-        offset = fabric_generator.normal(size=len(whole_mean))
-        offset += noise_generator.normal(0, NOISE_BY_VIEW[view], len(whole_mean))
-        descriptors[name] = ((whole_mean if view is View.WHOLE else close_up_mean) + offset).tolist()
+    for name, view_means in load_parameters().descriptor_means.items():
+        mean = view_means[VIEW_ORDER.index(view)]
+        offset = fabric_generator.normal(size=len(mean)) + noise_generator.normal(0, NOISE_BY_VIEW[view], len(mean))
+        descriptors[name] = (mean + offset).tolist()
     return descriptors
 
 

@@ -12,10 +12,12 @@ from ai.grouping.group_features import compute_group_features
 from ai.grouping.group_sizes import SizePrior
 from ai.grouping.pair_features import DESCRIPTOR_NAMES, compute_pair_features, compute_view_weights, stack_descriptors
 from ai.grouping.parameters import DescriptorMeans, GroupingParameters, Weights, apply_weights
-from ai.grouping.search import Edits, create_partition
+from ai.grouping.partitions import Edits, create_partition
+from ai.grouping.search import compute_gains
 from ai.network.arrays import Array
 from ai.taxonomy import View
 from evaluation.arrangements import Batch
+from training.grouping.certainty import fit_min_certainty
 
 INVERSE_REGULARISATION = 3
 STORED_DECIMALS = 3
@@ -43,10 +45,7 @@ class TrainingBatch:
         return pd.DataFrame(changes, columns=tabulate_features(self._partition).columns)
 
     def list_prior_changes(self) -> Array:
-        prior = SizePrior()
-        totals = prior.compute_statistics(self._partition).sum(axis=0)
-        changes = Edits(self._partition).compute_changes(prior.compute_statistics)
-        return np.asarray(prior.compute_score(totals + changes) - prior.compute_score(totals))
+        return compute_gains([SizePrior()], self._partition, Edits(self._partition))
 
 
 def fit_parameters(batches: list[Batch]) -> GroupingParameters:
@@ -56,16 +55,19 @@ def fit_parameters(batches: list[Batch]) -> GroupingParameters:
     descriptor_means = _compute_descriptor_means(analyses, framing_weights)
     training_batches = [TrainingBatch(batch, framing_weights, descriptor_means) for batch in batches]
     pair_weights = _fit_pair_weights(training_batches)
-    return GroupingParameters(
+    parameters = GroupingParameters(
         framing_weights=framing_weights,
         pair_weights=pair_weights,
         group_weights=_fit_group_weights(training_batches, pair_weights),
+        min_certainty=0,
         descriptor_means=descriptor_means,
     )
+    parameters.min_certainty = round(fit_min_certainty(batches, parameters), STORED_DECIMALS)
+    return parameters
 
 
 def _compute_descriptor_means(analyses: list[PhotoAnalysis], framing_weights: Weights) -> DescriptorMeans:
-    view_weights = compute_view_weights(estimate_whole_probabilities(analyses, framing_weights))
+    view_weights = compute_view_weights(analyses, estimate_whole_probabilities(analyses, framing_weights))
     view_weights /= view_weights.sum(axis=1, keepdims=True)
     return {
         name: (view_weights @ stack_descriptors(analyses, name)).round(STORED_DECIMALS).tolist()

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from statistics import median
 from string import ascii_uppercase
 
 import pytest
@@ -6,6 +7,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from ai.grouping.groups import group_photos
+from ai.grouping.model import find_groups
+from ai.grouping.parameters import load_parameters
 from ai.results import AnalysedPhoto, PhotoGroup
 from ai.taxonomy import View
 from tests.support.analyses import create_analysis, create_batch
@@ -74,8 +77,11 @@ def test_picture_without_a_garment_gets_its_own_uncertain_group():
     assert group_photos(photos) == [PhotoGroup([0, 2, 3], is_uncertain=False), PhotoGroup([1], is_uncertain=True)]
 
 
-def test_only_the_groups_beside_an_ambiguous_label_are_uncertain():
-    groups = group_photos(create_batch("AAa bBB CCc x DDd eEE"))
+def test_groups_beside_an_ambiguous_label_are_the_first_to_be_marked():
+    photos = create_batch("AAa bBB CCc x DDd eEE")
+    median_certainty = median(group.certainty for group in find_groups(photos, load_parameters()))
+
+    groups = group_photos(photos, load_parameters().model_copy(update={"min_certainty": median_certainty}))
 
     assert [group.is_uncertain for group in groups] == [False, False, True, True, False]
 
