@@ -2,11 +2,10 @@ import type { Request } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/locators';
-import { API_URL } from './support/stack';
+import { API_URL, MARKETPLACE_URL } from './support/stack';
 
-// The API shares the fake marketplace's host name, and cookies ignore ports, so any credentialed request would leak.
 test("No marketplace cookie reaches Hemlist's server", async ({ app, context }) => {
-  const secrets = (await context.cookies(API_URL)).filter(({ httpOnly }) => httpOnly).map(({ value }) => value);
+  const secrets = (await context.cookies(MARKETPLACE_URL)).filter(({ httpOnly }) => httpOnly).map(({ value }) => value);
   const apiRequests: Request[] = [];
   app.on('response', (response) => {
     if (response.url().startsWith(API_URL)) apiRequests.push(response.request());
@@ -17,7 +16,9 @@ test("No marketplace cookie reaches Hemlist's server", async ({ app, context }) 
 
   expect(secrets).toHaveLength(2);
   for (const request of apiRequests) {
-    const requestText = JSON.stringify([request.url(), await request.allHeaders(), request.postData()]);
-    expect(requestText).not.toMatch(new RegExp(secrets.join('|')));
+    const headers = await request.allHeaders();
+    // The API shares the fake's host, so a credentialed request would carry its `access_expires_at` cookie.
+    expect(headers.cookie).toBeUndefined();
+    expect(JSON.stringify([request.url(), headers, request.postData()])).not.toMatch(new RegExp(secrets.join('|')));
   }
 });

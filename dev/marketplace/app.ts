@@ -1,9 +1,10 @@
 import cookieParser from 'cookie-parser';
 import cors from 'cors';
-import express, { type Express, type Request } from 'express';
+import express, { Router, type Express, type Request } from 'express';
 
 import { handleError } from './api/errors';
 import { createApiRouter } from './api/router';
+import { BASE_PATH } from './constants';
 import { createControlRouter } from './control/router';
 import { createPictureRouter } from './pictures/router';
 import { SessionStore } from './sessions';
@@ -22,13 +23,17 @@ export function createFakeMarketplace(): Express {
   const shops = new ShopStore();
   const sessions = new SessionStore(shops);
 
-  return express()
-    .use(allowPreviewOrigin, cookieParser(), express.json(), express.urlencoded())
+  const siteRouter = Router()
     .get('/health', (_request, response) => response.json({ status: 'ok' }))
     .use('/api/v1', createApiRouter(sessions))
     .use('/control', createControlRouter(shops, sessions))
-    .use(createPictureRouter(shops))
     .use(createLoginRouter(sessions))
-    .use(createWebsiteRouter(shops, sessions))
+    .use(createWebsiteRouter(shops, sessions));
+
+  return express()
+    .use(allowPreviewOrigin, cookieParser(), express.json(), express.urlencoded())
+    .get('/', (_request, response) => response.redirect(BASE_PATH))
+    .use(BASE_PATH, siteRouter)
+    .use(createPictureRouter(shops))
     .use(handleError);
 }

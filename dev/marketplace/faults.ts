@@ -3,6 +3,7 @@ export const FAULT_DESCRIPTIONS = {
   refusal: 'The next change gets a 400 with a field message',
   serverError: 'The next change gets a 503 and is not applied',
   lostResponse: 'The next change is applied, and the connection closes',
+  delayedChange: 'The next change gets a 504, and is applied when the failures are cleared',
   emptyDraft: 'The next draft gets a 200, and is stored with price 0 and no photos',
   rateLimit: 'The next write gets a 429 with Retry-After',
   block: 'The next request gets a 403 with an HTML page',

@@ -1,9 +1,9 @@
 import { createFakeMarketplace } from './app';
-import { MARKETPLACE_NAME, TEST_LOGIN, TEST_PASSWORD } from './constants';
+import { BASE_PATH, MARKETPLACE_NAME, TEST_LOGIN, TEST_PASSWORD } from './constants';
 
 const port = Number(process.env.PORT ?? 8100);
 
 createFakeMarketplace().listen(port, (error) => {
   if (error) throw error;
-  console.log(`${MARKETPLACE_NAME}: http://localhost:${port} (${TEST_LOGIN} / ${TEST_PASSWORD}), controls at /control`);
+  console.log(`${MARKETPLACE_NAME}: http://localhost:${port}${BASE_PATH} (${TEST_LOGIN} / ${TEST_PASSWORD})`);
 });

@@ -57,6 +57,8 @@ export interface Shop {
   conversations: Conversation[];
   uploadsById: Map<number, { bytes: Buffer; format: string }>;
   faults: Faults;
+  /** The changes that a `delayedChange` fault holds back. */
+  delayedChanges: (() => void)[];
   publishCallCount: number;
   /** Method and path of each authenticated API request, oldest first. */
   requestLog: string[];

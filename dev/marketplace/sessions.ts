@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Request, Response } from 'express';
 
+import { BASE_PATH } from './constants';
 import type { Shop } from './model';
 import type { ShopStore } from './shops';
 
 const ACCESS_LIFETIME_MS = 60 * 60_000;
 const REFRESH_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+const TOKEN_COOKIE_OPTIONS = { path: BASE_PATH, sameSite: 'lax', httpOnly: true } as const;
 
 export interface Session {
   shop: Shop;
@@ -46,7 +48,10 @@ export class SessionStore {
   }
 
   signOut(response: Response): void {
-    response.clearCookie('access_token').clearCookie('refresh_token').clearCookie('access_expires_at');
+    response
+      .clearCookie('access_token', TOKEN_COOKIE_OPTIONS)
+      .clearCookie('refresh_token', TOKEN_COOKIE_OPTIONS)
+      .clearCookie('access_expires_at');
   }
 
   findSession(request: Request): Session | undefined {
@@ -78,8 +83,9 @@ export class SessionStore {
     const refreshToken = issueToken(this.refreshTokens, session, REFRESH_LIFETIME_MS);
     const accessExpirySeconds = Math.floor((Date.now() + ACCESS_LIFETIME_MS) / 1000);
     response
-      .cookie('access_token', accessToken, { sameSite: 'lax', httpOnly: true, maxAge: ACCESS_LIFETIME_MS })
-      .cookie('refresh_token', refreshToken, { sameSite: 'lax', httpOnly: true, maxAge: REFRESH_LIFETIME_MS })
+      .cookie('access_token', accessToken, { ...TOKEN_COOKIE_OPTIONS, maxAge: ACCESS_LIFETIME_MS })
+      .cookie('refresh_token', refreshToken, { ...TOKEN_COOKIE_OPTIONS, maxAge: REFRESH_LIFETIME_MS })
+      // It holds no secret, and the browser preview reads it from its own pages.
       .cookie('access_expires_at', String(accessExpirySeconds), { sameSite: 'lax', maxAge: REFRESH_LIFETIME_MS });
   }
 }

@@ -36,7 +36,7 @@ export const previewDevice: Device = {
 function replaceHostname(origin: string): string {
   const url = new URL(origin);
   url.hostname = window.location.hostname;
-  return url.origin;
+  return url.href.replace(/\/$/, '');
 }
 
 /** Addresses both servers by the page's own host name, which makes the fake marketplace's cookies first-party. */

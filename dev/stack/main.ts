@@ -33,7 +33,8 @@ Hemlist is starting. Ctrl-C stops everything.
   Phone            scan the QR code below with a development build
   Browser preview  http://localhost:${stack.ports.app}
   Sign in          enter any e-mail address, then open its link at ${getUrl(stack, 'api')}/dev/inbox
-  Marketplace      ${getUrl(stack, 'marketplace')} (login ${TEST_LOGIN}, password ${TEST_PASSWORD}), controls at /control
+  Marketplace      ${getUrl(stack, 'marketplace')} (login ${TEST_LOGIN}, password ${TEST_PASSWORD})
+  Its controls     ${getUrl(stack, 'marketplace')}/control
   Sample photos    dev/sample-photos/, or ${getUrl(stack, 'api')}/dev/sample-photos on a phone
   Extension        in chrome://extensions, "Load unpacked": extension/.output/chrome-mv3
 `);

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
-import { LOGIN_PATH, MARKETPLACE_NAME } from '../marketplace/constants';
+import { BASE_PATH, LOGIN_PATH, MARKETPLACE_NAME } from '../marketplace/constants';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SAMPLE_PHOTO_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/sample-photos');
@@ -22,7 +22,7 @@ export interface Stack {
 }
 
 export function getUrl(stack: Stack, server: keyof Stack['ports']): string {
-  return `http://${stack.host}:${stack.ports[server]}`;
+  return `http://${stack.host}:${stack.ports[server]}${server === 'marketplace' ? BASE_PATH : ''}`;
 }
 
 export function getDataDirectory(stack: Stack): string {

@@ -25,12 +25,12 @@ export function createMarketplaceControls(origin: string, login: string) {
     /** Also deletes a draft. */
     deleteListing: (listingId: string) => runAction('delete-listing', { listingId }),
     sendBuyerMessage: (threadId: string, text: string) => runAction('send-message', { threadId, text }),
-    sendBuyerOffer: (threadId: string, priceCents: number) => runAction('send-offer', { threadId, priceCents }),
     /** Adds another seller's listing, which searches then find. */
     addMarketListing: (listing: ActionInput<'list-item'>) => runAction('list-item', listing),
     expireSession: () => runAction('expire-session', {}),
     injectFault: (name: FaultName, options: Omit<ActionInput<'inject-fault'>, 'name'> = {}) =>
       runAction('inject-fault', { name, ...options }),
+    /** Also applies the delayed changes. */
     clearFaults: () => runAction('clear-faults', {}),
     resetShop: (listingCount?: number) => runAction('reset', { listingCount }),
   };

@@ -5,7 +5,7 @@ import { getItemAttributes } from '../data/catalog';
 import { consumeFault } from '../faults';
 import { CURRENCY, type Item } from '../model';
 import type { Session } from '../sessions';
-import { createUnavailableError, createValidationError } from './errors';
+import { ApiError, createUnavailableError, createValidationError } from './errors';
 
 /** The authentication middleware puts the session in `locals`. */
 export type SessionResponse = Response<unknown, Session>;
@@ -51,10 +51,14 @@ export function sendPage<Entry>(
 
 /** Applies a change and responds with its result, unless an injected fault prevents either step. */
 export function sendChange(response: SessionResponse, applyChange: () => object): void {
-  const { faults } = response.locals.shop;
+  const { faults, delayedChanges } = response.locals.shop;
   const refusal = consumeFault(faults, 'refusal');
   if (refusal) throw createValidationError([{ field: 'item', message: refusal.message }]);
   if (consumeFault(faults, 'serverError')) throw createUnavailableError();
+  if (consumeFault(faults, 'delayedChange')) {
+    delayedChanges.push(applyChange);
+    throw new ApiError(504, 'gateway_timeout', 'This is taking too long.');
+  }
 
   const result = applyChange();
   if (consumeFault(faults, 'lostResponse')) {

@@ -47,7 +47,7 @@ function ActionForm({ shop, title, buttons, children }: ActionFormProps): ReactE
           <button
             key={action}
             className="secondary"
-            formAction={`/control/shops/${encodeURIComponent(shop.login)}/${action}`}
+            formAction={`control/shops/${encodeURIComponent(shop.login)}/${action}`}
           >
             {text}
           </button>

@@ -95,7 +95,10 @@ export const CONTROL_ACTIONS = {
     ({ name, ...fault }, { shop }) => shop.faults.set(name, fault),
   ),
 
-  'clear-faults': defineAction({}, (_input, { shop }) => shop.faults.clear()),
+  'clear-faults': defineAction({}, (_input, { shop }) => {
+    shop.faults.clear();
+    for (const applyChange of shop.delayedChanges.splice(0)) applyChange();
+  }),
 
   reset: defineAction(
     { listingCount: integerSchema.max(MAX_LISTING_COUNT).default(DEFAULT_LISTING_COUNT) },

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { TEST_LOGIN } from '../constants';
+import { BASE_PATH, TEST_LOGIN } from '../constants';
 import type { SessionStore } from '../sessions';
 import type { ShopStore } from '../shops';
 import { sendHtmlPage } from '../website/Layout';
@@ -28,7 +28,8 @@ export function createControlRouter(shops: ShopStore, sessions: SessionStore): R
       const shop = shops.getShop(request.params.login);
       // Each action validates its own input.
       runAction(removeBlankFields(request.body) as never, { shop, sessions });
-      if (request.is('urlencoded')) response.redirect(303, `/control?login=${encodeURIComponent(shop.login)}`);
+      const pageUrl = `${BASE_PATH}/control?login=${encodeURIComponent(shop.login)}`;
+      if (request.is('urlencoded')) response.redirect(303, pageUrl);
       else response.status(204).end();
     });
   }

@@ -101,6 +101,7 @@ export function createSeededShop(login: string, listingCount = DEFAULT_LISTING_C
     conversations: createConversations(firstId, items, marketItems),
     uploadsById: new Map(),
     faults: new Map(),
+    delayedChanges: [],
     publishCallCount: 0,
     requestLog: [],
   };

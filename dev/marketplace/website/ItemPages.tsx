@@ -10,7 +10,7 @@ export function formatPrice(cents: number): string {
 function ItemCard({ item }: { item: Item }): ReactElement {
   const { size } = getItemAttributes(item);
   return (
-    <a className="card" href={`/items/${item.id}`}>
+    <a className="card" href={`items/${item.id}`}>
       <img src={item.photos[0]?.path} alt="" loading="lazy" />
       {item.status !== 'active' && <span className="badge">{item.status}</span>}
       <span className="spread">
@@ -58,7 +58,7 @@ export function StallPage({ shop, visibleCount }: { shop: Shop; visibleCount: nu
         ))}
       </div>
       {listings.length > visibleCount && (
-        <a className="button secondary" href={`/?count=${listings.length}`}>
+        <a className="button secondary" href={`?count=${listings.length}`}>
           Show all
         </a>
       )}
@@ -98,8 +98,8 @@ export function DraftsPage({ shop }: { shop: Shop }): ReactElement {
           <PhotoList item={draft} className="thumbnails" />
           <AttributeList item={draft} />
           <p className="description">{draft.description}</p>
-          <form method="post" action={`/drafts/${draft.id}/delete`} className="actions">
-            <a className="button" href={`/drafts/${draft.id}`}>
+          <form method="post" action={`drafts/${draft.id}/delete`} className="actions">
+            <a className="button" href={`drafts/${draft.id}`}>
               Review
             </a>
             <button className="secondary">Delete</button>

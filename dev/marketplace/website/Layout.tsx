@@ -2,7 +2,7 @@ import type { Response } from 'express';
 import type { ReactElement, ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
-import { LOGIN_PATH, MARKETPLACE_NAME } from '../constants';
+import { BASE_PATH, LOGIN_PATH, MARKETPLACE_NAME } from '../constants';
 import type { Shop } from '../model';
 
 function Layout({ title, shop, children }: { title: string; shop?: Shop; children: ReactNode }): ReactElement {
@@ -12,36 +12,37 @@ function Layout({ title, shop, children }: { title: string; shop?: Shop; childre
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${title} | ${MARKETPLACE_NAME}`}</title>
-        <link rel="icon" href="/assets/logo.svg" />
-        <link rel="stylesheet" href="/assets/site.css" />
-        <link rel="stylesheet" href="/assets/controls.css" />
+        <base href={`${BASE_PATH}/`} />
+        <link rel="icon" href="assets/logo.svg" />
+        <link rel="stylesheet" href="assets/site.css" />
+        <link rel="stylesheet" href="assets/controls.css" />
       </head>
       <body>
         <header>
-          <a className="logo" href="/">
+          <a className="logo" href=".">
             <img src="/assets/logo.svg" alt="" />
             {MARKETPLACE_NAME}
           </a>
           {shop ? (
             <nav>
-              <a href="/">My stall</a>
-              <a href="/drafts">Drafts</a>
-              <a className="button" href="/items/new">
+              <a href=".">My stall</a>
+              <a href="drafts">Drafts</a>
+              <a className="button" href="items/new">
                 Sell
               </a>
             </nav>
           ) : (
             <nav>
-              <a href={LOGIN_PATH}>Members</a>
+              <a href={BASE_PATH + LOGIN_PATH}>Members</a>
             </nav>
           )}
         </header>
         <main>{children}</main>
         <footer>
           <span>{MARKETPLACE_NAME} is a fictional marketplace.</span>
-          <a href="/control">Controls</a>
+          <a href="control">Controls</a>
           {shop && (
-            <form method="post" action="/logout">
+            <form method="post" action="logout">
               <button className="link">Log out</button>
             </form>
           )}

@@ -2,7 +2,7 @@ import { Router, type Request, type Response } from 'express';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { LOGIN_PATH, TEST_LOGIN, TEST_PASSWORD } from '../constants';
+import { BASE_PATH, LOGIN_PATH, TEST_LOGIN, TEST_PASSWORD } from '../constants';
 import type { SessionStore } from '../sessions';
 import { sendHtmlPage } from './Layout';
 
@@ -12,7 +12,7 @@ const credentialsSchema = z.object({ login: z.string().trim().min(1), password: 
 
 function LoginPage({ login, error }: { login: string; error?: string }): ReactElement {
   return (
-    <form method="post" action={LOGIN_PATH} className="panel narrow">
+    <form method="post" action={BASE_PATH + LOGIN_PATH} className="panel narrow">
       <h1>Welcome back</h1>
       {error && <p role="alert">{error}</p>}
       <label>
@@ -24,7 +24,7 @@ function LoginPage({ login, error }: { login: string; error?: string }): ReactEl
         <input name="password" type="password" defaultValue={TEST_PASSWORD} autoComplete="current-password" />
       </label>
       <button>Log in</button>
-      <button className="secondary" formAction={SOCIAL_LOGIN_PATH}>
+      <button className="secondary" formAction={BASE_PATH + SOCIAL_LOGIN_PATH}>
         Continue with a social account
       </button>
       <p className="hint">
@@ -46,7 +46,7 @@ function sendLoginPage(response: Response, login: string, error?: string): void 
 export function createLoginRouter(sessions: SessionStore): Router {
   function completeSignIn(response: Response, login: string): void {
     sessions.signIn(response, login);
-    response.redirect(303, '/');
+    response.redirect(303, BASE_PATH);
   }
 
   return Router()
@@ -66,6 +66,6 @@ export function createLoginRouter(sessions: SessionStore): Router {
     })
     .post('/logout', (_request, response) => {
       sessions.signOut(response);
-      response.redirect(303, LOGIN_PATH);
+      response.redirect(303, BASE_PATH + LOGIN_PATH);
     });
 }

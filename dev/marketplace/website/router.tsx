@@ -3,7 +3,7 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 
-import { LOGIN_PATH } from '../constants';
+import { BASE_PATH, LOGIN_PATH } from '../constants';
 import { findVisibleItem, type Item, type Shop } from '../model';
 import type { SessionStore } from '../sessions';
 import type { ShopStore } from '../shops';
@@ -25,7 +25,7 @@ function sendFormPage(response: Response, shop: Shop, draft: Item | null): void 
     <div className="form-page">
       <h1>{title}</h1>
       <div id="listing-form" data-draft={JSON.stringify(draft)} />
-      <script src="/assets/form.js" defer />
+      <script src="assets/form.js" defer />
     </div>
   );
   sendHtmlPage(response, title, shop, content);
@@ -42,7 +42,7 @@ export function createWebsiteRouter(shops: ShopStore, sessions: SessionStore): R
     return (request, response) => {
       const shop = sessions.findPageShop(request, response);
       if (shop) handle(request, response, shop);
-      else response.redirect(LOGIN_PATH);
+      else response.redirect(BASE_PATH + LOGIN_PATH);
     };
   }
 
@@ -61,12 +61,12 @@ export function createWebsiteRouter(shops: ShopStore, sessions: SessionStore): R
     const item = findVisibleItem(shop, Number(request.params.id));
     if (!item) sendNotFoundPage(response, shop);
     else if (item.status === 'draft') sendFormPage(response, shop, item);
-    else response.redirect(`/items/${item.id}`);
+    else response.redirect(`${BASE_PATH}/items/${item.id}`);
   });
 
   const deleteDraft = requireMember((request, response, shop) => {
     shop.items = shop.items.filter(({ id, status }) => status !== 'draft' || id !== Number(request.params.id));
-    response.redirect(303, '/drafts');
+    response.redirect(303, `${BASE_PATH}/drafts`);
   });
 
   const showListing: RequestHandler = (request, response) => {

@@ -93,8 +93,16 @@ describe('CSRF token', () => {
 test('every request goes to the marketplace origin', async () => {
   const { client, config, fetch } = await createSignedInDevice();
   await client.pushDraft(createPushRequest());
-  expect(new Set(fetch.mock.calls.map(([url]) => new URL(url).origin))).toEqual(new Set([config.origin]));
+  expect(new Set(fetch.mock.calls.map(([url]) => url.split('/api/')[0]))).toEqual(new Set([config.origin]));
 });
+
+test.each(['/events', '/photos/1'])(
+  "no session token matches %s on an API that shares the fake's host",
+  async (path) => {
+    const { jar } = await createSignedInDevice();
+    expect(await jar.getCookieString(`http://127.0.0.1:8000${path}`)).toMatch(/^access_expires_at=\d+$/);
+  },
+);
 
 test("a Wi-Fi portal's page is an unexpected response", async () => {
   const { client, fetch } = await createSignedInDevice();

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { CookieJar } from 'tough-cookie';
 
 import { createFakeMarketplace } from '../../../dev/marketplace/app';
-import { LOGIN_PATH, MARKETPLACE_NAME, TEST_PASSWORD } from '../../../dev/marketplace/constants';
+import { BASE_PATH, LOGIN_PATH, MARKETPLACE_NAME, TEST_PASSWORD } from '../../../dev/marketplace/constants';
 import { createMarketplaceControls } from '../../../e2e/support/marketplaceControls';
 import { createMarketplaceClient } from '../../../src/services/marketplace/client';
 import type { Fetch } from '../../../src/services/marketplace/http';
@@ -43,7 +43,7 @@ afterAll(() => {
 
 /** A device that has not signed in, with a cookie jar and a shop of its own. */
 export function createDevice() {
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}${BASE_PATH}`;
   const login = `shop.${++deviceCount}`;
   const jar = new CookieJar();
 

@@ -47,7 +47,7 @@ export function ListingForm({ draft }: { draft: Item | null }): ReactElement {
       body,
     );
     if (mode === 'publish') await sendWrite('POST', `/drafts/${id}/publish`, {});
-    location.assign(mode === 'publish' ? `/items/${id}` : '/drafts');
+    location.assign(mode === 'publish' ? `items/${id}` : 'drafts');
   }
 
   return (

@@ -4,7 +4,7 @@ interface ErrorBody {
 }
 
 export async function requestJson<Result>(path: string, init?: RequestInit): Promise<Result> {
-  const response = await fetch(`/api/v1${path}`, init);
+  const response = await fetch(`api/v1${path}`, init);
   const body: unknown = await response.json().catch(() => {
     throw new Error('Something went wrong. Please try again.');
   });
