@@ -56,6 +56,7 @@ export async function createItemServices(initialItems = [createItem()], options?
 
   marketplace.pushDraft.mockImplementation(createPushDraft({ draftId: 'draft-1', unfilledFields: [] }));
   marketplace.findDraftId.mockResolvedValue(null);
+  marketplace.findEmptyDraftId.mockResolvedValue(null);
   marketplace.getDraftStatus.mockResolvedValue('draft');
   device.photoPicker.getAccess.mockResolvedValue('undecided');
   usePushActivityStore.setState({}, true);

@@ -1,4 +1,4 @@
-import { findDraftId, getDraftStatus, listDrafts, pushDraft, updateDraft } from './drafts';
+import { findDraftId, findEmptyDraftId, getDraftStatus, listDrafts, pushDraft, updateDraft } from './drafts';
 import { isMarketplaceError } from './errors';
 import { findOwnListing, getShop, listListings, searchListings, setPrice } from './listings';
 import { createSession, type SessionOptions } from './session';
@@ -37,6 +37,7 @@ export function createMarketplaceClient(options: MarketplaceClientOptions): Mark
     pushDraft: (request) => pushDraft(session, request),
     updateDraft: (draftId, fields, photoIds) => updateDraft(session, draftId, fields, photoIds),
     findDraftId: (photoIds) => findDraftId(session, photoIds),
+    findEmptyDraftId: (fields) => findEmptyDraftId(session, fields),
     getDraftStatus: (draftId) => getDraftStatus(session, draftId),
 
     listListings: (listOptions) => listListings(session, listOptions),

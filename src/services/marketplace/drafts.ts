@@ -8,6 +8,9 @@ import { createdIdSchema, listingSchema } from './schemas';
 import type { Session } from './session';
 import type { DraftFields, DraftPhoto, DraftStatus, Listing, PushRequest, PushResult } from './types';
 
+/** How long a create call without a response counts as still running: five times the client's request timeout. */
+const PENDING_CREATE_DURATION_MS = 5 * 60_000;
+
 export function listDrafts(session: Session): Promise<Listing[]> {
   return readAllPages(session, '/drafts', listingSchema);
 }
@@ -91,20 +94,22 @@ export async function updateDraft(
   return result;
 }
 
-/** Like `findDraftId`, but also finds a draft that was stored without its price and photos, and is not yet repaired. */
+/** Finds a draft with the text of `fields` that was stored without its price and photos, and is not yet repaired. */
+export async function findEmptyDraftId(session: Session, fields: DraftFields): Promise<string | null> {
+  const { title, description } = buildDraftText(fields);
+  const drafts = await listDrafts(session);
+  const emptyDrafts = drafts.filter((draft) => draft.priceCents === 0 && draft.photoIds.length === 0);
+  return emptyDrafts.find((draft) => draft.title === title && draft.description === description)?.id ?? null;
+}
+
+/** Finds the draft of the create call that had `photoIds`, whether it was stored complete or empty. */
 export async function findCreatedDraftId(
   session: Session,
   fields: DraftFields,
   photoIds: readonly string[],
 ): Promise<string | null> {
   if (photoIds.length === 0) return null;
-  const draftId = await findDraftId(session, photoIds);
-  if (draftId !== null) return draftId;
-
-  const { title, description } = buildDraftText(fields);
-  const drafts = await listDrafts(session);
-  const emptyDrafts = drafts.filter((draft) => draft.priceCents === 0 && draft.photoIds.length === 0);
-  return emptyDrafts.find((draft) => draft.title === title && draft.description === description)?.id ?? null;
+  return (await findDraftId(session, photoIds)) ?? findEmptyDraftId(session, fields);
 }
 
 /** Brings the draft of an interrupted push up to date. Returns null when that push created none. */
@@ -119,6 +124,14 @@ export async function resumePush(
   return updateDraft(session, draftId, fields, photoIds);
 }
 
+/** The contract has no idempotency key and cannot delete a draft, so only waiting avoids a second one. */
+export function assertNoPendingCreate(unansweredCreateTime: number | undefined): void {
+  if (unansweredCreateTime === undefined) return;
+  const ageMs = Date.now() - unansweredCreateTime;
+  if (ageMs >= PENDING_CREATE_DURATION_MS) return;
+  throw new MarketplaceError('createPending', `A create call from ${ageMs} ms ago has no response`);
+}
+
 async function uploadPhoto(session: Session, photo: DraftPhoto): Promise<string> {
   const form = new FormData();
   form.append('photo', await photo.loadBlob(), 'photo.jpg');
@@ -129,6 +142,7 @@ export async function pushDraft(session: Session, request: PushRequest): Promise
   const { fields, photos, onProgress } = request;
   const resumedResult = await resumePush(session, fields, request.previousPhotoIds);
   if (resumedResult) return resumedResult;
+  assertNoPendingCreate(request.unansweredCreateTime);
   await assertShopCurrency(session, fields.currency);
 
   // Earlier uploads are not reused: the seller may have changed the photos since the failed attempt.

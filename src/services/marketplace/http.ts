@@ -1,4 +1,4 @@
-import { MarketplaceError } from './errors';
+import { findStatusErrorKind, MarketplaceError } from './errors';
 import { errorBodySchema } from './schemas';
 
 const API_PATH = '/api/v1';
@@ -68,9 +68,9 @@ function parseRetryTime(retryAfter: string | null): number {
 
 function createResponseError(request: HttpRequest, { status, json }: HttpResponse): MarketplaceError {
   const summary = `${request.method} ${request.path} returned status ${status}`;
-  if (status === 401) return new MarketplaceError('sessionExpired', summary);
-  if (status === 403 && json === undefined) return new MarketplaceError('blocked', summary);
-  if (status >= 500) return new MarketplaceError('unavailable', summary);
+  // A block is an HTML page. A 403 with a JSON body is a refusal.
+  const kind = status === 403 && json !== undefined ? undefined : findStatusErrorKind(status);
+  if (kind) return new MarketplaceError(kind, summary);
 
   // Checked before 404, so that a proxy's error page is never taken for a deleted draft.
   const body = errorBodySchema.safeParse(json).data;

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
 import { parseDecimalAmount } from '../../domain/money';
+import { removeInvalidCharacters } from './text';
 import type { Listing, Message, Shop } from './types';
 
 const idSchema = z.number().transform(String);
-const titleSchema = z.object({ title: z.string() }).nullable();
+/** Text that any member can write. */
+const textSchema = z.string().transform(removeInvalidCharacters);
+const titleSchema = z.object({ title: textSchema }).nullable();
 const priceSchema = z
   .object({ amount: z.string().regex(/^\d+(\.\d+)?$/), currency_code: z.string() })
   .transform((price) => ({ priceCents: parseDecimalAmount(price.amount), currency: price.currency_code }));
@@ -29,8 +32,8 @@ export const listingSchema = z
     user_id: idSchema,
     // An unknown status must neither fail the list nor let a shop tool act on the listing.
     status: z.enum(['active', 'reserved', 'hidden', 'sold', 'draft']).catch('hidden'),
-    title: z.string(),
-    description: z.string(),
+    title: textSchema,
+    description: textSchema,
     price: priceSchema,
     like_count: z.number(),
     photos: z.array(z.object({ id: idSchema, url: z.string() })),
@@ -62,7 +65,7 @@ const senderSchema = z.enum(['buyer', 'seller']);
 
 export const messageSchema = z
   .discriminatedUnion('type', [
-    z.object({ ...messageFields, type: z.literal('text'), sender: senderSchema, text: z.string() }),
+    z.object({ ...messageFields, type: z.literal('text'), sender: senderSchema, text: textSchema }),
     z.object({ ...messageFields, type: z.literal('offer'), sender: senderSchema, price: priceSchema }),
     z.object({ ...messageFields, type: z.literal('status'), text: z.string() }),
   ])

@@ -3,7 +3,7 @@ import type { Item } from '../api/types';
 
 export interface MarketplaceConfig {
   name: string;
-  /** Scheme, host and port, without a trailing slash. */
+  /** Scheme, host, port and any base path, without a trailing slash. */
   origin: string;
   loginPath: string;
 }
@@ -65,6 +65,8 @@ export interface PushRequest {
   photos: readonly DraftPhoto[];
   /** The ids that `onPhotosUploaded` last received for this item; empty on the first attempt. */
   previousPhotoIds: readonly string[];
+  /** When the create call with those ids was sent, in milliseconds since the epoch, if it got no response. */
+  unansweredCreateTime?: number;
   /** Must persist the ids. The create call waits for it, and is not sent if it rejects. */
   onPhotosUploaded: (photoIds: string[]) => Promise<void>;
   onProgress?: (progress: PushProgress) => void;
@@ -154,6 +156,8 @@ export interface MarketplaceClient {
   updateDraft(draftId: string, fields: DraftFields, photoIds: readonly string[]): Promise<PushResult>;
   /** Reconciles an interrupted push without writing: returns the id of the draft or listing that holds the photos. */
   findDraftId(photoIds: readonly string[]): Promise<string | null>;
+  /** Returns the id of a draft with the text of `fields` that the marketplace stored without a price and photos. */
+  findEmptyDraftId(fields: DraftFields): Promise<string | null>;
   getDraftStatus(draftId: string): Promise<DraftStatus>;
 
   /** Returns the shop's active listings; with `includeInactive`, also its reserved, hidden and sold ones. */

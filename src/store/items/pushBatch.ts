@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
-import { ApiError, type ApiErrorCode } from '../../services/api/errors';
 import type { Batch, Item } from '../../services/api/types';
-import { isMarketplaceError } from '../../services/marketplace/errors';
+import { isItemPushError } from '../../services/marketplace/pushErrors';
 import type { Shop } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { getCachedItem } from './itemCache';
@@ -19,21 +18,6 @@ export interface BatchPush {
 
 /** The running "Save all as drafts" of each batch, by batch id. A run continues when its screen closes. */
 export const useBatchPushStore = create<Record<string, BatchPush | undefined>>(() => ({}));
-
-const ITEM_ERROR_CODES: ApiErrorCode[] = [
-  'currencyMismatch',
-  'invalidRequest',
-  'itemBusy',
-  'itemIncomplete',
-  'itemReadOnly',
-  'notFound',
-  'pushInProgress',
-];
-
-/** Any other error, such as an exhausted quota, an expired session or a block, would also fail the next item. */
-function isItemError(error: unknown): boolean {
-  return isMarketplaceError(error, 'refused') || (error instanceof ApiError && ITEM_ERROR_CODES.includes(error.code));
-}
 
 function findBatchPush(batchId: string): BatchPush | undefined {
   return useBatchPushStore.getState()[batchId];
@@ -55,7 +39,7 @@ export async function pushBatch(services: Services, batch: Batch, shop: Shop): P
       // The seller can edit or push an item while it waits for its turn.
       if (!isPushable(readItemState(getCachedItem(services.queryClient, item.id) ?? item))) continue;
       await pushItem(services, item.id, shop).catch((error: unknown) => {
-        if (!isItemError(error)) throw error;
+        if (!isItemPushError(error)) throw error;
       });
     }
   } finally {

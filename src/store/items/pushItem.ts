@@ -5,7 +5,7 @@ import { readData } from '../../services/api/client';
 import { ApiError } from '../../services/api/errors';
 import type { Item } from '../../services/api/types';
 import { getDraftFields } from '../../services/marketplace/draftFields';
-import { isMarketplaceError, isWriteUncertain } from '../../services/marketplace/errors';
+import { isMarketplaceError, isResponseError, isWriteUncertain } from '../../services/marketplace/errors';
 import type { PushResult, Shop } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { findUnsentEdits } from './editStore';
@@ -43,20 +43,24 @@ async function reservePush({ api, queryClient }: Services, itemId: string, shop:
 async function createDraft(services: Services, item: Item, shop: Shop): Promise<PushResult> {
   const { marketplace } = services;
   const fields = getDraftFields(item);
+  const { photoIds: previousPhotoIds, unansweredCreateTime } = getPushRecord(item.id);
   try {
     return await marketplace.pushDraft({
       fields,
       photos: item.photos.map((photo) => getDraftPhoto(services, photo)),
-      previousPhotoIds: getPushRecord(item.id).photoIds,
+      previousPhotoIds,
+      unansweredCreateTime,
       onProgress: (progress) => setPushActivity(item.id, { progress }),
       async onPhotosUploaded(photoIds) {
         // The app may have been suspended past its lease. This fails if another device has pushed the item since.
         await reservePush(services, item.id, shop);
-        await updatePushRecord(item.id, { stage: 'creating', photoIds });
+        await updatePushRecord(item.id, { stage: 'creating', photoIds, unansweredCreateTime: Date.now() });
       },
     });
   } catch (error) {
     const { stage, photoIds } = getPushRecord(item.id);
+    const isCreateSent = photoIds !== previousPhotoIds;
+    if (isCreateSent && isResponseError(error)) await updatePushRecord(item.id, { unansweredCreateTime: undefined });
     // After any other error, the marketplace would also reject a look-up, or is rate limiting.
     const isVerifiable = isWriteUncertain(error) || isMarketplaceError(error, 'refused');
     const draftId = stage === 'creating' && isVerifiable ? await marketplace.findDraftId(photoIds) : null;

@@ -14,6 +14,8 @@ const pushRecordSchema = z.object({
   stage: z.enum(['started', 'creating', 'closed']),
   /** The marketplace's ids of the photos in the latest create call. They identify its draft. */
   photoIds: z.array(z.string()),
+  /** When that call was sent, in milliseconds since the epoch. It is removed once the marketplace has answered. */
+  unansweredCreateTime: z.number().optional(),
   draftId: z.string().nullable(),
   unfilledFields: z.array(z.enum(['category', 'brand', 'size', 'colour', 'condition'])),
 });

@@ -1,6 +1,7 @@
 import { formatDecimalAmount } from '../../domain/money';
 import { readData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { truncateText } from '../../services/marketplace/text';
 import type { Listing, ListingStatus, Message, Thread } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
 import { fetchPriceRules, shopKeys, type PriceRule } from '../shop/shopQueries';
@@ -16,16 +17,11 @@ const AVAILABILITY_BY_STATUS: Partial<Record<ListingStatus, Schemas['Availabilit
   reserved: 'reserved',
 };
 
-/** Counts code points, because the server refuses half of an emoji. */
-function truncateText(text: string): string {
-  return Array.from(text).slice(0, MAX_TEXT_LENGTH).join('');
-}
-
 function serializeMessage(message: Message): Schemas['ThreadMessageRequest'][] {
   if (message.type === 'status') return [];
   const { sender } = message;
   if (message.type === 'offer') return [{ sender, offerPrice: formatDecimalAmount(message.priceCents) }];
-  return [{ sender, text: truncateText(message.text) }];
+  return [{ sender, text: truncateText(message.text, MAX_TEXT_LENGTH) }];
 }
 
 function serializeListing(listing: Listing, rules: PriceRule[]): Schemas['ThreadListingRequest'] {
@@ -34,7 +30,7 @@ function serializeListing(listing: Listing, rules: PriceRule[]): Schemas['Thread
     availability: AVAILABILITY_BY_STATUS[status] ?? 'unavailable',
     price: formatDecimalAmount(priceCents),
     floorPrice: rules.find(({ listingId }) => listingId === id)?.floorPrice,
-    description: truncateText(description),
+    description: truncateText(description, MAX_TEXT_LENGTH),
     currency,
     brand,
     size,

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { createPhotos, createPushRequest, createSignedInDevice } from './support';
+import { createPhotos, createPushRequest, createSignedInDevice, DRAFT_FIELDS } from './support';
 
 describe('pushDraft', () => {
   test('stores every field in a draft and publishes nothing', async () => {
@@ -33,7 +33,7 @@ describe('pushDraft', () => {
 
     const [draft] = await client.listDrafts();
     const widths = draft!.photoIds.map(async (id) => {
-      const response = await fetch(`${config.origin}/photos/${id}`);
+      const response = await fetch(new URL(`/photos/${id}`, config.origin));
       return (await sharp(Buffer.from(await response.arrayBuffer())).metadata()).width;
     });
     expect(await Promise.all(widths)).toEqual([1, 2, 3]);
@@ -117,6 +117,48 @@ describe('a retried pushDraft', () => {
 
     expect(await client.listDrafts()).toHaveLength(2);
   });
+});
+
+describe('after a create call that timed out at the gateway', () => {
+  async function timeOutCreateCall(ageMs = 0) {
+    const device = await createSignedInDevice();
+    const request = createPushRequest();
+    await device.controls.injectFault('delayedChange');
+    await expect(device.client.pushDraft(request)).rejects.toMatchObject({ kind: 'network' });
+    return { ...device, request: { ...request, unansweredCreateTime: Date.now() - ageMs } };
+  }
+
+  test('a retry sends no second one', async () => {
+    const { client, request, countRequests } = await timeOutCreateCall();
+
+    await expect(client.pushDraft(request)).rejects.toMatchObject({ kind: 'createPending' });
+    expect(await countRequests('POST /drafts')).toBe(1);
+  });
+
+  test('a retry adopts the draft as soon as it is stored', async () => {
+    const { client, controls, request } = await timeOutCreateCall();
+    await controls.clearFaults();
+
+    const { draftId } = await client.pushDraft(request);
+
+    expect(await client.listDrafts()).toMatchObject([{ id: draftId }]);
+  });
+
+  test('a retry creates the draft after five minutes', async () => {
+    const { client, request } = await timeOutCreateCall(5 * 60_000);
+    await client.pushDraft(request);
+    expect(await client.listDrafts()).toHaveLength(1);
+  });
+});
+
+test('findEmptyDraftId returns an empty draft for its own text only', async () => {
+  const { client, controls } = await createSignedInDevice();
+  await controls.injectFault('emptyDraft');
+  await controls.injectFault('lostResponse');
+  await client.pushDraft(createPushRequest()).catch(() => undefined);
+
+  expect(await client.findEmptyDraftId(DRAFT_FIELDS)).toBe((await client.listDrafts())[0]!.id);
+  expect(await client.findEmptyDraftId({ ...DRAFT_FIELDS, description: 'Never worn.' })).toBeNull();
 });
 
 describe('after a lost create response', () => {

@@ -89,3 +89,10 @@ describe('searchListings', () => {
     expect(await response.text()).toContain(result!.title);
   });
 });
+
+test("removes NUL from another seller's title", async () => {
+  const { client, controls } = await createSignedInDevice();
+  await controls.addMarketListing({ title: 'Duffle\0 coat', priceCents: 4500 });
+
+  expect((await client.searchListings({ keywords: 'duffle' })).map(({ title }) => title)).toContain('Duffle coat');
+});

@@ -81,3 +81,11 @@ describe('sendReply', () => {
     await expect(client.sendReply(reply)).rejects.toMatchObject({ kind: 'notFound' });
   });
 });
+
+test("removes NUL and half of an emoji from a buyer's message", async () => {
+  const { client, controls } = await createSignedInDevice();
+  const threadId = (await client.listThreads())[0]!.id;
+  await controls.sendBuyerMessage(threadId, '<b>مرحبا</b>\0 👋\ud83d');
+
+  expect((await client.getThread(threadId)).messages.at(-1)).toMatchObject({ text: '<b>مرحبا</b> 👋' });
+});

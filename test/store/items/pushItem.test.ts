@@ -129,6 +129,26 @@ describe('pushItem', () => {
     expect(marketplace.pushDraft.mock.lastCall?.[0].previousPhotoIds).toEqual(UPLOADED_PHOTO_IDS);
   });
 
+  test('passes the time of an unanswered create call to every retry', async () => {
+    const { services, marketplace } = await interruptPush();
+    marketplace.pushDraft.mockRejectedValueOnce(new MarketplaceError('createPending', 'No response yet'));
+    await expect(pushItem(services, 'item-1', SHOP)).rejects.toThrow();
+
+    await pushItem(services, 'item-1', SHOP);
+
+    expect(marketplace.pushDraft.mock.lastCall?.[0].unansweredCreateTime).toEqual(expect.any(Number));
+  });
+
+  test('does not delay the retry of a create call that the marketplace answered', async () => {
+    const { services, marketplace } = await createItemServices();
+    marketplace.pushDraft.mockImplementationOnce(createPushDraft(new MarketplaceError('unavailable', 'Status 503')));
+    await expect(pushItem(services, 'item-1', SHOP)).rejects.toThrow();
+
+    await pushItem(services, 'item-1', SHOP);
+
+    expect(marketplace.pushDraft.mock.lastCall?.[0].unansweredCreateTime).toBeUndefined();
+  });
+
   test('resumes an interrupted push under its reservation', async () => {
     const { services, server, getItem } = await interruptPush();
     const pushId = getItem().push?.id;
@@ -166,6 +186,16 @@ describe('reconcilePushes', () => {
     await reconcilePushes(services, shop);
 
     expect(getItem().status).toBe(expectedStatus);
+  });
+
+  test('keeps the push of an empty draft open after its lease has expired', async () => {
+    const { services, marketplace, getItem, updateItem } = await interruptPush();
+    updateItem({ push: { ...getItem().push!, isLeaseExpired: true } });
+    marketplace.findEmptyDraftId.mockResolvedValue('draft-7');
+
+    await reconcilePushes(services, SHOP);
+
+    expect(getItem().status).toBe('pushing');
   });
 
   test('cancels a reservation that lost its response', async () => {
