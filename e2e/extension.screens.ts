@@ -4,6 +4,7 @@ import { readData } from '../src/services/api/client';
 import type { Schemas } from '../src/services/api/types';
 import {
   createReadyItem,
+  EDGE_CASE_TEXT,
   enterPairingCode,
   openPairedPopup,
   openPopup,
@@ -32,7 +33,7 @@ for (const { language, colorScheme } of VARIANTS) {
   test.describe(language, () => {
     test.use({ locale: language, colorScheme });
 
-    test('Extension', async ({ api, computer, seller }) => {
+    test('Extension', async ({ api, computer, marketplace, seller }) => {
       await readData(api.PATCH('/account', { body: { interfaceLanguage: language } }));
       let popup = await openPopup(computer);
       const capturePopup = (name: string) => captureScreen(popup, `extension/${language}-${name}`);
@@ -46,19 +47,37 @@ for (const { language, colorScheme } of VARIANTS) {
       await createReadyItem(api, {}, ['04-jeans-front.jpg']);
       await createReadyItem(api);
       await popup.reload();
+      await popup.locator('article img').nth(2).waitFor();
+      await capturePopup('ready');
       const firstCard = popup.getByRole('article').first();
       await firstCard.getByRole('button').click();
       await capturePopup('signed-out');
 
       await signInToWebsite(computer, seller.marketplaceLogin);
-      await computer.route('**/api/v1/photos', (route) => capturePopup('saving').then(() => route.continue()));
-      await firstCard.getByRole('button').click();
+      const queueButton = popup.getByRole('contentinfo').getByRole('button');
+      await computer.route(
+        '**/api/v1/photos',
+        async (route) => {
+          await capturePopup('saving');
+          await queueButton.click();
+          await route.continue();
+        },
+        { times: 1 },
+      );
+      await queueButton.click();
       await firstCard.locator('a[href*="/drafts/"]').waitFor();
       await popup.reload();
       await capturePopup('saved');
 
-      await popup.route(`${API_URL}/extension/items`, addForeignPushes);
+      await createReadyItem(api, { title: EDGE_CASE_TEXT });
       await popup.getByRole('main').getByRole('button').first().click();
+      await marketplace.injectFault('refusal', { message: EDGE_CASE_TEXT });
+      await popup.getByRole('article', { name: EDGE_CASE_TEXT }).getByRole('button').click();
+      await popup.getByRole('alert').waitFor();
+      await capturePopup('refused');
+
+      await popup.route(`${API_URL}/extension/items`, addForeignPushes);
+      await popup.reload();
       await capturePopup('other-browser');
 
       await popup.route(`${API_URL}/**`, (route) => route.abort());

@@ -3,6 +3,7 @@ import type { BrowserContext, Page, Route } from '@playwright/test';
 import { getAuthorizationHeaders, readData } from '../src/services/api/client';
 import {
   createReadyItem,
+  EDGE_CASE_TEXT,
   enterPairingCode,
   openPairedPopup,
   openPopup,
@@ -114,48 +115,134 @@ test('The extension asks for the website sign-in before it reserves a listing', 
   expect(await fetchItem(api, item)).toMatchObject({ status: 'ready' });
 });
 
+test('Unpairing in the popup revokes its token', async ({ api, computer }) => {
+  const popup = await openPairedPopup(computer, api);
+  await getButton(popup, 'Unpair').click();
+
+  await getButton(popup.getByRole('dialog'), 'Unpair').click();
+
+  await expect(popup.getByLabel('Pairing code')).toBeVisible();
+  expect((await readData(api.GET('/pairing/extensions'))).results).toEqual([]);
+});
+
 test.describe('The extension, signed in to the website,', () => {
   test.beforeEach(({ computer, seller }) => signInToWebsite(computer, seller.marketplaceLogin));
 
-  test("shows the website's refusal, and ends with one complete draft after a faulty retry", async ({
-    api,
-    computer,
-    marketplace,
-  }) => {
-    const item = await createReadyItem(api, JUMPER);
+  test(
+    "shows the website's refusal, and ends with one complete draft after a faulty retry",
+    { tag: '@fault' },
+    async ({ api, computer, marketplace }) => {
+      const item = await createReadyItem(api, JUMPER);
+      const popup = await openPairedPopup(computer, api);
+      await marketplace.injectFault('refusal', { message: 'Confirm your phone number.' });
+
+      await getButton(popup, 'Save as draft').click();
+      await expect(popup.getByRole('alert')).toHaveText('Confirm your phone number.');
+      expect(await fetchItem(api, item)).toMatchObject({ status: 'pushFailed' });
+
+      await marketplace.injectFault('emptyDraft');
+      await marketplace.injectFault('lostResponse');
+      await getButton(popup, 'Retry').click();
+      await expect(popup.getByText('Draft saved')).toBeVisible();
+      expect((await marketplace.getState()).drafts).toMatchObject([
+        { priceCents: 1250, photoIds: [expect.any(String)] },
+      ]);
+    },
+  );
+
+  test(
+    'finds the draft of a form that was closed while it saved',
+    { tag: '@fault' },
+    async ({ api, computer, marketplace }) => {
+      const item = await createReadyItem(api, JUMPER);
+      const popup = await openPairedPopup(computer, api);
+      const navigation = pauseRequest(computer, `${MARKETPLACE_URL}/drafts`);
+      await getButton(popup, 'Save as draft').click();
+      await (await navigation).request().frame().page().close();
+      await expect(popup.getByRole('alert')).toContainText('was closed');
+
+      await popup.reload();
+
+      await expect.poll(() => fetchItem(api, item)).toMatchObject({ status: 'pushed' });
+      expect((await marketplace.getState()).drafts).toHaveLength(1);
+    },
+  );
+
+  test(
+    'waits for a save that timed out instead of repeating it',
+    { tag: '@fault' },
+    async ({ api, computer, marketplace }) => {
+      await createReadyItem(api, JUMPER);
+      const popup = await openPairedPopup(computer, api);
+      await marketplace.injectFault('delayedChange');
+      await getButton(popup, 'Save as draft').click();
+      await getButton(popup, 'Retry').click();
+      await expect(popup.getByRole('alert')).toContainText('may still be saving this draft');
+
+      await marketplace.clearFaults();
+      await getButton(popup, 'Retry').click();
+
+      await expect(popup.getByText('Draft saved')).toBeVisible();
+      expect((await marketplace.getState()).drafts).toHaveLength(1);
+    },
+  );
+
+  test('drops the waiting items at a rate limit', { tag: '@fault' }, async ({ api, computer, marketplace }) => {
+    await Promise.all([createReadyItem(api, JUMPER), createReadyItem(api, JUMPER)]);
     const popup = await openPairedPopup(computer, api);
-    await marketplace.injectFault('refusal', { message: 'Confirm your phone number.' });
+    await marketplace.injectFault('rateLimit');
 
-    await getButton(popup, 'Save as draft').click();
-    await expect(popup.getByRole('alert')).toHaveText('Confirm your phone number.');
-    expect(await fetchItem(api, item)).toMatchObject({ status: 'pushFailed' });
+    await getButton(popup, 'Save 2 items as drafts').click();
 
-    await marketplace.injectFault('emptyDraft');
-    await marketplace.injectFault('lostResponse');
-    await getButton(popup, 'Retry').click();
-    await expect(popup.getByText('Draft saved')).toBeVisible();
-    expect((await marketplace.getState()).drafts).toMatchObject([{ priceCents: 1250, photoIds: [expect.any(String)] }]);
+    await expect(popup.getByRole('alert')).toContainText('asked for a pause');
+    await expect(getButton(popup, 'Save 2 items as drafts')).toBeVisible();
+    expect((await marketplace.getState()).requestLog.filter((line) => line.startsWith('POST'))).toHaveLength(1);
   });
 
-  test('finds the draft of a form that was closed while it saved', async ({ api, computer, marketplace }) => {
+  test('finishes only the current item after Stop', async ({ api, computer, marketplace }) => {
+    await Promise.all([createReadyItem(api, JUMPER), createReadyItem(api, JUMPER)]);
+    const popup = await openPairedPopup(computer, api);
+    const firstUpload = pauseRequest(computer, `${MARKETPLACE_URL}/api/v1/photos`);
+    await getButton(popup, 'Save 2 items as drafts').click();
+    const pausedUpload = await firstUpload;
+
+    await getButton(popup, 'Stop').click();
+    await pausedUpload.continue();
+
+    await expect(popup.getByText('Hemlist only saves drafts')).toBeVisible();
+    expect((await marketplace.getState()).drafts).toHaveLength(1);
+  });
+
+  test('shows markup, emoji, long and right-to-left text as text', async ({ api, computer, marketplace }) => {
+    await createReadyItem(api, { ...JUMPER, title: EDGE_CASE_TEXT });
+    const popup = await openPairedPopup(computer, api);
+    await marketplace.injectFault('refusal', { message: EDGE_CASE_TEXT });
+
+    await getButton(popup, 'Save as draft').click();
+
+    for (const element of [popup.getByRole('alert'), popup.getByRole('heading', { level: 3 })]) {
+      await expect(element).toHaveText(EDGE_CASE_TEXT);
+      await expect(element).toHaveCSS('direction', 'rtl');
+    }
+    await expect(popup.locator('body')).toHaveJSProperty('scrollWidth', 380);
+  });
+
+  test('reports a refusal of any length', async ({ api, computer, marketplace }) => {
     const item = await createReadyItem(api, JUMPER);
     const popup = await openPairedPopup(computer, api);
-    const navigation = pauseRequest(computer, `${MARKETPLACE_URL}/drafts`);
+    await marketplace.injectFault('refusal', { message: `Not\0 allowed ${'🚫'.repeat(3000)}` });
+
     await getButton(popup, 'Save as draft').click();
-    await (await navigation).request().frame().page().close();
-    await expect(popup.getByRole('alert')).toContainText('was closed');
 
-    await popup.reload();
-
-    await expect.poll(() => fetchItem(api, item)).toMatchObject({ status: 'pushed' });
-    expect((await marketplace.getState()).drafts).toHaveLength(1);
+    await expect(popup.getByRole('alert')).toContainText('Not allowed 🚫');
+    expect(await fetchItem(api, item)).toMatchObject({ status: 'pushFailed' });
   });
 
   test('stops at the free quota', async ({ api, computer, marketplace }) => {
     await Promise.all(Array.from({ length: 4 }, () => createReadyItem(api, JUMPER)));
     const popup = await openPairedPopup(computer, api);
 
-    for (const index of [0, 1, 2, 3]) await getButton(popup.getByRole('article').nth(index), 'Save as draft').click();
+    await getButton(popup, 'Save 4 items as drafts').click();
 
     await expect(popup.getByRole('alert')).toContainText('You have used your free listings', { timeout: 90_000 });
     expect((await marketplace.getState()).drafts).toHaveLength(3);

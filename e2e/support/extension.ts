@@ -13,6 +13,9 @@ import { expect, test as baseTest } from './fixtures';
 import { createReadyItems } from './items';
 import { MARKETPLACE_URL, stack } from './stack';
 
+/** Markup, an emoji, right-to-left text, and a word that is wider than the popup. */
+export const EDGE_CASE_TEXT = `سترة صوف <img src=x onerror=alert(1)> 🧶 ${'W'.repeat(55)}`;
+
 /** `computer` is the seller's desktop browser, with the built extension installed. */
 export const test = baseTest.extend<{ computer: BrowserContext }, { extensionDirectory: string }>({
   extensionDirectory: [

@@ -3,11 +3,13 @@ import type { Item } from '../../src/services/api/types';
 import type { AttributeOption } from '../../src/services/marketplace/schemas';
 import type { DraftAttribute } from '../../src/services/marketplace/types';
 
-/** From the popup to the service worker. */
 export interface PushCommand {
   type: 'pushItem' | 'reconcilePush';
   item: Item;
 }
+
+/** From the popup to the service worker. */
+export type PopupCommand = PushCommand | { type: 'clearQueue' };
 
 export interface FormValues {
   title: string;
@@ -31,6 +33,8 @@ export interface FormStatus {
   skippedFields: DraftAttribute[];
   /** The error that the website displays. */
   errorText: string | undefined;
+  /** The HTTP status of the form's latest request, or 0 when it got no response. */
+  responseStatus: number | undefined;
   /** Why the command could not be completed. */
   exception?: string;
 }

@@ -8,6 +8,8 @@ import type { Failure } from './failure';
 export interface PushRecord {
   pushId: string;
   photoIds: string[];
+  /** When "Save draft" was clicked, in milliseconds since the epoch. It is removed once the website has answered. */
+  unansweredCreateTime?: number;
 }
 
 export const PUSH_STEPS = ['queued', 'checking', 'filling', 'saving'] as const;

@@ -1,6 +1,6 @@
 import { browser } from 'wxt/browser';
 
-import { MarketplaceError } from '../../../src/services/marketplace/errors';
+import { findStatusErrorKind, MarketplaceError } from '../../../src/services/marketplace/errors';
 import { config } from '../config';
 import { FormInterruptedError } from '../failure';
 import type { FormCommand, FormStatus } from '../messages';
@@ -12,8 +12,10 @@ const PAGE_TIMEOUT_MS = 60_000;
 
 function assertNoWebsiteError(status: FormStatus | undefined): void {
   if (status?.errorText === undefined) return;
-  const fieldMessages = [{ field: 'form', message: status.errorText }];
-  throw new MarketplaceError('refused', 'The listing form displays an error', { fieldMessages });
+  const summary = `The listing form displays an error after status ${status.responseStatus}`;
+  const kind = status.responseStatus === undefined ? undefined : findStatusErrorKind(status.responseStatus);
+  if (kind) throw new MarketplaceError(kind, summary);
+  throw new MarketplaceError('refused', summary, { fieldMessages: [{ field: 'form', message: status.errorText }] });
 }
 
 /** Returns undefined when no content script replies: while a page loads, on another page, or in a closed tab. */
@@ -41,7 +43,7 @@ async function waitForPage(
   throw new FormInterruptedError(`Tab ${tabId} did not load the expected page in ${PAGE_TIMEOUT_MS} ms`);
 }
 
-/** Rejects with a `refused` error when the website displays one. */
+/** Rejects with a `MarketplaceError` when the website displays an error. */
 export async function sendFormCommand(tabId: number, command: FormCommand): Promise<FormStatus> {
   const status = await sendMessage(tabId, command);
   assertNoWebsiteError(status);

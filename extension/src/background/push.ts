@@ -1,7 +1,7 @@
 import type { Item } from '../../../src/services/api/types';
 import { getDraftFields } from '../../../src/services/marketplace/draftFields';
-import { resumePush } from '../../../src/services/marketplace/drafts';
-import { isMarketplaceError } from '../../../src/services/marketplace/errors';
+import { assertNoPendingCreate, resumePush } from '../../../src/services/marketplace/drafts';
+import { isMarketplaceError, isResponseError, isWriteUncertain } from '../../../src/services/marketplace/errors';
 import { findOwnListing, getShop } from '../../../src/services/marketplace/listings';
 import { createSession } from '../../../src/services/marketplace/session';
 import type { PushResult, Shop } from '../../../src/services/marketplace/types';
@@ -45,13 +45,14 @@ async function completePush(item: Item, pushId: string, result: PushResult): Pro
  */
 export async function pushItem(itemId: string, setStep: (step: PushStep) => Promise<void>): Promise<SavedDraft> {
   const { currency } = await getSignedInShop();
-  const record = (await getRecord(itemId)) ?? { pushId: crypto.randomUUID(), photoIds: [] };
+  const record: PushRecord = (await getRecord(itemId)) ?? { pushId: crypto.randomUUID(), photoIds: [] };
   const { pushId } = record;
   await setRecord(itemId, record);
   const item = await reservePush(itemId, { pushId, currency });
 
   const earlierResult = await resumePush(session, getDraftFields(item), record.photoIds);
   if (earlierResult) return completePush(item, pushId, earlierResult);
+  assertNoPendingCreate(record.unansweredCreateTime);
 
   let submittedPhotoIds: string[] = [];
 
@@ -59,19 +60,22 @@ export async function pushItem(itemId: string, setStep: (step: PushStep) => Prom
     await setStep('saving');
     // Renews the lease, and rejects if the app settled the push during a slow upload.
     await reservePush(itemId, { pushId, currency });
-    await setRecord(itemId, { pushId, photoIds });
+    await setRecord(itemId, { pushId, photoIds, unansweredCreateTime: Date.now() });
     submittedPhotoIds = photoIds;
   }
 
   async function recoverFromError(error: unknown): Promise<PushResult> {
-    const errorMessage = isMarketplaceError(error, 'refused') ? error.sellerMessage : undefined;
-    // Unless the website has answered, the save request may still be in flight.
-    if (submittedPhotoIds.length > 0 && errorMessage === undefined) throw error;
+    const isSubmitted = submittedPhotoIds.length > 0;
+    if (isSubmitted && isResponseError(error)) await setRecord(itemId, { pushId, photoIds: submittedPhotoIds });
 
-    // The website also displays an error when it stored the draft and lost the response.
-    const result = await resumePush(session, getDraftFields(item), submittedPhotoIds);
-    if (result) return result;
-    await reportPush(itemId, { pushId, outcome: errorMessage === undefined ? 'cancelled' : 'failed', errorMessage });
+    const isRefused = isMarketplaceError(error, 'refused');
+    if (isRefused || isWriteUncertain(error)) {
+      // The website also displays an error when it stored the draft and lost the response.
+      const result = await resumePush(session, getDraftFields(item), submittedPhotoIds);
+      if (result) return result;
+    }
+    if (isRefused) await reportPush(itemId, { pushId, outcome: 'failed', errorMessage: error.sellerMessage });
+    else if (!isSubmitted) await reportPush(itemId, { pushId, outcome: 'cancelled' });
     throw error;
   }
 

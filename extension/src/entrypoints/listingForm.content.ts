@@ -4,7 +4,14 @@ import { defineContentScript } from 'wxt/utils/define-content-script';
 import type { DraftAttribute } from '../../../src/services/marketplace/types';
 import { config } from '../config';
 import type { FormCommand, FormStatus } from '../messages';
-import { fillForm, LISTING_FORM_PATH, readErrorText, readPhotoIds, clickSaveButton } from '../website/listingForm';
+import {
+  clickSaveButton,
+  fillForm,
+  LISTING_FORM_PATH,
+  readErrorText,
+  readPhotoIds,
+  readResponseStatus,
+} from '../website/listingForm';
 
 /** Does nothing until the service worker sends a command, which it does only to a tab that it opened. */
 export default defineContentScript({
@@ -31,7 +38,13 @@ export default defineContentScript({
     }
 
     function readStatus(exception?: string): FormStatus {
-      return { photoIds: readPhotoIds(), skippedFields, errorText: readErrorText(), exception };
+      return {
+        photoIds: readPhotoIds(),
+        skippedFields,
+        errorText: readErrorText(),
+        responseStatus: readResponseStatus(),
+        exception,
+      };
     }
 
     browser.runtime.onMessage.addListener((command: FormCommand, _sender, sendResponse) => {

@@ -22,7 +22,7 @@ export function FailureNotice({ failure }: { failure: Failure }): ReactElement {
   }
 
   return (
-    <p role="alert" className="notice danger">
+    <p role="alert" className="notice danger" dir="auto">
       {getMessage()}
     </p>
   );

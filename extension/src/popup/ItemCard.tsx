@@ -17,8 +17,8 @@ export function ItemCard({ item, photoUrl, children }: ItemCardProps): ReactElem
     <article className="card" aria-label={item.title}>
       <div className="summary">
         <div className="thumbnail">{photoUrl && <img src={photoUrl} alt="" />}</div>
-        <div>
-          <h3>{item.title}</h3>
+        <div className="facts">
+          <h3 dir="auto">{item.title}</h3>
           {item.priceChosen && (
             <p className="price">{formatPrice(parseDecimalAmount(item.priceChosen), item.currency)}</p>
           )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { removePushStates } from '../pushStates';
 import { storedPushStates } from '../storage';
 import { ErrorNotice } from './FailureNotice';
+import { QueueBar } from './QueueBar';
 import { ReadyItemCard } from './ReadyItemCard';
 import { SavedDraftCard } from './SavedDraftCard';
 import { useItems } from './useItems';
@@ -15,10 +16,8 @@ export function ItemList(): ReactElement {
   const statesByItemId = useStoredValue(storedPushStates) ?? {};
   const entries = items.data ?? [];
 
-  const states = Object.values(statesByItemId);
-  const isRunning = states.some((state) => state?.status === 'running');
   // An item that is saved while the popup is open keeps its position, so that no button moves under the pointer.
-  const earlierDrafts = states
+  const earlierDrafts = Object.values(statesByItemId)
     .filter((state) => state?.status === 'saved')
     .filter((draft) => !entries.some(({ item }) => item.id === draft.item.id));
 
@@ -62,7 +61,7 @@ export function ItemList(): ReactElement {
           </button>
         )}
       </main>
-      <footer>{t(isRunning ? 'push.canClose' : 'items.draftsOnly')}</footer>
+      <QueueBar entries={entries} statesByItemId={statesByItemId} />
     </>
   );
 }

@@ -11,7 +11,8 @@ import { PUSH_STEPS, type PushState, type PushStep } from '../storage';
 import { FailureNotice } from './FailureNotice';
 import { ForeignPushNotice } from './ForeignPushNotice';
 import { ItemCard } from './ItemCard';
-import { sendPushCommand, type ItemEntry } from './useItems';
+import { sendCommand } from './sendCommand';
+import type { ItemEntry } from './useItems';
 
 function PushProgress({ step }: { step: PushStep }): ReactElement {
   const { t } = useTranslation();
@@ -29,14 +30,18 @@ function PushActions({ item, failure }: { item: Item; failure: Failure | undefin
   return (
     <>
       {failure && <FailureNotice failure={failure} />}
-      {!failure && item.errorMessage && <p className="notice danger">{item.errorMessage}</p>}
+      {!failure && item.errorMessage && (
+        <p className="notice danger" dir="auto">
+          {item.errorMessage}
+        </p>
+      )}
       <div className="actions">
         {isSignedOut && (
           <a className="button" href={getLoginUrl(config.marketplace)} target="_blank" rel="noreferrer">
             {t('push.signIn')}
           </a>
         )}
-        <button onClick={() => sendPushCommand({ type: 'pushItem', item })}>
+        <button onClick={() => sendCommand({ type: 'pushItem', item })}>
           {failure ? t('common:retry') : t('push.save')}
         </button>
       </div>

@@ -1,6 +1,8 @@
 /* applyTheme.ts sets the custom properties. */
 :root {
   color-scheme: light dark;
+  /* Keeps a focused control clear of the sticky header and footer. */
+  scroll-padding-block: 72px 104px;
 }
 * {
   box-sizing: border-box;
@@ -13,6 +15,7 @@ body {
   font:
     14px/1.4 system-ui,
     sans-serif;
+  overflow-wrap: anywhere;
 }
 h1 {
   flex: 1;
@@ -24,8 +27,11 @@ h3,
   font-size: 15px;
 }
 h3 {
+  display: -webkit-box;
+  overflow: hidden;
   font-weight: 600;
-  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 a {
   color: inherit;
@@ -47,7 +53,12 @@ header img {
 }
 footer {
   bottom: 0;
+  display: grid;
+  gap: 8px;
+  padding-block: 10px;
   border-top: 1px solid var(--divider);
+}
+footer p {
   color: var(--secondaryText);
   font-size: 12px;
   text-align: center;
@@ -100,6 +111,11 @@ main {
   margin: auto;
   padding: 16px 24px;
   text-align: center;
+}
+.facts {
+  flex: 1;
+  /* A right-to-left title also stays beside its photo. */
+  text-align: left;
 }
 .thumbnail {
   flex: none;

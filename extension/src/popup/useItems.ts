@@ -1,11 +1,10 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { browser } from 'wxt/browser';
 
 import type { Item, Schemas } from '../../../src/services/api/types';
 import { listItems } from '../api';
-import type { PushCommand } from '../messages';
 import { setPushState } from '../pushStates';
 import { storedPushRecords, storedPushStates } from '../storage';
+import { sendCommand } from './sendCommand';
 
 export const ITEMS_QUERY_KEY = ['items'];
 
@@ -13,10 +12,6 @@ export interface ItemEntry {
   item: Item;
   /** An unreported push that this browser has no record of, and so cannot reconcile. */
   foreignPush: Schemas['Push'] | null;
-}
-
-export function sendPushCommand(command: PushCommand): void {
-  void browser.runtime.sendMessage(command);
 }
 
 /** Also has the service worker settle this browser's interrupted pushes. */
@@ -30,7 +25,7 @@ async function loadPage(cursor: string | undefined): Promise<{ entries: ItemEntr
     const status = states[item.id]?.status;
     // A saved item is listed again when its draft is gone and the seller has reopened it in the app.
     if (status === 'saved') await setPushState(item.id, undefined);
-    if (status !== 'running' && hasOwnPush(item)) sendPushCommand({ type: 'reconcilePush', item });
+    if (status !== 'running' && hasOwnPush(item)) sendCommand({ type: 'reconcilePush', item });
   }
   return { entries: results.map((item) => ({ item, foreignPush: hasOwnPush(item) ? null : item.push })), nextCursor };
 }

@@ -18,6 +18,9 @@ const SELECTORS = {
   error: 'form [role="alert"]',
 };
 
+/** The requests with which the form uploads photos and saves. */
+const WRITE_URL_PATTERN = /\/api\/v1\/(session\/csrf-token|photos|drafts)$/;
+
 const ELEMENT_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
 
@@ -32,6 +35,12 @@ export function readPhotoIds(): string[] {
 
 export function readErrorText(): string | undefined {
   return document.querySelector(SELECTORS.error)?.textContent;
+}
+
+/** The error text does not tell a refusal from a timeout or a rate limit, and the status does. */
+export function readResponseStatus(): number | undefined {
+  const requests = performance.getEntriesByType('resource') as PerformanceResourceTiming[];
+  return requests.findLast(({ name }) => WRITE_URL_PATTERN.test(name))?.responseStatus;
 }
 
 async function uploadPhotos(photos: File[]): Promise<void> {
@@ -71,5 +80,7 @@ export async function fillForm(values: FormValues, photos: File[]): Promise<Draf
 }
 
 export async function clickSaveButton(): Promise<void> {
+  // A full buffer would hide the save request from `readResponseStatus`.
+  performance.clearResourceTimings();
   (await waitForElement(SELECTORS.saveButton)).click();
 }
