@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ApiClient } from '../src/services/api/client';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { getButton, getVisibleText, openTab } from './support/locators';
 import { openThread, runSearchCheck } from './support/messageSteps';
 import { captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
@@ -20,7 +20,6 @@ async function saveSearches(api: ApiClient) {
 test('Inbox and threads', async ({ app, marketplace }) => {
   await marketplace.updateListing((await marketplace.getState()).listings[4]!.id, { status: 'reserved' });
   await openThread(app, 'friperie.du.coin');
-  await expect(getVisibleText(app, 'Connected to')).toBeHidden();
   await captureScreen(app, 'messages/thread');
 
   await getButton(app, 'Show all 3').click();
@@ -45,6 +44,7 @@ test('Inbox and threads', async ({ app, marketplace }) => {
   await getButton(app, 'Close').click();
 
   await app.context().setOffline(true);
+  await app.getByLabel('Your reply').fill('Let me check tonight');
   await captureScreen(app, 'messages/thread-offline');
   await getButton(app, 'Back').click();
   await captureScreen(app, 'messages/inbox-offline');
@@ -56,7 +56,6 @@ test('Reply limit and empty inbox', async ({ app, api, marketplace }) => {
   }
   await marketplace.deleteListing((await marketplace.getState()).listings[3]!.id);
   await openThread(app, 'denim.archive');
-  await expect(getVisibleText(app, 'Connected to')).toBeHidden();
   await captureScreen(app, 'messages/thread-limit');
 
   await app.route('**/conversations?*', async (route) => {
@@ -64,11 +63,16 @@ test('Reply limit and empty inbox', async ({ app, api, marketplace }) => {
   });
   await getButton(app, 'Back').click();
   await captureScreen(app, 'messages/inbox-empty');
+
+  await app.route('**/conversations?*', (route) => route.abort());
+  await app.goto('/');
+  await openTab(app, 'Messages');
+  await getButton(app, 'Retry').waitFor();
+  await captureScreen(app, 'messages/inbox-error');
 });
 
 test('Search alerts', async ({ app, api, apiToken, marketplace }) => {
   await getButton(app, 'Search alerts').click();
-  await expect(getVisibleText(app, 'Connected to')).toBeHidden();
   await captureScreen(app, 'alerts/empty');
 
   await getButton(app, 'Add a search').click();
@@ -99,6 +103,9 @@ test('Search alerts', async ({ app, api, apiToken, marketplace }) => {
 
   await getButton(app, 'Edit Barbour waxed jacket').click();
   await captureScreen(app, 'alerts/editor');
+  await getButton(app, 'Delete search').click();
+  await captureScreen(app, 'alerts/editor-deletion');
+  await getButton(app, 'Cancel').click();
   await getButton(app, 'Close').click();
 
   await app.context().setOffline(true);
@@ -116,7 +123,6 @@ test.describe(() => {
 
     await app.evaluate(() => localStorage.setItem('preview-notification-permission', 'blocked'));
     await getButton(app, /aufträge/).click();
-    await expect(getVisibleText(app, 'verbunden')).toBeHidden();
     await getButton(app, 'Suche hinzufügen').click();
     await enlargeText(app);
     await app.getByLabel('Suchbegriffe').fill('floral midi dress');

@@ -41,7 +41,7 @@ test('Expired session reconnects', async ({ app, seller }) => {
   await expect(getVisibleText(app, BUYER_NAME)).toBeVisible();
 });
 
-test('A reply whose response is lost is shown as sent, once', async ({ app, marketplace }) => {
+test('A reply whose response is lost is shown as sent, once', { tag: '@fault' }, async ({ app, marketplace }) => {
   await openThread(app, BUYER_NAME);
   await app.getByLabel('Your reply').fill('It is!');
   await marketplace.injectFault('lostResponse');
@@ -53,18 +53,22 @@ test('A reply whose response is lost is shown as sent, once', async ({ app, mark
   expect(await listReplies(marketplace)).toMatchObject([{ text: 'It is!' }]);
 });
 
-test('A session that expires during a send returns to the unsent reply', async ({ app, seller, marketplace }) => {
-  await openThread(app, BUYER_NAME);
-  await app.getByLabel('Your reply').fill('It is!');
-  await marketplace.expireSession();
+test(
+  'A session that expires during a send returns to the unsent reply',
+  { tag: '@fault' },
+  async ({ app, seller, marketplace }) => {
+    await openThread(app, BUYER_NAME);
+    await app.getByLabel('Your reply').fill('It is!');
+    await marketplace.expireSession();
 
-  await getButton(app, 'Send').click();
-  await connectMarketplace(app, seller.marketplaceLogin);
+    await getButton(app, 'Send').click();
+    await connectMarketplace(app, seller.marketplaceLogin);
 
-  await expect(getVisibleText(app, 'Not sent')).toBeVisible();
-  await expect(app.getByLabel('Your reply')).toHaveValue('It is!');
-  expect(await listReplies(marketplace)).toEqual([]);
-});
+    await expect(getVisibleText(app, 'Not sent')).toBeVisible();
+    await expect(app.getByLabel('Your reply')).toHaveValue('It is!');
+    expect(await listReplies(marketplace)).toEqual([]);
+  },
+);
 
 test('A saved search notifies a new match, which opens in the marketplace', async ({ app, apiToken, marketplace }) => {
   await getButton(app, 'Search alerts').click();

@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 import { getButton, getVisibleText, openTab } from './support/locators';
 import {
@@ -42,6 +44,46 @@ test('Shop', async ({ app, context, marketplace }) => {
   await captureScreen(app, 'shop/expired');
 });
 
+test('Shop without listings', async ({ app, marketplace }) => {
+  await marketplace.resetShop(0);
+  await openTab(app, 'Shop');
+  await captureScreen(app, 'shop/shop-empty');
+
+  await getButton(app, /^Bulk price Change/).click();
+  await captureScreen(app, 'shop/bulk-empty');
+  await getButton(app, 'Back').click();
+
+  await getButton(app, /^Like drop Lower/).click();
+  await captureScreen(app, 'shop/like-drop-empty');
+  await app.getByRole('radio', { name: 'History' }).click();
+  await captureScreen(app, 'shop/like-drop-history-empty');
+});
+
+test('Shop while loading, failing and offline', async ({ app, context }) => {
+  const listingRequest = new Promise<Route>((resolve) => void app.route('**/users/current/items?*', resolve));
+  await openTab(app, 'Shop');
+  await captureScreen(app, 'shop/shop-loading');
+  await (await listingRequest).abort();
+  await captureScreen(app, 'shop/shop-error');
+  await context.setOffline(true);
+  await captureScreen(app, 'shop/shop-offline');
+});
+
+test('Bulk price filters', async ({ app }) => {
+  await getButton(app, 'Bulk price').click();
+  await app.getByLabel('Search your listings').fill('tuxedo');
+  await captureScreen(app, 'shop/bulk-no-match');
+  await getButton(app, 'Show all listings').click();
+
+  await app.getByRole('radio', { name: 'No likes' }).click();
+  await getButton(app, /^Select all/).click();
+  await captureScreen(app, 'shop/bulk-filter');
+  await getButton(app, 'Preview').click();
+  await applyPreview(app);
+  await getButton(app, 'Done').waitFor();
+  await captureScreen(app, 'shop/bulk-done');
+});
+
 test('Bulk price', async ({ app, marketplace }) => {
   await previewFirstListings(app, 5);
   await captureScreen(app, 'shop/bulk-preview');
@@ -80,6 +122,10 @@ test('Like drop', async ({ app, context, marketplace }) => {
   await app.getByRole('switch').first().waitFor();
   await captureScreen(app, 'shop/like-drop-first-visit');
 
+  await app.getByRole('radio', { name: 'On (0)' }).click();
+  await captureScreen(app, 'shop/like-drop-none-on');
+  await app.getByRole('radio', { name: 'All' }).click();
+
   await switchOnLikeDrop(app, 0, '9');
   await switchOnLikeDrop(app, 1, '4');
   const { listings } = await marketplace.getState();
@@ -95,6 +141,13 @@ test('Like drop', async ({ app, context, marketplace }) => {
   await captureScreen(app, 'shop/like-drop-history');
 
   await app.getByRole('radio', { name: 'On (2)' }).click();
+  await marketplace.injectFault('block', { count: 10 });
+  await getButton(app, 'Check now').click();
+  await getButton(app, 'Resume checks').waitFor();
+  await captureScreen(app, 'shop/like-drop-blocked');
+  await marketplace.clearFaults();
+  await getButton(app, 'Resume checks').click();
+
   await context.setOffline(true);
   await captureScreen(app, 'shop/like-drop-offline');
 });

@@ -63,21 +63,25 @@ test('Offline disables tools', async ({ app, context }) => {
   await expect(getVisibleText(app, "You're offline")).toBeVisible();
 });
 
-test('A bulk run that the app was closed in resumes without lowering a price twice', async ({ app, marketplace }) => {
-  const oldPrices = await getFirstPrices(marketplace, 3);
-  await previewFirstListings(app, 3);
-  // The first price is written, and the app closes before the server hears of it.
-  const resultUrl = /\/price-changes\/.+\/result$/;
-  await app.route(resultUrl, () => undefined, { times: 1 });
-  await Promise.all([app.waitForRequest(resultUrl), applyPreview(app)]);
-  await app.goto('/');
+test(
+  'A bulk run that the app was closed in resumes without lowering a price twice',
+  { tag: '@fault' },
+  async ({ app, marketplace }) => {
+    const oldPrices = await getFirstPrices(marketplace, 3);
+    await previewFirstListings(app, 3);
+    // The first price is written, and the app closes before the server hears of it.
+    const resultUrl = /\/price-changes\/.+\/result$/;
+    await app.route(resultUrl, () => undefined, { times: 1 });
+    await Promise.all([app.waitForRequest(resultUrl), applyPreview(app)]);
+    await app.goto('/');
 
-  await getButton(app, 'Bulk price').click();
-  await getButton(app, 'Resume').click();
+    await getButton(app, 'Bulk price').click();
+    await getButton(app, 'Resume').click();
 
-  await expect(getVisibleText(app, '3 of 3 prices changed')).toBeVisible();
-  expect(await getFirstPrices(marketplace, 3)).toEqual(oldPrices.map(reduceByTenPercent));
-});
+    await expect(getVisibleText(app, '3 of 3 prices changed')).toBeVisible();
+    expect(await getFirstPrices(marketplace, 3)).toEqual(oldPrices.map(reduceByTenPercent));
+  },
+);
 
 test('A like drop keeps its typed floor while the seller signs in again', async ({ app, marketplace, seller }) => {
   await getButton(app, 'Like drop').click();

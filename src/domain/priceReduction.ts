@@ -1,8 +1,10 @@
-import type { Cents } from './money';
+import { MIN_PRICE_CENTS, type Cents } from './money';
 
 export const MIN_DROP_PERCENT = 5;
 export const MAX_DROP_PERCENT = 30;
 const DROP_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const FLOOR_PRESET_PERCENTS = [15, 30, 50];
+const FLOOR_PRESET_STEP_CENTS = 50;
 
 /** Rounds half a cent up. `percent` has two decimals at most, so the product is an exact integer. */
 export function reduceByPercent(priceCents: Cents, percent: number): Cents {
@@ -14,6 +16,14 @@ export function listDropPrices(priceCents: Cents, dropPercent: number, floorCent
   const nextPriceCents = Math.max(reduceByPercent(priceCents, dropPercent), floorCents);
   if (nextPriceCents >= priceCents) return [];
   return [nextPriceCents, ...listDropPrices(nextPriceCents, dropPercent, floorCents)];
+}
+
+/** Returns round floor prices below `priceCents`, highest first. */
+export function listFloorPresets(priceCents: Cents): Cents[] {
+  const floors = FLOOR_PRESET_PERCENTS.map(
+    (percent) => Math.round(reduceByPercent(priceCents, percent) / FLOOR_PRESET_STEP_CENTS) * FLOOR_PRESET_STEP_CENTS,
+  );
+  return [...new Set(floors)].filter((floorCents) => floorCents >= MIN_PRICE_CENTS && floorCents < priceCents);
 }
 
 /** Returns the time from which a like can drop the price again, or null when it can at `now`. */

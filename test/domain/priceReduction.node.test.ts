@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getNextDropTime, listDropPrices, reduceByPercent } from '../../src/domain/priceReduction';
+import { getNextDropTime, listDropPrices, listFloorPresets, reduceByPercent } from '../../src/domain/priceReduction';
 
 test('reduceByPercent agrees with exact integer arithmetic', () => {
   const property = fc.property(fc.nat(3_000_000), fc.nat(9000), (cents, basisPoints) => {
@@ -27,4 +27,12 @@ test.each([
   ['2027-01-09T12:01:00Z', Date.parse('2027-01-10T12:01:00Z')],
 ])('at noon on 10 January, a last drop at %s gives the next drop time %s', (lastDropAt, expected) => {
   expect(getNextDropTime(lastDropAt, Date.parse('2027-01-10T12:00:00Z'))).toBe(expected);
+});
+
+test.each([
+  [990, [850, 700, 500]],
+  [150, [100]],
+  [100, []],
+])('a price of %i cents has the floor presets %j', (priceCents, expected) => {
+  expect(listFloorPresets(priceCents)).toEqual(expected);
 });

@@ -1,11 +1,9 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useInbox } from '../../hooks/messages/useThreads';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { ThreadSummary } from '../../services/marketplace/types';
 import { isFromBuyer } from '../../store/messages/threads';
 import { EmptyState } from '../EmptyState';
 import { ErrorNotice } from '../ErrorNotice';
@@ -18,9 +16,7 @@ import { ThreadCard } from './ThreadCard';
 
 const FILTERS = ['all', 'unanswered'] as const;
 
-const renderThread: ListRenderItem<ThreadSummary> = ({ item }) => <ThreadCard thread={item} />;
-
-export function Inbox(): ReactElement {
+export function Inbox({ shopId }: { shopId: string }): ReactElement {
   const { t } = useTranslation('messages');
   const isOnline = useIsOnline();
   const query = useInbox();
@@ -34,7 +30,7 @@ export function Inbox(): ReactElement {
     <ShopList
       data={filter === 'all' ? query.data : unansweredThreads}
       keyExtractor={({ id }) => id}
-      renderItem={renderThread}
+      renderItem={({ item }) => <ThreadCard shopId={shopId} thread={item} />}
       ListHeaderComponent={
         <Column gap="md">
           <OfflineNotice message={t('inbox.offline')} />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useMessageText } from '../../hooks/messages/useMessageText';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ThreadSummary } from '../../services/marketplace/types';
+import { getReplyDraft, getReplyDraftKey, useReplyDraftStore } from '../../store/messages/replyDraftStore';
 import { defineStyles } from '../../theme/defineStyles';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -13,7 +14,12 @@ import { Column, Row } from '../Layout';
 import { ListingThumbnail } from '../shop/ListingThumbnail';
 import { ListingStatusPill } from './ListingStatusPill';
 
-export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement {
+interface Props {
+  shopId: string;
+  thread: ThreadSummary;
+}
+
+export function ThreadCard({ shopId, thread }: Props): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -22,6 +28,8 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement 
   const { id, buyerName, isUnread, updatedAt, listing, lastMessage } = thread;
   const text = lastMessage ? getMessageText(lastMessage) : '';
   const isOwnMessage = lastMessage?.type !== 'status' && lastMessage?.sender === 'seller';
+  const lastText = isOwnMessage ? t('inbox.ownMessage', { text }) : text;
+  const unsentText = useReplyDraftStore((state) => getReplyDraft(getReplyDraftKey(shopId, id), state).text.trim());
 
   return (
     <Card onPress={() => navigation.navigate('Thread', { threadId: id })} style={styles.card}>
@@ -42,7 +50,8 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement 
             numberOfLines={1}
             style={styles.fill}
           >
-            {isOwnMessage ? t('inbox.ownMessage', { text }) : text}
+            {unsentText !== '' && <AppText variant="smallStrong" color="warning">{`${t('inbox.unsent')} `}</AppText>}
+            {unsentText || lastText}
           </AppText>
           {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
         </Row>

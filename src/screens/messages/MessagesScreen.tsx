@@ -17,7 +17,7 @@ export function MessagesScreen(): ReactElement {
       <ScreenHeader isTab title={t('common:tabs.Messages')}>
         {count > 0 && <StatusPill icon="mail-unread-outline" label={t('inbox.unreadCount', { count })} />}
       </ScreenHeader>
-      <ShopToolGate>{() => <Inbox />}</ShopToolGate>
+      <ShopToolGate>{(shop) => <Inbox shopId={shop.id} />}</ShopToolGate>
     </Screen>
   );
 }

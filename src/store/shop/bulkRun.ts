@@ -6,7 +6,7 @@ import type { Services } from '../../services/services';
 import { getConnectedShop } from '../marketplaceLinkStore';
 import { applyBulkEntry } from './applyBulkEntry';
 import { filterEntries, getBulkEntries, saveBulkEntries, type BulkEntry } from './bulkRunStore';
-import { getMarketplaceKey, invalidatePricingQueries, shopKeys } from './shopQueries';
+import { invalidateListings, invalidatePricingQueries } from './shopQueries';
 
 interface BulkActivity {
   phase: 'idle' | 'running' | 'stopping';
@@ -46,7 +46,7 @@ async function runQueue(services: Services, shopId: string, entries: BulkEntry[]
 
   useBulkActivityStore.setState({ phase: 'idle' });
   invalidatePricingQueries(services.queryClient, shopId);
-  void services.queryClient.invalidateQueries({ queryKey: getMarketplaceKey(shopId, shopKeys.listings) });
+  invalidateListings(services.queryClient, shopId);
 }
 
 /** Applies today's rows, and keeps the deferred ones. Does nothing while the shop has an open run. */

@@ -41,6 +41,10 @@ export function updateCachedListing(
   );
 }
 
+export function invalidateListings(queryClient: QueryClient, shopId: string | undefined): void {
+  void queryClient.invalidateQueries({ queryKey: getMarketplaceKey(shopId, shopKeys.listings) });
+}
+
 /** Refetches the server data that price changes affect. */
 export function invalidatePricingQueries(queryClient: QueryClient, shopId: string): void {
   for (const queryKey of [shopKeys.usage, shopKeys.getPriceRulesKey(shopId), shopKeys.getPriceChangesKey(shopId)]) {

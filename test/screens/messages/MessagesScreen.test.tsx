@@ -1,9 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { MessagesScreen } from '../../../src/screens/messages/MessagesScreen';
+import { getReplyDraftKey, updateReplyDraft } from '../../../src/store/messages/replyDraftStore';
 import { createReply, QUESTION, THREAD } from '../../support/messages';
 import { renderScreen } from '../../support/renderScreen';
-import { createTestServices } from '../../support/testServices';
+import { createTestServices, SHOP } from '../../support/testServices';
 
 async function renderInbox() {
   const { services, marketplace } = await createTestServices();
@@ -31,6 +32,14 @@ test('"To answer" hides the threads in which the seller wrote last', async () =>
   await userEvent.press(screen.getByText('To answer (1)'));
 
   expect(screen.queryByText('attic.finds')).not.toBeOnTheScreen();
+});
+
+test('shows a reply that was typed and not sent', async () => {
+  await renderInbox();
+
+  await act(() => updateReplyDraft(getReplyDraftKey(SHOP.id, THREAD.id), { text: 'Let me check' }));
+
+  expect(screen.getByText('Not sent: Let me check')).toBeOnTheScreen();
 });
 
 test('a press opens the thread', async () => {

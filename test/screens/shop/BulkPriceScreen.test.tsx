@@ -1,15 +1,19 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { BulkPriceScreen } from '../../../src/screens/shop/BulkPriceScreen';
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
+import type { SetPriceResult } from '../../../src/services/marketplace/types';
 import { connectShop, expireMarketplaceLink } from '../../../src/store/marketplaceLinkStore';
-import { createPricingServices, createUsage, SHOP_PATH } from '../../support/pricing';
+import { createListing, createPricingServices, createUsage, SHOP_PATH } from '../../support/pricing';
 import { renderScreen } from '../../support/renderScreen';
 import { SHOP } from '../../support/testServices';
 
 // FlashList updates its state from timers, which would otherwise fire outside `act`.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 async function pressButtons(...names: string[]) {
   for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
@@ -23,6 +27,57 @@ test('selects only the listings that match the search', async () => {
   await pressButtons('Select all 1', 'Preview');
 
   expect(await screen.findByText('€2.00 less in total')).toBeVisible();
+});
+
+test.each([
+  ['Over 30 days old', 'Old jumper'],
+  ['No likes', 'Old jumper'],
+  ['Liked', 'New jeans'],
+  ['Last 7 days', 'New jeans'],
+])('the filter "%s" shows only "%s"', async (name, expectedTitle) => {
+  const { services, marketplace } = await createPricingServices();
+  marketplace.listListings.mockResolvedValue([
+    createListing({ title: 'Old jumper', likeCount: 0, createdAt: '2020-01-01T10:00:00Z' }),
+    createListing({ id: 'jeans', title: 'New jeans', createdAt: new Date().toISOString() }),
+  ]);
+  await renderScreen(BulkPriceScreen, services);
+
+  await userEvent.press(await screen.findByRole('radio', { name }));
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent(expectedTitle, { exact: false });
+});
+
+test('leads to the drafts when the shop has no listing', async () => {
+  const { services, marketplace } = await createPricingServices();
+  marketplace.listListings.mockResolvedValue([]);
+  await renderScreen(BulkPriceScreen, services);
+
+  await pressButtons('Open my drafts');
+
+  expect(screen.getByText(/marketplace.example\/drafts/)).toBeVisible();
+});
+
+test('leaves one listing out of the preview', async () => {
+  const { services } = await createPricingServices();
+  await renderScreen(BulkPriceScreen, services);
+
+  await pressButtons('Select all 2', 'Preview', 'Leave out Wool jumper');
+
+  expect(screen.getByText('€2.00 less in total')).toBeVisible();
+});
+
+test('keeps the screen on during a run', async () => {
+  const { services, marketplace } = await createPricingServices();
+  let finishWrite!: (result: SetPriceResult) => void;
+  marketplace.setPrice.mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+  await renderScreen(BulkPriceScreen, services);
+  jest.mocked(useKeepAwake).mockClear();
+
+  await pressButtons('Select all 2', 'Preview', 'Apply', 'Change prices');
+
+  expect(useKeepAwake).toHaveBeenCalled();
+  finishWrite({ outcome: 'applied' });
+  await screen.findByText('All done');
 });
 
 test('previews a fixed price that was typed with a comma', async () => {

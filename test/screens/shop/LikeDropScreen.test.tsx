@@ -29,6 +29,15 @@ test('a new rule cannot be switched on without a floor', async () => {
   expect(await screen.findByRole('button', { name: 'Switch on' })).toBeDisabled();
 });
 
+test('a preset fills in the floor', async () => {
+  await renderLikeDrop([]);
+  await userEvent.press(screen.getByText('Wool jumper'));
+
+  await userEvent.press(screen.getByRole('radio', { name: '€7.00' }));
+
+  expect(screen.getByLabelText('Floor price')).toHaveDisplayValue('7.00');
+});
+
 test('saves a rule with the live like count', async () => {
   const { server, marketplace } = await renderLikeDrop([]);
   marketplace.findListing.mockResolvedValue(createListing({ likeCount: 8 }));

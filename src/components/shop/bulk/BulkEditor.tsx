@@ -15,9 +15,10 @@ import { Button } from '../../Button';
 import { Column, Row } from '../../Layout';
 import { OfflineNotice } from '../../OfflineNotice';
 import { QueryFallback } from '../../QueryFallback';
+import { NoListingsState } from '../NoListingsState';
 import { ApplyButton } from './ApplyButton';
 import { BulkRuleSheet, DEFAULT_BULK_RULE } from './BulkRuleSheet';
-import { ListingPicker } from './ListingPicker';
+import { ListingPicker, NO_CRITERIA } from './ListingPicker';
 import { PreviewList } from './PreviewList';
 
 /** The two steps before a run: the selection, then the preview. The rule can change in either. */
@@ -27,7 +28,7 @@ export function BulkEditor({ shop }: { shop: Shop }): ReactElement {
   const isConnected = useConnectedShop() !== null;
   const { query, activeListings } = useListings();
   const { selectedIds, selectedListings, setSelected } = useListingSelection(activeListings);
-  const [searchText, setSearchText] = useState('');
+  const [criteria, setCriteria] = useState(NO_CRITERIA);
   const [rule, setRule] = useState<BulkRule>(DEFAULT_BULK_RULE);
   const [isRuleOpen, setIsRuleOpen] = useState(false);
   const [isPreviewing, setIsPreviewing] = useState(false);
@@ -48,8 +49,8 @@ export function BulkEditor({ shop }: { shop: Shop }): ReactElement {
       return (
         <ListingPicker
           listings={activeListings}
-          searchText={searchText}
-          onSearch={setSearchText}
+          criteria={criteria}
+          onCriteriaChange={setCriteria}
           selectedIds={selectedIds}
           onSelect={setSelected}
         />
@@ -59,6 +60,7 @@ export function BulkEditor({ shop }: { shop: Shop }): ReactElement {
     return <PreviewList preview={preview} currency={shop.currency} onDeselect={deselectListings} />;
   }
 
+  if (query.data && activeListings.length === 0) return <NoListingsState />;
   return (
     <>
       <Column fill>{renderStep()}</Column>

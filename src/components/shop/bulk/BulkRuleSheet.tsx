@@ -81,7 +81,7 @@ export function BulkRuleSheet({ currency, onConfirm, isOpen, onClose }: Props): 
       ) : (
         <PriceField {...fieldProps} currency={currency} minCents={MIN_RULE_CENTS[type]} />
       )}
-      <ChipGroup label={t('bulk.rule.presets')} choices={presets} value={texts[type]} onChange={setText} />
+      <ChipGroup label={t('presets')} choices={presets} value={texts[type]} onChange={setText} />
       <Button label={t('bulk.rule.confirm')} disabled={!rule} onPress={confirmRule} />
     </Sheet>
   );

@@ -4,26 +4,35 @@ import { StyleSheet } from 'react-native';
 
 import { useListingSearch } from '../../../hooks/shop/useListingSearch';
 import type { Listing } from '../../../services/marketplace/types';
+import { LISTING_FILTERS, LISTING_PREDICATES, type ListingFilter } from '../../../store/shop/listingFilters';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
+import { ChipGroup } from '../../ChipGroup';
 import { Column, Row } from '../../Layout';
 import { SearchField } from '../../SearchField';
-import { NoListingsState } from '../NoListingsState';
+import { NoMatchState } from '../NoMatchState';
 import { ShopList } from '../ShopList';
 import { ListingTile, TILE_PADDING } from './ListingTile';
 
+export interface PickerCriteria {
+  searchText: string;
+  filter: ListingFilter;
+}
+
+export const NO_CRITERIA: PickerCriteria = { searchText: '', filter: 'all' };
+
 interface Props {
   listings: Listing[];
-  searchText: string;
-  onSearch: (searchText: string) => void;
+  criteria: PickerCriteria;
+  onCriteriaChange: (criteria: PickerCriteria) => void;
   selectedIds: ReadonlySet<string>;
   onSelect: (listingIds: string[], isSelected: boolean) => void;
 }
 
-export function ListingPicker({ listings, searchText, onSearch, selectedIds, onSelect }: Props): ReactElement {
+export function ListingPicker({ listings, criteria, onCriteriaChange, selectedIds, onSelect }: Props): ReactElement {
   const { t } = useTranslation('shop');
-  const matchingListings = useListingSearch(listings, searchText);
+  const matchingListings = useListingSearch(listings, criteria.searchText).filter(LISTING_PREDICATES[criteria.filter]);
   const matchingIds = matchingListings.map(({ id }) => id);
   const isAllSelected = matchingIds.length > 0 && matchingIds.every((id) => selectedIds.has(id));
   const selectedCount = listings.filter(({ id }) => selectedIds.has(id)).length;
@@ -31,7 +40,20 @@ export function ListingPicker({ listings, searchText, onSearch, selectedIds, onS
   return (
     <>
       <Column style={styles.controls}>
-        <SearchField label={t('search')} value={searchText} onChangeText={onSearch} />
+        <Column gap="xs">
+          <SearchField
+            label={t('search')}
+            value={criteria.searchText}
+            onChangeText={(searchText) => onCriteriaChange({ ...criteria, searchText })}
+          />
+          <ChipGroup
+            layout="scroll"
+            label={t('bulk.filterLabel')}
+            choices={LISTING_FILTERS.map((value) => ({ value, label: t(`bulk.filters.${value}`) }))}
+            value={criteria.filter}
+            onChange={(filter) => onCriteriaChange({ ...criteria, filter })}
+          />
+        </Column>
         <Row style={styles.selectionRow}>
           <Column fill>
             <AppText variant="smallStrong" aria-live="polite">
@@ -48,6 +70,8 @@ export function ListingPicker({ listings, searchText, onSearch, selectedIds, onS
         </Row>
       </Column>
       <ShopList
+        // Another filter starts at the top of its list.
+        key={criteria.filter}
         data={matchingListings}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -55,7 +79,7 @@ export function ListingPicker({ listings, searchText, onSearch, selectedIds, onS
         )}
         numColumns={3}
         contentContainerStyle={styles.grid}
-        ListEmptyComponent={<NoListingsState isSearching={listings.length > 0} />}
+        ListEmptyComponent={<NoMatchState onShowAll={() => onCriteriaChange(NO_CRITERIA)} />}
       />
     </>
   );

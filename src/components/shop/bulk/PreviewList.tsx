@@ -6,12 +6,8 @@ import type { BulkPreview, PreviewRow } from '../../../domain/bulkPrice';
 import { useListings } from '../../../hooks/shop/useListings';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../AppText';
-import { StatusPill } from '../../StatusPill';
-import { ListingRow } from '../ListingRow';
-import { PillRow } from '../PillRow';
-import { PriceTransition } from '../PriceTransition';
-import { RowCard } from '../RowCard';
 import { ShopList } from '../ShopList';
+import { PreviewCard } from './PreviewCard';
 import { PreviewSummary } from './PreviewSummary';
 
 /** A string is a section heading. */
@@ -49,18 +45,12 @@ export function PreviewList({ preview, currency, onDeselect }: Props): ReactElem
       );
     }
     return (
-      <RowCard>
-        <ListingRow title={item.title} photoUrl={listingsById.get(item.listingId)?.photoUrl}>
-          <PriceTransition oldCents={item.oldPriceCents} newCents={item.newPriceCents} currency={currency} />
-          {item.flags.length > 0 && (
-            <PillRow>
-              {item.flags.map((flag) => (
-                <StatusPill key={flag} tone="warning" label={t(`bulk.flags.${flag}`)} />
-              ))}
-            </PillRow>
-          )}
-        </ListingRow>
-      </RowCard>
+      <PreviewCard
+        row={item}
+        photoUrl={listingsById.get(item.listingId)?.photoUrl}
+        currency={currency}
+        onDeselect={() => onDeselect([item.listingId])}
+      />
     );
   }
 

@@ -63,7 +63,7 @@ export function PreviewSummary({ preview, currency, onDeselect }: Props): ReactE
         <Notice
           icon="time-outline"
           title={t('bulk.preview.deferred', { count: deferredRows.length })}
-          message={t('bulk.preview.deferredMessage', { count: todayRows.length })}
+          message={t('bulk.preview.deferredMessage')}
         />
       )}
     </Column>

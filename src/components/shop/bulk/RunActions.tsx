@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,22 @@ interface Props {
   entries: BulkEntry[];
 }
 
+function StopButton({ isStopping }: { isStopping: boolean }): ReactElement {
+  const { t } = useTranslation('shop');
+  // A locked screen would suspend the app in the middle of the run.
+  useKeepAwake('bulk-run', { suppressDeactivateWarnings: true });
+  return (
+    <Button
+      variant="outline"
+      icon="stop-circle-outline"
+      label={t('bulk.run.stop')}
+      isBusy={isStopping}
+      busyLabel={t('bulk.run.stopping')}
+      onPress={stopBulkRun}
+    />
+  );
+}
+
 export function RunActions({ shopId, entries }: Props): ReactElement {
   const { t } = useTranslation(['shop', 'common']);
   const services = useServices();
@@ -27,18 +44,7 @@ export function RunActions({ shopId, entries }: Props): ReactElement {
   const waitingCount = filterEntries(entries, 'waiting').length;
   const failedCount = filterEntries(entries, 'failed').length;
 
-  if (phase !== 'idle') {
-    return (
-      <Button
-        variant="outline"
-        icon="stop-circle-outline"
-        label={t('bulk.run.stop')}
-        isBusy={phase === 'stopping'}
-        busyLabel={t('bulk.run.stopping')}
-        onPress={stopBulkRun}
-      />
-    );
-  }
+  if (phase !== 'idle') return <StopButton isStopping={phase === 'stopping'} />;
   if (waitingCount + failedCount === 0) {
     return <Button label={t('common:done')} onPress={() => void closeBulkRun(shopId)} />;
   }

@@ -9,6 +9,7 @@ import { spacing } from '../../../theme/tokens';
 import { Column } from '../../Layout';
 import { QueryFallback } from '../../QueryFallback';
 import { SegmentedControl } from '../../SegmentedControl';
+import { NoListingsState } from '../NoListingsState';
 import { RuleList } from './RuleList';
 import { ShopDropHistory } from './ShopDropHistory';
 
@@ -35,9 +36,9 @@ export function LikeDropTool({ shop }: { shop: Shop }): ReactElement {
           onChange={setView}
         />
       </Column>
-      {view === 'history' ? (
-        <ShopDropHistory shop={shop} />
-      ) : (
+      {view === 'history' && <ShopDropHistory shop={shop} />}
+      {view !== 'history' && activeListings.length === 0 && <NoListingsState />}
+      {view !== 'history' && activeListings.length > 0 && (
         <RuleList key={view} shopId={shop.id} rules={rules} isEnabledOnly={view === 'enabled'} />
       )}
     </>

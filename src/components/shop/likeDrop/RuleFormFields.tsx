@@ -12,9 +12,9 @@ import type { PriceRule } from '../../../store/shop/shopQueries';
 import { Button } from '../../Button';
 import { Notice } from '../../Notice';
 import { OfflineNotice } from '../../OfflineNotice';
-import { PriceField } from '../../PriceField';
 import { DropForecast } from './DropForecast';
 import { DropPercentField } from './DropPercentField';
+import { FloorPriceField } from './FloorPriceField';
 
 interface Props {
   shopId: string;
@@ -43,13 +43,7 @@ export function RuleFormFields({ shopId, listing, rule, now, form, onChange, onS
   return (
     <>
       <DropPercentField percent={dropPercent} onChange={(percent) => onChange({ ...form, dropPercent: percent })} />
-      <PriceField
-        label={t('likeDrop.rule.floor')}
-        hint={t('likeDrop.rule.floorHint')}
-        currency={listing.currency}
-        value={floorText}
-        onChangeText={(text) => onChange({ ...form, floorText: text })}
-      />
+      <FloorPriceField listing={listing} text={floorText} onChange={(text) => onChange({ ...form, floorText: text })} />
       {floorCents !== undefined && (
         <DropForecast
           listing={listing}

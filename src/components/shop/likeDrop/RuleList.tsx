@@ -8,19 +8,14 @@ import type { RulesByListingId } from '../../../hooks/shop/usePriceRules';
 import { useRuleEditor } from '../../../hooks/shop/useRuleEditor';
 import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../theme/tokens';
-import { Divider } from '../../Divider';
 import { EmptyState } from '../../EmptyState';
 import { Column } from '../../Layout';
 import { SearchField } from '../../SearchField';
-import { Sheet } from '../../Sheet';
-import { ListingFacts } from '../ListingFacts';
-import { ListingRow } from '../ListingRow';
-import { NoListingsState } from '../NoListingsState';
+import { NoMatchState } from '../NoMatchState';
 import { ShopList } from '../ShopList';
 import { LikeDropStatus } from './LikeDropStatus';
-import { ListingDropHistory } from './ListingDropHistory';
 import { RuleCard } from './RuleCard';
-import { RuleFormFields } from './RuleFormFields';
+import { RuleSheet } from './RuleSheet';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -33,8 +28,8 @@ interface Props {
 export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement {
   const { t } = useTranslation('shop');
   const now = useNow(CLOCK_INTERVAL_MS);
-  const { activeListings, listingsById } = useListings();
-  const { form, isOpen, openEditor, closeEditor, setForm } = useRuleEditor();
+  const { activeListings } = useListings();
+  const editor = useRuleEditor();
   const [searchText, setSearchText] = useState('');
 
   const listings = useMemo(
@@ -42,7 +37,6 @@ export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement 
     [activeListings, isEnabledOnly, rules],
   );
   const matchingListings = useListingSearch(listings, searchText);
-  const editedListing = form && listingsById.get(form.listingId);
 
   return (
     <>
@@ -55,7 +49,13 @@ export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement 
         renderItem={({ item }) => {
           const rule = rules.get(item.id);
           return (
-            <RuleCard shopId={shopId} listing={item} rule={rule} now={now} onEdit={() => openEditor(item.id, rule)} />
+            <RuleCard
+              shopId={shopId}
+              listing={item}
+              rule={rule}
+              now={now}
+              onEdit={() => editor.openEditor(item.id, rule)}
+            />
           );
         }}
         // Without the status, the matches of a search fit above the keyboard.
@@ -64,30 +64,11 @@ export function RuleList({ shopId, rules, isEnabledOnly }: Props): ReactElement 
           isEnabledOnly && listings.length === 0 ? (
             <EmptyState icon="heart-outline" title={t('likeDrop.noneOnTitle')} message={t('likeDrop.noneOnMessage')} />
           ) : (
-            <NoListingsState isSearching={listings.length > 0} />
+            <NoMatchState onShowAll={() => setSearchText('')} />
           )
         }
       />
-      <Sheet isOpen={isOpen && !!editedListing} onClose={closeEditor} title={t('tools.LikeDrop.title')}>
-        {editedListing && (
-          <>
-            <ListingRow title={editedListing.title} photoUrl={editedListing.photoUrl}>
-              <ListingFacts listing={editedListing} />
-            </ListingRow>
-            <Divider />
-            <RuleFormFields
-              shopId={shopId}
-              listing={editedListing}
-              rule={rules.get(form.listingId)}
-              now={now}
-              form={form}
-              onChange={setForm}
-              onSaved={closeEditor}
-            />
-            <ListingDropHistory shopId={shopId} listing={editedListing} />
-          </>
-        )}
-      </Sheet>
+      <RuleSheet shopId={shopId} rules={rules} now={now} editor={editor} />
     </>
   );
 }

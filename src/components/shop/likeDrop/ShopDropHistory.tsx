@@ -32,7 +32,7 @@ export function ShopDropHistory({ shop }: { shop: Shop }): ReactElement {
         );
       }}
       onEndReached={() => {
-        if (query.hasNextPage) void query.fetchNextPage();
+        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       }}
       ListEmptyComponent={
         <EmptyState
