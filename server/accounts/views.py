@@ -39,7 +39,7 @@ class MagicLinkSignInView(PublicView):
     def post(self, request: Request) -> Response:
         """Consume a link's token and start a session, creating the account if needed."""
         session = sign_in_with_link(**MagicLinkSignInSerializer.parse_data(request.data))
-        return Response(SessionSerializer(session).data)
+        return Response(SessionSerializer.serialize_object(session))
 
 
 class AppleSignInView(PublicView):
@@ -49,7 +49,7 @@ class AppleSignInView(PublicView):
     def post(self, request: Request) -> Response:
         """Verify Apple's identity token and start a session, creating the account if needed."""
         session = sign_in_with_apple(**AppleSignInSerializer.parse_data(request.data))
-        return Response(SessionSerializer(session).data)
+        return Response(SessionSerializer.serialize_object(session))
 
 
 class SessionView(AuthenticatedView):
@@ -64,12 +64,12 @@ class AccountView(AuthenticatedView):
     serializer_class = AccountSerializer
 
     def get(self, request: Request) -> Response:
-        return Response(AccountSerializer(self.user).data)
+        return Response(AccountSerializer.serialize_object(self.user))
 
     def patch(self, request: Request) -> Response:
         """Change settings. A new currency reprices the unpushed items that have no custom price."""
         user = update_account(self.user, AccountSerializer.parse_data(request.data, partial=True))
-        return Response(AccountSerializer(user).data)
+        return Response(AccountSerializer.serialize_object(user))
 
     def delete(self, request: Request) -> Response:
         """Delete the account with all its rows and files."""

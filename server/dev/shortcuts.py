@@ -35,7 +35,7 @@ class DirectSignInView(PublicView):
     def post(self, request: Request) -> Response:
         email = User.objects.normalize_email(MagicLinkSerializer.parse_data(request.data)["email"])
         user, is_new_account = User.objects.get_or_create(email=email)
-        return Response(SessionSerializer(create_session(user, is_new_account=is_new_account)).data)
+        return Response(SessionSerializer.serialize_object(create_session(user, is_new_account=is_new_account)))
 
 
 class PlanOverrideView(AuthenticatedView):

@@ -29,7 +29,7 @@ class PairingView(PublicView):
     def post(self, request: Request) -> Response:
         """Exchange a pairing code for an extension token."""
         session = redeem_pairing_code(**PairingSerializer.parse_data(request.data))
-        return Response(ExtensionSessionSerializer(session).data)
+        return Response(ExtensionSessionSerializer.serialize_object(session))
 
 
 class ExtensionView(AuthenticatedView):
@@ -45,7 +45,7 @@ class ExtensionSessionView(ExtensionView):
     @extend_schema(responses=ExtensionSettingsSerializer)
     def get(self, request: Request) -> Response:
         """Return the account's current settings for the extension."""
-        return Response(ExtensionSettingsSerializer(self.user).data)
+        return Response(ExtensionSettingsSerializer.serialize_object(self.user))
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request) -> Response:
@@ -58,8 +58,8 @@ class ExtensionItemListView(ExtensionView):
     @extend_schema(responses=ItemSerializer(many=True))
     def get(self, request: Request) -> Response:
         """List the items that can be pushed, and the extension's unreported pushes."""
-        items = self.paginate_queryset(self.filter_visible_items())
-        return self.get_paginated_response(ItemSerializer(items, many=True).data)
+        items = self.paginate_queryset(self.filter_visible_items()) or []
+        return self.get_paginated_response(ItemSerializer.serialize_list(items))
 
 
 class ExtensionPhotoView(ExtensionView, PhotoFileView):

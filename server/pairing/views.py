@@ -17,14 +17,14 @@ class PairingCodeView(AuthenticatedView):
     @extend_schema(request=None, responses=PairingCodeSerializer)
     def post(self, request: Request) -> Response:
         """Create a code that is valid for 10 minutes. It replaces the previous one."""
-        return Response(PairingCodeSerializer(create_pairing_code(self.user)).data)
+        return Response(PairingCodeSerializer.serialize_object(create_pairing_code(self.user)))
 
 
 class PairedExtensionListView(AuthenticatedView):
     @extend_schema(responses=PairedExtensionSerializer(many=True))
     def get(self, request: Request) -> Response:
-        tokens = self.paginate_queryset(ExtensionToken.objects.filter(user=self.user))
-        return self.get_paginated_response(PairedExtensionSerializer(tokens, many=True).data)
+        tokens = self.paginate_queryset(ExtensionToken.objects.filter(user=self.user)) or []
+        return self.get_paginated_response(PairedExtensionSerializer.serialize_list(tokens))
 
 
 class PairedExtensionView(AuthenticatedView):

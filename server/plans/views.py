@@ -25,19 +25,19 @@ class PlanCatalogueView(AuthenticatedView):
             "trial_day_count": TRIAL_DAY_COUNT,
             "is_purchase_available": bool(settings.PURCHASE_VERIFIER),
         }
-        return Response(PlanCatalogueSerializer(catalogue).data)
+        return Response(PlanCatalogueSerializer.serialize_object(catalogue))
 
 
 class EntitlementView(AuthenticatedView):
     @extend_schema(responses=EntitlementSerializer)
     def get(self, request: Request) -> Response:
-        return Response(EntitlementSerializer(get_entitlement(self.user)).data)
+        return Response(EntitlementSerializer.serialize_object(get_entitlement(self.user)))
 
 
 class QuotaView(AuthenticatedView):
     @extend_schema(responses=QuotaSerializer)
     def get(self, request: Request) -> Response:
-        return Response(QuotaSerializer(get_quota(self.user)).data)
+        return Response(QuotaSerializer.serialize_object(get_quota(self.user)))
 
 
 class TrialView(AuthenticatedView):
@@ -45,7 +45,7 @@ class TrialView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         """Start the account's one free trial."""
         start_trial(self.user, **TrialSerializer.parse_data(request.data))
-        return Response(EntitlementSerializer(get_entitlement(self.user)).data)
+        return Response(EntitlementSerializer.serialize_object(get_entitlement(self.user)))
 
 
 class PurchaseView(AuthenticatedView):
@@ -55,4 +55,4 @@ class PurchaseView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         """Redeem a store receipt. Sending it again renews or restores the subscription."""
         redeem_receipt(self.user, **PurchaseSerializer.parse_data(request.data))
-        return Response(EntitlementSerializer(get_entitlement(self.user)).data)
+        return Response(EntitlementSerializer.serialize_object(get_entitlement(self.user)))

@@ -17,8 +17,8 @@ from shop.services.price_rules import save_price_rule
 class PriceRuleListView(AuthenticatedView):
     @extend_schema(responses=PriceRuleSerializer(many=True))
     def get(self, request: Request, shop_id: str) -> Response:
-        rules = self.paginate_queryset(PriceRule.objects.filter(user=self.user, shop_id=shop_id))
-        return self.get_paginated_response(PriceRuleSerializer(rules, many=True).data)
+        rules = self.paginate_queryset(PriceRule.objects.filter(user=self.user, shop_id=shop_id)) or []
+        return self.get_paginated_response(PriceRuleSerializer.serialize_list(rules))
 
 
 class PriceRuleView(AuthenticatedView):
@@ -26,7 +26,7 @@ class PriceRuleView(AuthenticatedView):
     def put(self, request: Request, shop_id: str, listing_id: str) -> Response:
         """Create or change a listing's like drop."""
         rule = save_price_rule(self.user, shop_id, listing_id, **PriceRuleEditSerializer.parse_data(request.data))
-        return Response(PriceRuleSerializer(rule).data)
+        return Response(PriceRuleSerializer.serialize_object(rule))
 
 
 class LikeCheckView(AuthenticatedView):
@@ -36,4 +36,4 @@ class LikeCheckView(AuthenticatedView):
     def post(self, request: Request, shop_id: str) -> Response:
         """Compare the shop's live listings with their rules, and return the drops to write and report."""
         changes = check_likes(self.user, shop_id, **LikeCheckSerializer.parse_data(request.data))
-        return Response(LikeCheckResultSerializer({"changes": changes}).data)
+        return Response(LikeCheckResultSerializer.serialize_object({"changes": changes}))

@@ -14,4 +14,4 @@ class ReplySuggestionView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         """Suggest up to three replies in the buyer's language. The messages are neither stored nor logged."""
         suggestions = get_listing_ai().suggest_replies(**ThreadSerializer.parse_data(request.data))
-        return Response(ReplySuggestionsSerializer(suggestions).data)
+        return Response(ReplySuggestionsSerializer.serialize_object(suggestions))

@@ -20,7 +20,7 @@ class UsageView(AuthenticatedView):
         counters = {tool.name.lower(): get_current_counter(self.user, tool) for tool in ShopTool}
         search_count = SavedSearch.objects.filter(user=self.user).count()
         saved_searches = {"count": search_count, "limit": MAX_SAVED_SEARCHES_PER_ACCOUNT}
-        return Response(UsageSerializer({**counters, "saved_searches": saved_searches}).data)
+        return Response(UsageSerializer.serialize_object({**counters, "saved_searches": saved_searches}))
 
 
 class ReplyPermitView(AuthenticatedView):
