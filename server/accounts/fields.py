@@ -1,16 +1,39 @@
-"""Serializer fields for locale settings."""
+"""Serializer fields for an account's address and locale settings."""
 
+import unicodedata
 from functools import cache
 from zoneinfo import available_timezones
 
 from babel.numbers import is_currency
 from rest_framework import serializers
 
+from accounts.models import User
 from ai.text import UnsupportedLanguageError, resolve_language
 from api.errors import ApiError, ErrorCode
 
 # available_timezones() scans the zone files on every call.
 get_time_zone_names = cache(available_timezones)
+
+
+class EmailAddressField(serializers.EmailField):
+    """Yields the address as accounts store it, without the invisible direction marks that pasted text can hold."""
+
+    def to_internal_value(self, data: str) -> str:
+        text = super().to_internal_value(data)
+        visible_text = "".join(character for character in text if unicodedata.category(character) != "Cf")
+        address = User.objects.normalize_email(visible_text)
+        if not _is_sent_unchanged(address):
+            self.fail("invalid")
+        return address
+
+
+def _is_sent_unchanged(address: str) -> bool:
+    """Python's mail code decodes "=?...?=" and maps "straße" to "strasse", so another mailbox would get the link."""
+    local_part, _, domain = address.rpartition("@")
+    try:
+        return "=?" not in local_part and (domain.isascii() or domain.encode("idna").decode("idna") == domain)
+    except UnicodeError:
+        return False
 
 
 class ListingLanguageField(serializers.CharField):

@@ -26,7 +26,6 @@ TEXT_BY_LANGUAGE = tomllib.loads(Path(__file__).with_name("sign_in_text.toml").r
 
 def send_magic_link(email: str, language: str) -> None:
     """Send a link to `email`. The accounts are not read, so the response cannot reveal whether one exists."""
-    email = User.objects.normalize_email(email)
     enforce_rate_limit("magic_link_by_address", hash_token(email))
     token = generate_token()
     MagicLink.objects.create(token_hash=hash_token(token), email=email, expires_at=timezone.now() + LINK_LIFETIME)

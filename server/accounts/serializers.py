@@ -3,7 +3,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from accounts.fields import CurrencyField, ListingLanguageField, TimeZoneField
+from accounts.fields import CurrencyField, EmailAddressField, ListingLanguageField, TimeZoneField
 from accounts.models import InterfaceLanguage, User
 from ai.text import SUPPORTED_LANGUAGES
 from api.errors import ApiError
@@ -59,7 +59,7 @@ class DeviceLocaleSerializer(CamelCaseSerializer):
 
 
 class MagicLinkSerializer(CamelCaseSerializer):
-    email = serializers.EmailField(max_length=254)
+    email = EmailAddressField(max_length=254)
     language = serializers.ChoiceField(InterfaceLanguage.choices, default=InterfaceLanguage.ENGLISH)
 
 

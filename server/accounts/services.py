@@ -6,8 +6,11 @@ from typing import Any
 from accounts.locking import lock_account
 from accounts.models import MagicLink, SessionToken, User
 from accounts.signals import currency_changed
-from accounts.tokens import generate_token, hash_token
+from accounts.tokens import issue_token
+from api.errors import ApiError, ErrorCode
 from api.events import close_event_streams
+
+MAX_SESSIONS_PER_ACCOUNT = 100
 
 
 @dataclass(frozen=True)
@@ -18,9 +21,9 @@ class Session:
 
 
 def create_session(user: User, *, is_new_account: bool) -> Session:
-    token = generate_token()
-    SessionToken.objects.create(user=user, key=hash_token(token))
-    return Session(token, user, is_new_account)
+    if not user.is_active:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, f"Account {user.id} is deactivated.")
+    return Session(issue_token(SessionToken(user=user), MAX_SESSIONS_PER_ACCOUNT), user, is_new_account)
 
 
 def end_session(token: SessionToken) -> None:

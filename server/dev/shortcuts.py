@@ -33,7 +33,7 @@ class DirectSignInView(PublicView):
     schema = None
 
     def post(self, request: Request) -> Response:
-        email = User.objects.normalize_email(MagicLinkSerializer.parse_data(request.data)["email"])
+        email = MagicLinkSerializer.parse_data(request.data)["email"]
         user, is_new_account = User.objects.get_or_create(email=email)
         return Response(SessionSerializer.serialize_object(create_session(user, is_new_account=is_new_account)))
 

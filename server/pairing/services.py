@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from accounts.locking import lock_account
 from accounts.models import User
-from accounts.tokens import generate_token, hash_token
+from accounts.tokens import issue_token
 from api.errors import ApiError, ErrorCode
 from api.events import ExtensionPaired, publish_event
 from pairing.models import ExtensionToken, PairingCode
@@ -50,9 +50,6 @@ def redeem_pairing_code(code: str, name: str) -> ExtensionSession:
 
 
 def _create_extension_session(user: User, name: str) -> ExtensionSession:
-    token = generate_token()
-    ExtensionToken.objects.create(user=user, key=hash_token(token), name=name)
-    excess_tokens = ExtensionToken.objects.filter(user=user).order_by("-last_used_at")[MAX_EXTENSIONS_PER_ACCOUNT:]
-    ExtensionToken.objects.filter(id__in=excess_tokens).delete()
+    token = issue_token(ExtensionToken(user=user, name=name), MAX_EXTENSIONS_PER_ACCOUNT)
     publish_event(user.id, ExtensionPaired())
     return ExtensionSession(token, user)

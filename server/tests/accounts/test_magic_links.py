@@ -8,7 +8,7 @@ import pytest
 from aiosmtpd.controller import Controller
 from django.core import mail
 
-from accounts.models import MagicLink, SessionToken
+from accounts.models import MagicLink, SessionToken, User
 from tests.support.clients import call_concurrently, create_client, get_error, get_json
 
 pytestmark = pytest.mark.usefixtures("server")
@@ -55,6 +55,10 @@ def request_token(email="new@example.com"):
     return extract_token(mail.outbox[-1].body)
 
 
+def open_sent_link(client):
+    return client.get(re.search(r"http\S+", mail.outbox[-1].body)[0])
+
+
 def verify_token(token, **fields):
     return create_client().post("/auth/magic/verify", {"token": token, **fields})
 
@@ -78,8 +82,16 @@ def test_refusal_by_the_mail_server_is_reported(smtp_handler):
     assert get_error(request_link()) == (503, "emailNotSent")
 
 
-def test_address_matches_its_account_in_any_case_and_with_spaces(user):
-    session = get_json(verify_token(request_token("  Seller@EXAMPLE.com ")))
+@pytest.mark.parametrize(
+    "email",
+    [
+        "  Seller@EXAMPLE.com ",
+        "seller@example.com\N{ZERO WIDTH SPACE}",
+        "\N{RIGHT-TO-LEFT MARK}seller@example.com\N{RIGHT-TO-LEFT MARK}",
+    ],
+)
+def test_address_matches_its_account_as_it_is_typed_or_pasted(user, email):
+    session = get_json(verify_token(request_token(email)))
 
     assert (session["account"]["id"], session["isNewAccount"]) == (str(user.id), False)
 
@@ -95,6 +107,31 @@ def test_invalid_address_is_refused(email):
     assert get_error(request_link(email)) == (400, "invalidRequest")
 
 
+@pytest.mark.parametrize(
+    "email",
+    [
+        "a@straße.example",
+        "a@\N{FULLWIDTH LATIN SMALL LETTER E}xample.com",
+        "=?utf-8?q?a?=@example.com",
+        "a@xجx.example",
+    ],
+)
+def test_address_that_cannot_be_sent_unchanged_is_refused(email):
+    assert get_error(request_link(email)) == (400, "invalidRequest")
+
+
+def test_link_reaches_an_international_domain(smtp_handler):
+    request_link("a@müller.example")
+
+    assert [message["To"] for message in smtp_handler.messages] == ["a@xn--mller-kva.example"]
+
+
+def test_deactivated_account_cannot_sign_in(user):
+    User.objects.update(is_active=False)
+
+    assert get_error(verify_token(request_token(user.email))) == (401, "unauthenticated")
+
+
 @pytest.mark.parametrize(("language", "expected_text"), [("en", "Sign in"), ("fr", "Se connecter"), ("de", "Anmelden")])
 def test_email_is_in_the_requested_language(language, expected_text):
     request_link(language=language)
@@ -102,12 +139,17 @@ def test_email_is_in_the_requested_language(language, expected_text):
     assert f">{expected_text}</a>" in mail.outbox[0].alternatives[0].content
 
 
-def test_opening_the_link_offers_the_app_and_consumes_nothing(client, settings):
+def test_link_opens_a_page_that_offers_the_app(client, settings):
+    request_link()
+
+    assert f'href="{settings.APP_SIGN_IN_URL}"' in open_sent_link(client).text
+
+
+def test_opening_the_link_does_not_consume_it(client):
     token = request_token()
 
-    page = client.get(re.search(r"http\S+", mail.outbox[0].body)[0])
+    open_sent_link(client)
 
-    assert f'href="{settings.APP_SIGN_IN_URL}"' in page.text
     assert verify_token(token).status_code == 200
 
 
