@@ -1,12 +1,17 @@
+from collections.abc import Sequence
 from typing import Any
 
 from django.contrib import admin
 from django.contrib.admin.forms import AdminAuthenticationForm
-from django.forms import ValidationError
+from django.contrib.auth.models import Group
+from django.db.models import QuerySet
+from django.forms import ModelForm, ValidationError
 from django.http import HttpRequest
 from rest_framework.exceptions import Throttled
 
 from accounts.models import User
+from accounts.services import delete_account
+from api.events import close_event_streams
 from api.rate_limits import enforce_rate_limit
 
 
@@ -21,17 +26,33 @@ class ThrottledSignInForm(AdminAuthenticationForm):
         return super().clean()
 
 
-admin.site.site_header = "Hemlist"
+admin.site.site_header = admin.site.site_title = "Hemlist"
+admin.site.site_url = None
 admin.site.login_form = ThrottledSignInForm
+admin.site.unregister(Group)
 
 
 @admin.register(User)
 class UserAdmin(admin.ModelAdmin[User]):
     list_display = ["__str__", "created_at", "is_active", "is_staff"]
-    search_fields = ["email"]
+    search_fields = ["email", "id"]
     ordering = ["-created_at"]
     fields = ["email", "created_at", "is_active"]
     readonly_fields = ["email", "created_at"]
+    actions = None
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
+
+    def save_model(self, request: HttpRequest, obj: User, form: ModelForm[User], change: bool) -> None:
+        obj.save(update_fields=form.changed_data)
+        close_event_streams(obj.id)
+
+    def delete_model(self, request: HttpRequest, obj: User) -> None:
+        delete_account(obj)
+
+    def get_deleted_objects(
+        self, objs: Sequence[User] | QuerySet[User], request: HttpRequest
+    ) -> tuple[list[str], dict[str, int], set[str], list[str]]:
+        """Name only the account. By default, the confirmation page loads and lists each of its thousands of rows."""
+        return [f"{user}, with all its photos, items and shop rules" for user in objs], {"users": len(objs)}, set(), []

@@ -26,6 +26,9 @@ class UserManager(BaseUserManager["User"]):
     def normalize_email(cls, email: str | None) -> str:
         return (email or "").strip().lower()
 
+    def get_by_natural_key(self, username: str | None) -> "User":
+        return super().get_by_natural_key(self.normalize_email(username))
+
     def create_superuser(self, email: str, password: str) -> "User":
         user = self.model(email=self.normalize_email(email), is_staff=True, is_superuser=True)
         user.set_password(password)
