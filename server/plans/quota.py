@@ -57,6 +57,9 @@ def get_quota_month(started_at: datetime, now: datetime) -> tuple[datetime, date
     """
     elapsed = relativedelta(now, started_at)
     month_count = elapsed.years * 12 + elapsed.months
+    # `elapsed` is truncated towards zero, and staff or a store's clock can put `started_at` in the future.
+    if started_at + relativedelta(months=month_count) > now:
+        month_count -= 1
     return started_at + relativedelta(months=month_count), started_at + relativedelta(months=month_count + 1)
 
 

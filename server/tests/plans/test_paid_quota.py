@@ -104,6 +104,7 @@ def test_item_generated_during_a_trial_is_pushed_at_no_cost_after_it(api_client,
 @pytest.mark.parametrize(
     ("now", "expected_start", "expected_end"),
     [
+        ("2027-01-31T11:00", "2026-12-31T12:00", "2027-01-31T12:00"),
         ("2027-01-31T12:00", "2027-01-31T12:00", "2027-02-28T12:00"),
         ("2027-02-28T11:59", "2027-01-31T12:00", "2027-02-28T12:00"),
         ("2027-03-30T12:00", "2027-02-28T12:00", "2027-03-31T12:00"),
@@ -118,7 +119,7 @@ def test_months_from_31_january_end_on_the_last_day_of_short_months(now, expecte
 
 
 @settings(derandomize=True, deadline=None)
-@given(start_hours=st.integers(0, 20_000), elapsed_hours=st.integers(0, 40_000))
+@given(start_hours=st.integers(0, 20_000), elapsed_hours=st.integers(-2_000, 40_000))
 def test_quota_month_contains_the_current_time(start_hours, elapsed_hours):
     started_at = parse_time("2027-01-01T00:00") + timedelta(hours=start_hours)
     now = started_at + timedelta(hours=elapsed_hours)
