@@ -8,7 +8,7 @@ from ai.grouping.photo_order import order_photos
 from ai.interface import ListingAI
 from ai.results import AnalysedPhoto, ListingFacts, Reading, StudioResult, Value
 from ai.taxonomy import Condition
-from cli.batches import read_photo
+from cli.batches import get_text_name, read_photo
 from cli.records import ListingRecord, PhotoRecord
 
 # Photos cannot show the condition, and the command has no seller to ask.
@@ -36,7 +36,7 @@ class ListingPipeline:
         """Run the steps that need the pixels, so that each file is decoded once. Raise PhotoError for a bad file."""
         photo = read_photo(path)
         analysis = self._listing_ai.analyse_photo(photo.image)
-        record = PhotoRecord(file_name=path.name, view=analysis.garment.view)
+        record = PhotoRecord(file_name=get_text_name(path), view=analysis.garment.view)
         if not self._skip_studio:
             self._save_studio_result(self._listing_ai.render_studio(photo.image, analysis), batch_name, record)
         return ProcessedPhoto(analysis, photo.captured_at, record)
