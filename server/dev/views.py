@@ -1,14 +1,11 @@
 """Pages for developers. They are open to anyone who reaches the development server."""
 
-from pathlib import Path
-
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import render
 
 from dev.inbox import list_messages
-
-SAMPLE_PHOTO_DIRECTORY = Path(__file__).parents[2] / "dev" / "sample-photos"
+from dev.sample_photos import SAMPLE_PHOTO_DIRECTORY
 
 
 def show_inbox(request: HttpRequest) -> HttpResponse:

@@ -6,15 +6,14 @@ from pathlib import Path
 
 from tqdm import tqdm
 
+from dev.sample_photos import SAMPLE_PHOTO_DIRECTORY
 from dev.sample_photos.shots import encode_photo, plan_shots, render_shot
-
-DEFAULT_OUTPUT_DIRECTORY = Path(__file__).parents[3] / "dev" / "sample-photos"
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev.sample_photos", description=__doc__)
     parser.add_argument("pattern", nargs="?", default="*", help="file names to render, such as '*jeans*'")
-    parser.add_argument("--output-directory", type=Path, default=DEFAULT_OUTPUT_DIRECTORY)
+    parser.add_argument("--output-directory", type=Path, default=SAMPLE_PHOTO_DIRECTORY)
     arguments = parser.parse_args()
 
     arguments.output_directory.mkdir(parents=True, exist_ok=True)

@@ -8,7 +8,7 @@ from django.db import connection
 from django.utils import timezone
 
 from accounts.models import User
-from dev.views import SAMPLE_PHOTO_DIRECTORY
+from dev.sample_photos import SAMPLE_PHOTO_DIRECTORY
 from listings.choices import AnalysisStatus, BatchStatus, ItemStatus, LabelField
 from listings.models import Batch, Item, LabelReading, Photo
 from listings.services.image_encoding import build_image_files
