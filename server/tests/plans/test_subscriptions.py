@@ -65,6 +65,11 @@ def test_purchase_is_refused_without_a_verifier(api_client, settings):
     settings.PURCHASE_VERIFIER = ""
 
     assert get_error(api_client.post("/purchases", RECEIPT)) == (409, "purchasesUnavailable")
+
+
+def test_catalogue_offers_no_purchase_without_a_verifier(api_client, settings):
+    settings.PURCHASE_VERIFIER = ""
+
     assert not get_json(api_client.get("/plans"))["isPurchaseAvailable"]
 
 

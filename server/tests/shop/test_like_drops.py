@@ -9,7 +9,7 @@ from tests.support.shop_flows import SHOP_PATH, get_usage, list_changes, list_ru
 
 
 @pytest.fixture(autouse=True)
-def rule(api_client):
+def price_rule(api_client):
     return get_json(save_rule(api_client))
 
 
@@ -103,8 +103,14 @@ def test_31st_drop_waits_for_the_next_day(api_client, time_machine):
     assert (len(first_day_prices), apply_drops(api_client, listing_ids=["31"])) == (30, ["9.00"])
 
 
-def test_reserved_listing_keeps_its_price_and_its_rule(api_client):
-    assert (check_likes(api_client, isActive=False), len(list_rules(api_client))) == ([], 1)
+def test_reserved_listing_keeps_its_price(api_client):
+    assert check_likes(api_client, isActive=False) == []
+
+
+def test_reserved_listing_keeps_its_rule(api_client):
+    check_likes(api_client, isActive=False)
+
+    assert len(list_rules(api_client)) == 1
 
 
 def test_sold_or_deleted_listing_ends_its_rule(api_client):

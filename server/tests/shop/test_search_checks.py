@@ -9,7 +9,7 @@ from tests.support.shop_flows import list_searches, save_search
 
 
 @pytest.fixture(autouse=True)
-def search(api_client, time_machine):
+def saved_search(api_client, time_machine):
     time_machine.move_to(timezone.now(), tick=False)
     return get_json(save_search(api_client))
 
@@ -45,16 +45,16 @@ def test_search_is_claimed_once_in_30_minutes(api_client, time_machine, elapsed_
     assert len(claim_searches(api_client)) == expected_count
 
 
-def test_search_that_is_off_is_not_claimed(api_client, search):
-    save_search(api_client, search["id"], enabled=False)
+def test_search_that_is_off_is_not_claimed(api_client, saved_search):
+    save_search(api_client, saved_search["id"], enabled=False)
 
     assert claim_searches(api_client) == []
 
 
-def test_switching_off_and_on_does_not_make_a_search_due(api_client, search):
+def test_switching_off_and_on_does_not_make_a_search_due(api_client, saved_search):
     claim_searches(api_client)
-    save_search(api_client, search["id"], enabled=False)
-    save_search(api_client, search["id"])
+    save_search(api_client, saved_search["id"], enabled=False)
+    save_search(api_client, saved_search["id"])
 
     assert claim_searches(api_client) == []
 
@@ -67,8 +67,13 @@ def test_nothing_is_claimed_at_the_daily_limit(api_client):
     assert claim_searches(api_client) == []
 
 
-def test_first_check_stores_matches_and_notifies_nothing(api_client):
+def test_first_check_notifies_nothing(api_client):
     assert run_check(api_client, [create_listing("1")]) == []
+
+
+def test_first_check_stores_its_matches(api_client):
+    run_check(api_client, [create_listing("1")])
+
     assert list_match_ids(api_client) == ["1"]
 
 
@@ -113,29 +118,29 @@ def test_search_keeps_its_20_newest_matches(api_client, time_machine):
     assert list_match_ids(api_client) == [str(index) for index in range(20)]
 
 
-def test_new_criteria_start_from_a_new_baseline(api_client, search):
+def test_new_criteria_start_from_a_new_baseline(api_client, saved_search):
     run_check(api_client, [create_listing("coat")])
 
-    save_search(api_client, search["id"], keywords="boots")
+    save_search(api_client, saved_search["id"], keywords="boots")
 
     assert run_check(api_client, [create_listing("boots")]) == []
     assert list_match_ids(api_client) == ["boots"]
 
 
-def test_results_for_the_previous_criteria_are_ignored(api_client, search):
+def test_results_for_the_previous_criteria_are_ignored(api_client, saved_search):
     [claim] = claim_searches(api_client)
-    save_search(api_client, search["id"], keywords="boots")
+    save_search(api_client, saved_search["id"], keywords="boots")
 
     report_results(api_client, claim, [create_listing("coat")])
 
     assert list_match_ids(api_client) == []
 
 
-def test_listing_from_while_the_search_was_off_is_not_notified(api_client, search, time_machine):
+def test_listing_from_while_the_search_was_off_is_not_notified(api_client, saved_search, time_machine):
     run_check(api_client, [])
-    save_search(api_client, search["id"], enabled=False)
+    save_search(api_client, saved_search["id"], enabled=False)
     time_machine.shift(timedelta(days=2))
-    save_search(api_client, search["id"])
+    save_search(api_client, saved_search["id"])
 
     assert run_check(api_client, [create_listing("1", timedelta(days=1))]) == []
 

@@ -9,7 +9,7 @@ from ai.text.templates import INFLECTION
 
 
 @pytest.fixture(params=SUPPORTED_LANGUAGES)
-def language(request):
+def language_file(request):
     return load_language(request.param)
 
 
@@ -48,22 +48,24 @@ def test_an_unsupported_tag_gets_an_error_that_lists_the_languages(tag):
         ("fibres", set(load_language("en").fibres)),
     ],
 )
-def test_a_language_file_has_words_for_every_key(language, section, expected_keys):
-    assert set(getattr(language, section)) == expected_keys
+def test_a_language_file_has_words_for_every_key(language_file, section, expected_keys):
+    assert set(getattr(language_file, section)) == expected_keys
 
 
-def test_every_noun_has_a_declared_form(language):
-    assert {form for words in language.categories.values() for form in words.nouns.values()} <= set(language.forms)
+def test_every_noun_has_a_declared_form(language_file):
+    assert {form for words in language_file.categories.values() for form in words.nouns.values()} <= set(
+        language_file.forms
+    )
 
 
-def test_every_inflection_has_one_alternative_for_each_form(language):
-    inflections = INFLECTION.findall(" ".join(list_strings(language.model_dump())))
+def test_every_inflection_has_one_alternative_for_each_form(language_file):
+    inflections = INFLECTION.findall(" ".join(list_strings(language_file.model_dump())))
 
-    assert [inflection for inflection in inflections if len(inflection.split("|")) != len(language.forms)] == []
+    assert [inflection for inflection in inflections if len(inflection.split("|")) != len(language_file.forms)] == []
 
 
-def test_no_fibre_name_means_another_fibre_in_another_language(language):
-    assert [name for fibre, names in language.fibres.items() for name in names if find_fibre(name) != fibre] == []
+def test_no_fibre_name_means_another_fibre_in_another_language(language_file):
+    assert [name for fibre, names in language_file.fibres.items() for name in names if find_fibre(name) != fibre] == []
 
 
 def test_every_fibre_that_a_label_can_yield_has_a_name():
