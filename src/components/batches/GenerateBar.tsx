@@ -12,7 +12,7 @@ import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
 import { Column } from '../Layout';
 import { OfflineNotice } from '../OfflineNotice';
-import { QuotaChoiceSheet } from './QuotaChoiceSheet';
+import { QuotaChoiceSheet } from '../QuotaChoiceSheet';
 
 interface Props {
   /** The groups that fit in the batch. */
@@ -69,9 +69,16 @@ export function GenerateBar({ groups, generation }: Props): ReactElement {
         <QuotaChoiceSheet
           isOpen={isChoosingGroups && isOnline}
           onClose={() => setIsChoosingGroups(false)}
-          groups={groups}
+          title={t('quota.title', { count: quota.remainingGenerations })}
+          message={t('quota.message', { count: quota.remainingGenerations })}
+          options={groups.map(({ id, photoIds }, index) => ({
+            id,
+            label: t('itemName', { number: index + 1 }),
+            cover: { photoId: photoIds[0] },
+          }))}
           limit={quota.remainingGenerations}
-          onGenerate={generateGroups}
+          getConfirmLabel={(count) => t('grouping.generate', { count })}
+          onConfirm={generateGroups}
           onOpenPlans={() => openPlans(quota)}
         />
       )}

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDraftPage } from '../../hooks/items/useDraft';
 import { useBatch } from '../../hooks/useBatch';
+import { useConnectedShop } from '../../hooks/useConnectedShop';
 import { useServices } from '../../hooks/useServices';
 import type { Batch } from '../../services/api/types';
 import { Card } from '../Card';
@@ -13,6 +15,8 @@ import { ProgressBar } from '../ProgressBar';
 function BatchProgress({ batch: { itemCounts, itemCount } }: { batch: Batch }): ReactElement {
   const { t } = useTranslation('items');
   const marketplace = useServices().config.marketplace.name;
+  const shop = useConnectedShop();
+  const openDraftPage = useDraftPage();
   const total = itemCount - itemCounts.draftLocal;
 
   if (itemCounts.generating > 0) {
@@ -34,6 +38,7 @@ function BatchProgress({ batch: { itemCounts, itemCount } }: { batch: Batch }): 
           tone="success"
           label={label}
           description={t('batch.pushedHint', { marketplace })}
+          onPress={shop ? () => openDraftPage(null) : undefined}
         />
         <ProgressBar label={label} value={itemCounts.pushed} max={total} tone="success" />
       </>

@@ -8,10 +8,10 @@ import { useConnectedShop } from '../useConnectedShop';
 import { useServices } from '../useServices';
 
 /** Returns a function that starts a push. An exhausted quota opens Plans, and `onError` gets any other failure. */
-export function usePush(
-  runPush: (services: Services, shop: Shop) => Promise<void>,
+export function usePush<Variables = void>(
+  runPush: (services: Services, shop: Shop, variables: Variables) => Promise<void>,
   onError?: (error: unknown) => void,
-): () => void {
+): (variables: Variables) => void {
   const services = useServices();
   const navigation = useNavigation();
   const shop = useConnectedShop();
@@ -21,9 +21,9 @@ export function usePush(
     else onError?.(error);
   }
 
-  return () => {
+  return (variables) => {
     Keyboard.dismiss();
-    if (shop) runPush(services, shop).catch(handleError);
+    if (shop) runPush(services, shop, variables).catch(handleError);
     else navigation.navigate('MarketplaceConnect');
   };
 }

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ItemHeadline } from '../../../src/components/items/ItemHeadline';
 import { useLiveUpdates } from '../../../src/hooks/useLiveUpdates';
@@ -104,7 +104,34 @@ test('names the empty fields that buyers filter by', async () => {
   expect(screen.getByText('Missing: Size, Department')).toBeVisible();
 });
 
+test('links to the saved drafts while other items remain', async () => {
+  await openBatch({ status: 'pushed' }, {});
+
+  await pressButton(/1 of 2 saved as a draft/);
+
+  expect(await screen.findByText('Opened MarketplacePage')).toBeVisible();
+});
+
 describe('Save all as drafts', () => {
+  test('asks which items use the free listings when there are more than those', async () => {
+    const { getItem } = await openBatch({}, {}, {}, { title: 'Green jumper' });
+    await pressButton('Save all as drafts');
+
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Green jumper' }));
+    await pressButton('Save 1 as a draft');
+
+    await screen.findByText('1 of 4 saved as a draft');
+    expect(['item-1', 'item-4'].map((id) => getItem(id).status)).toEqual(['ready', 'pushed']);
+  });
+
+  test('does not count an item from an ended plan against the free listings', async () => {
+    await openBatch({}, {}, {}, { isPushPrepaid: true });
+
+    await pressButton('Save all as drafts');
+
+    expect(await screen.findByText('4 of 4 saved as drafts')).toBeVisible();
+  });
+
   test('skips an incomplete item and continues after a refusal', async () => {
     const { marketplace, getItem } = await openBatch({ priceChosen: null }, {}, {});
     marketplace.pushDraft.mockImplementationOnce(createPushDraft(REFUSAL));
