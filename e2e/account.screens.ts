@@ -1,13 +1,22 @@
 import { expect, test } from './support/fixtures';
 import { getButton, openTab } from './support/locators';
-import { captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
-import { getSignInPath } from './support/signIn';
+import { captureEnlarged, captureScreen, scrollToCard, SMALL_DARK_GERMAN } from './support/screenshots';
+import { getSignInPath, signIn } from './support/signIn';
 import { API_URL } from './support/stack';
 
 test('Onboarding', async ({ page, seller }) => {
+  await page.goto('/sign-in?token=unknown');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'account/welcome-invalid-link');
+
   await page.goto('/');
   await page.getByLabel('E-mail address').waitFor();
   await captureScreen(page, 'account/welcome');
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Create account').click();
+  await captureScreen(page, 'account/welcome-offline');
+  await page.context().setOffline(false);
 
   await page.getByLabel('E-mail address').fill(seller.email);
   await page.route(`${API_URL}/auth/magic`, (route) => route.abort(), { times: 1 });
@@ -40,6 +49,9 @@ test('Settings and plans', async ({ app }) => {
   await captureScreen(app, 'account/settings-language');
   await getButton(app, 'Close').click();
 
+  await scrollToCard(app, 'Appearance');
+  await captureScreen(app, 'account/settings-appearance');
+
   await getButton(app, 'Delete account').click();
   await captureScreen(app, 'account/settings-deletion');
   await getButton(app, 'Cancel').click();
@@ -47,19 +59,41 @@ test('Settings and plans', async ({ app }) => {
   await getButton(app, /free listings left/).click();
   await app.getByRole('radio', { name: 'Yearly' }).click();
   await captureScreen(app, 'account/plans');
+
+  await getButton(app, 'Start free Pro trial').click();
+  await getButton(app, /150 of 150 listings left/).click();
+  await expect(app.getByText("You're on Pro.")).toBeHidden();
+  await captureScreen(app, 'account/plans-trial');
+
+  await getButton(app, 'Back').click();
+  await app.context().setOffline(true);
+  await captureScreen(app, 'account/settings-offline');
+  await getButton(app, /Browser extension/).click();
+  await captureScreen(app, 'account/pairing-offline');
 });
 
 test.describe(() => {
   test.use(SMALL_DARK_GERMAN);
 
+  test('Onboarding on a small phone', async ({ page, seller }) => {
+    await page.goto('/');
+    await page.getByRole('textbox').waitFor();
+    await captureEnlarged(page, 'account/welcome-small');
+
+    await signIn(page, seller.email);
+    await page.locator('iframe').waitFor();
+    await captureEnlarged(page, 'account/marketplace-connect-small');
+
+    await getButton(page, /Erweiterung/).click();
+    await captureEnlarged(page, 'account/pairing-small');
+  });
+
   test('Settings and plans on a small phone', async ({ app }) => {
     await openTab(app, 'Optionen');
-    await enlargeText(app);
-    await captureScreen(app, 'account/settings-small');
+    await captureEnlarged(app, 'account/settings-small');
 
     await getButton(app, /Gratis-Anzeigen/).click();
     await app.getByRole('radio', { name: 'Jährlich' }).click();
-    await enlargeText(app);
-    await captureScreen(app, 'account/plans-small');
+    await captureEnlarged(app, 'account/plans-small');
   });
 });

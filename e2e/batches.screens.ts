@@ -4,24 +4,15 @@ import type { Batch } from '../src/services/api/types';
 import { getGroups, getSamplePhotos, groupPhotos, movePointer, pickPhotos, startDrag } from './support/batchSteps';
 import { expect, test } from './support/fixtures';
 import { getButton, getVisibleText } from './support/locators';
-import { captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
+import { overrideResponses } from './support/responses';
+import { captureEnlarged, captureScreen, SMALL_DARK_GERMAN } from './support/screenshots';
+import { signIn } from './support/signIn';
 import { API_URL } from './support/stack';
-
-/** Alters the server's answers, to hold a state that is brief or rare. */
-async function overrideResponses<Body>(page: Page, path: string, getChanges: (body: Body) => Partial<Body>) {
-  await page.route(`${API_URL}${path}`, async (route) => {
-    const response = await route.fetch();
-    const body = (await response.json()) as Body;
-    await route.fulfill({ response, json: { ...body, ...getChanges(body) } });
-  });
-}
 
 async function reopenBatch(page: Page) {
   await page.goto('/');
   await getButton(page, /Ready to generate/).click();
 }
-
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
 test('From Home to Generate', async ({ app }) => {
   await expect(getVisibleText(app, 'How it works')).toBeVisible();
@@ -63,6 +54,7 @@ test('From Home to Generate', async ({ app }) => {
   await getButton(app, 'New batch').click();
   await pickPhotos(app, getSamplePhotos(12).slice(6));
   await getButton(app, 'Back').click();
+  await expect(getVisibleText(app, 'Ready to group')).toBeVisible();
   await expect(getVisibleText(app, 'Ready to review')).toBeVisible({ timeout: 120_000 });
   await captureScreen(app, 'batches/home');
 
@@ -70,6 +62,19 @@ test('From Home to Generate', async ({ app }) => {
     .first()
     .click();
   await captureScreen(app, 'batches/home-deletion');
+});
+
+test('Home before its batches load', async ({ page, seller }) => {
+  // A route that is never answered keeps its requests running.
+  await page.route(`${API_URL}/batches`, () => undefined);
+  await signIn(page, seller.email);
+  await getButton(page, 'Later').click();
+  await captureScreen(page, 'batches/home-loading');
+
+  await page.route(`${API_URL}/batches`, (route) => route.abort());
+  await page.goto('/');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'batches/home-error');
 });
 
 test('Upload problems', async ({ app, context }) => {
@@ -116,6 +121,16 @@ test('Grouping states', async ({ app, context }) => {
   await app.getByRole('checkbox', { name: 'Item 1' }).click();
   await captureScreen(app, 'batches/grouping-quota');
 
+  await overrideResponses<Batch>(app, '/batches/*', ({ id }) => ({ overflowBatchIds: [id] }));
+  await reopenBatch(app);
+  await expect(getVisibleText(app, /the rest are waiting/)).toBeVisible();
+  await captureScreen(app, 'batches/grouping-overflow');
+
+  await overrideResponses<Batch>(app, '/batches/*', () => ({ items: [] }));
+  await reopenBatch(app);
+  await expect(getVisibleText(app, 'Nothing left to group')).toBeVisible();
+  await captureScreen(app, 'batches/grouping-empty');
+
   await overrideResponses<Batch>(app, '/batches/*', () => ({ status: 'grouping', analysedPhotoCount: 6 }));
   await reopenBatch(app);
   await expect(getVisibleText(app, 'Sorting your photos')).toBeVisible();
@@ -129,11 +144,6 @@ test('Grouping states', async ({ app, context }) => {
 
 test.describe(() => {
   test.use(SMALL_DARK_GERMAN);
-
-  async function captureEnlarged(page: Page, name: string) {
-    await enlargeText(page);
-    await captureScreen(page, name);
-  }
 
   test('A batch on a small phone', async ({ app }) => {
     await expect(app.getByRole('status')).toBeHidden();

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { readData } from '../src/services/api/client';
 import {
   dragPhoto,
@@ -20,6 +22,15 @@ test('Photos group into items', async ({ app }) => {
 
   await expect(getGroups(app)).toContainText(['2 photos', '4 photos', '3 photos']);
   await expect(app.getByRole('dialog')).toBeHidden();
+});
+
+test('The preview uploads a photo whose type the browser does not know', async ({ app }) => {
+  const buffer = readFileSync(getSamplePhotos(1)[0]!);
+  await getButton(app, 'New batch').click();
+
+  await pickPhotos(app, { name: 'IMG_0001.HEIC', mimeType: 'application/octet-stream', buffer });
+
+  await expect(getVisibleText(app, '1 of 1 photo uploaded')).toBeVisible();
 });
 
 test('Photos picked offline upload when the connection returns', { tag: '@fault' }, async ({ app, context }) => {

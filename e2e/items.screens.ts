@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { Item } from '../src/services/api/types';
 import { createBatch } from '../test/support/items';
 import { expect, test } from './support/fixtures';
@@ -9,24 +7,18 @@ import {
   getField,
   JEANS_PHOTOS,
   JUMPER_PHOTOS,
-  markColourGuardSkip,
+  markStudioSkip,
   openItem,
   overrideItem,
-  overrideResponse,
   T_SHIRT_PHOTOS,
 } from './support/items';
 import { getButton, getVisibleText, openTab } from './support/locators';
-import { captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
+import { overrideResponses } from './support/responses';
+import { captureEnlarged, captureScreen, scrollToCard, SMALL_DARK_GERMAN } from './support/screenshots';
 import { signIn } from './support/signIn';
+import { API_URL } from './support/stack';
 
 const GARMENTS = [DRESS_PHOTOS, JEANS_PHOTOS, JUMPER_PHOTOS, T_SHIRT_PHOTOS];
-
-async function scrollToCard(page: Page, name: string) {
-  await page.getByRole('heading', { name, exact: true }).evaluate((heading: HTMLElement) => {
-    heading.style.scrollMarginTop = '32px';
-    heading.scrollIntoView();
-  });
-}
 
 test('Items and editor', async ({ app, api }) => {
   await openTab(app, 'Items');
@@ -36,6 +28,14 @@ test('Items and editor', async ({ app, api }) => {
   const [dress] = await createReadyItems(api, GARMENTS);
   await expect(app.getByText(dress.title)).toBeVisible();
   await captureScreen(app, 'items/list');
+  await getField(app, 'Search your items').fill('tuxedo');
+  await expect(app.getByText('No matching items')).toBeVisible();
+  await captureScreen(app, 'items/list-no-match');
+  await app.route(`${API_URL}/items?search=tuxedos`, (route) => route.abort());
+  await getField(app, 'Search your items').fill('tuxedos');
+  await expect(getButton(app, 'Retry')).toBeVisible();
+  await captureScreen(app, 'items/list-error');
+  await getButton(app, 'Clear search').click();
 
   await openItem(app, dress.title);
   await captureScreen(app, 'items/editor-photos');
@@ -44,6 +44,18 @@ test('Items and editor', async ({ app, api }) => {
     await captureScreen(app, `items/editor-${card.toLowerCase()}`);
   }
 
+  await getButton(app, /^Remove #/)
+    .first()
+    .click();
+  await scrollToCard(app, 'Listing');
+  await captureScreen(app, 'items/editor-hashtags');
+  await getButton(app, 'Add a hashtag').click();
+  await getField(app, 'New hashtag').fill('summer');
+  await captureScreen(app, 'items/editor-new-hashtag');
+
+  await getButton(app, 'Add photos').click();
+  await captureScreen(app, 'items/editor-add-photos');
+  await getButton(app, 'Close').click();
   await getButton(app, /^Colour/).click();
   await captureScreen(app, 'items/editor-colour');
   await getButton(app, 'Close').click();
@@ -75,9 +87,12 @@ test('Batch review and pushes', async ({ app, api, marketplace }) => {
   await marketplace.injectFault('refusal', { skipCount: 1 });
   await marketplace.injectFault('rateLimit', { skipCount: 5, retryAfterSeconds: 4 });
   await getButton(app, 'Save all as drafts').click();
-  await expect(app.getByText('Saving draft 2 of 4')).toBeVisible();
+  for (const index of [0, 1, 2]) await app.getByRole('checkbox').nth(index).click();
+  await captureScreen(app, 'items/batch-free-choice');
+  await getButton(app, 'Save 3 as drafts').click();
+  await expect(app.getByText('Saving draft 2 of 3')).toBeVisible();
   await captureScreen(app, 'items/batch-pushing');
-  await expect(app.getByText('3 of 4 saved as drafts')).toBeVisible();
+  await expect(app.getByText('2 of 4 saved as drafts')).toBeVisible();
   await captureScreen(app, 'items/batch-refused');
 
   await openItem(app, jeans!.title);
@@ -108,7 +123,7 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
     { ...blankItem, id: 'failed', status: 'failed', generationError: 'timeout' },
     { ...blankItem, id: 'ungenerated', status: 'draftLocal' },
   ];
-  await overrideResponse(page, `/batches/${item.batchId}`, createBatch(batchItems, { id: item.batchId }));
+  await overrideResponses(page, `/batches/${item.batchId}`, () => createBatch(batchItems, { id: item.batchId }));
   await page.goto(`/batches/${item.batchId}`);
   await expect(page.getByText('Writing your listings')).toBeVisible();
   await captureScreen(page, 'items/batch-generating');
@@ -117,7 +132,7 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
 
   await openItem(page, item.title);
   await showItem({
-    photos: [markColourGuardSkip(item.photos[0]!)],
+    photos: [markStudioSkip(item.photos[0]!, 'colourGuard')],
     labelReadings: [],
     brand: null,
     size: null,
@@ -128,9 +143,14 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
   await scrollToCard(page, 'Details');
   await captureScreen(page, 'items/editor-no-label');
 
+  const skipReasons = ['noGarment', 'shapeGuard', 'failure'] as const;
+  await showItem({ photos: skipReasons.map((reason, index) => markStudioSkip(item.photos[index]!, reason)) });
+  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'items/editor-studio-notices');
+
   await showItem({
     brand: null,
-    labelReadings: item.labelReadings.map((reading) => ({ ...reading, isCertain: false })),
+    labelReadings: item.labelReadings.map((reading) => ({ ...reading, isCertain: reading.field !== 'brand' })),
   });
   await expect(page.getByText('The label might say')).toBeVisible();
   await scrollToCard(page, 'Details');
@@ -146,35 +166,56 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
   });
   await expect(getButton(page, "Yes, it's there")).toBeVisible();
   await captureScreen(page, 'items/editor-unconfirmed');
+
+  await page.goto(`/items/${crypto.randomUUID()}`);
+  await expect(page.getByText('This item is gone')).toBeVisible();
+  await captureScreen(page, 'items/editor-deleted');
 });
 
 test.describe(() => {
   test.use(SMALL_DARK_GERMAN);
 
   test('Items on a small phone', async ({ app, api }) => {
-    async function captureEnlarged(name: string) {
-      await enlargeText(app);
-      await captureScreen(app, `items/small-${name}`);
-    }
-
     const [dress] = await createReadyItems(api, GARMENTS.slice(0, 2));
     await openTab(app, 'Artikel');
     await expect(app.getByText(dress.title)).toBeVisible();
-    await captureEnlarged('list');
+    await captureEnlarged(app, 'items/small-list');
 
     await app.goto(`/batches/${dress.batchId}`);
     await expect(app.getByText(dress.title)).toBeVisible();
-    await captureEnlarged('batch');
+    await captureEnlarged(app, 'items/small-batch');
 
     await openItem(app, dress.title);
-    await captureEnlarged('photos');
+    await captureEnlarged(app, 'items/small-photos');
     for (const [card, name] of Object.entries({ Anzeige: 'listing', Details: 'details', Preis: 'price' })) {
       await scrollToCard(app, card);
-      await captureEnlarged(name);
+      await captureEnlarged(app, `items/small-${name}`);
     }
+
+    await getButton(app, /^Kategorie/).click();
+    await captureEnlarged(app, 'items/small-category');
+    await getButton(app, 'Schließen').click();
 
     await getButton(app, 'Entwurf speichern').click();
     await expect(getButton(app, 'Bei Loopstall öffnen')).toBeVisible();
-    await captureEnlarged('pushed');
+    await captureEnlarged(app, 'items/small-pushed');
+  });
+});
+
+test.describe(() => {
+  test.use({ viewport: { width: 430, height: 932 } });
+
+  test('Items on a large phone, in another palette', async ({ app, api }) => {
+    const [dress] = await createReadyItems(api, GARMENTS);
+    await openTab(app, 'Settings');
+    await app.getByRole('radio', { name: 'Sage' }).click();
+    await openTab(app, 'Home');
+    await captureScreen(app, 'items/large-home');
+
+    await getButton(app, /Ready to review/).click();
+    await captureScreen(app, 'items/large-batch');
+
+    await openItem(app, dress.title);
+    await captureScreen(app, 'items/large-editor');
   });
 });

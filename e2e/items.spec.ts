@@ -10,7 +10,7 @@ import {
   getField,
   JEANS_PHOTOS,
   JUMPER_PHOTOS,
-  markColourGuardSkip,
+  markStudioSkip,
   openItem,
   overrideItem,
 } from './support/items';
@@ -65,6 +65,7 @@ test('Free quota runs out', async ({ app, api, marketplace }) => {
     await saveAsDraft(app);
     await getButton(app, 'Back').click();
   }
+  await expect(readyItems).toHaveCount(1);
   await readyItems.click();
   await getButton(app, 'Save as draft').click();
 
@@ -98,7 +99,7 @@ test('Language applies', async ({ app, api }) => {
   await generateListings(app, getSamplePhotos(3));
   await openItem(app, /Ready$/);
 
-  await expect(getField(app, 'Title')).toHaveValue(/pull/i);
+  await expect(getField(app, 'Title')).toHaveValue(/taille M/i);
   await expect(getField(app, 'Description')).toHaveValue(/laine/i);
 });
 
@@ -115,7 +116,7 @@ test('Studio keeps colour', async ({ app, api }) => {
   }).toPass({ timeout: 30_000 });
 
   // The server's tests cover the colour guard itself. No sample photo fails it, so the app gets its verdict here.
-  await overrideItem(app, api, jumper, { photos: jumper.photos.map(markColourGuardSkip) });
+  await overrideItem(app, api, jumper, { photos: [markStudioSkip(jumper.photos[0]!, 'colourGuard')] });
   await expect(app.getByText('Studio skipped to protect colour')).toBeVisible();
   await expect(getButton(app, 'After')).toBeHidden();
 });
@@ -134,6 +135,22 @@ test('Draft push succeeds', async ({ app, api, marketplace }) => {
   expect(await fetchItem(api, item)).toMatchObject({ status: 'pushed', marketplaceDraftId: drafts[0]!.id });
   expect(listings.map(({ id }) => id)).not.toContain(drafts[0]!.id);
   expect(publishCallCount).toBe(0);
+});
+
+test('A push uploads the version of each photo that the seller sees', async ({ app, api, marketplace }) => {
+  const [item] = await createReadyItems(api, [[...JUMPER_FRONT, ...JUMPER_FRONT]]);
+  await openFromItemsTab(app, item.title);
+  await app.getByRole('switch', { name: 'Use for this photo' }).click();
+
+  await saveAsDraft(app);
+
+  const { photoIds } = (await marketplace.getState()).drafts[0]!;
+  for (const [index, variant] of (['original', 'studio'] as const).entries()) {
+    const params = { path: { id: item.photos[index]!.id }, query: { variant } };
+    const expectedBytes = await readData(api.GET('/photos/{id}', { params, parseAs: 'arrayBuffer' }));
+    const upload = await app.request.get(`${MARKETPLACE_URL}/photos/${photoIds[index]!}`);
+    expect((await upload.body()).equals(Buffer.from(expectedBytes)), variant).toBe(true);
+  }
 });
 
 test(

@@ -27,6 +27,11 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  page: async ({ page }, use) => {
+    await use(page);
+    // A route handler that is still fetching when the page closes would fail the test.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
   seller: async ({}, use) => {
     const name = `seller.${randomUUID().slice(0, 6)}`;
     await use({ email: `${name}@example.com`, marketplaceLogin: name });

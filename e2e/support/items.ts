@@ -5,8 +5,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { SAMPLE_PHOTO_DIRECTORY } from '../../dev/stack/stack';
 import { readData, type ApiClient } from '../../src/services/api/client';
-import type { Batch, Item, Photo } from '../../src/services/api/types';
-import { API_URL } from './stack';
+import type { Item, Photo } from '../../src/services/api/types';
+import { overrideResponses } from './responses';
 
 const ANALYSIS_TIMEOUT_MS = 120_000;
 
@@ -62,17 +62,13 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
-export async function overrideResponse(page: Page, route: string, json: Item | Batch) {
-  await page.route(API_URL + route, async (request) => request.fulfill({ response: await request.fetch(), json }));
-}
-
 /** Shows the open editor a state that the sample photos do not cause. */
 export async function overrideItem(page: Page, api: ApiClient, item: Item, changes: Partial<Item>) {
-  await overrideResponse(page, `/items/${item.id}`, { ...item, ...changes, updatedAt: '2100-01-01T00:00:00Z' });
+  await overrideResponses(page, `/items/${item.id}`, () => ({ ...changes, updatedAt: '2100-01-01T00:00:00Z' }));
   // An empty edit sends the event that makes the app refetch.
   await readData(api.PATCH('/items/{id}', { params: { path: { id: item.id } }, body: {} }));
 }
 
-export function markColourGuardSkip(photo: Photo): Photo {
-  return { ...photo, studioStatus: 'skipped', studioSkipReason: 'colourGuard', isStudioShown: false };
+export function markStudioSkip(photo: Photo, studioSkipReason: Photo['studioSkipReason']): Photo {
+  return { ...photo, studioStatus: 'skipped', studioSkipReason, isStudioShown: false };
 }

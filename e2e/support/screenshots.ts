@@ -14,7 +14,7 @@ export async function captureScreen(page: Page, name: string) {
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`) });
 }
 
-/** The hardest conditions for a layout. Pass them to `test.use`, and call `enlargeText` before a capture. */
+/** The hardest conditions for a layout. Pass them to `test.use`, and capture with `captureEnlarged`. */
 export const SMALL_DARK_GERMAN = {
   viewport: { width: 360, height: 640 },
   colorScheme: 'dark',
@@ -31,5 +31,17 @@ export async function enlargeText(page: Page) {
       Object.assign(element.style, { fontSize: `calc(${fontSize} * 1.3)`, lineHeight: `calc(${lineHeight} * 1.3)` });
       element.dataset.enlarged = 'true';
     }
+  });
+}
+
+export async function captureEnlarged(page: Page, name: string) {
+  await enlargeText(page);
+  await captureScreen(page, name);
+}
+
+export async function scrollToCard(page: Page, name: string) {
+  await page.getByRole('heading', { name, exact: true }).evaluate((heading: HTMLElement) => {
+    heading.style.scrollMarginTop = '32px';
+    heading.scrollIntoView();
   });
 }
