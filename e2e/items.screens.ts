@@ -118,7 +118,7 @@ test('Uncommon item states, without a shop', async ({ page, api, seller }) => {
 
   const blankItem = { ...item, title: '', priceChosen: null };
   const batchItems: Item[] = [
-    item,
+    { ...item, department: null },
     { ...blankItem, id: 'generating', status: 'generating' },
     { ...blankItem, id: 'failed', status: 'failed', generationError: 'timeout' },
     { ...blankItem, id: 'ungenerated', status: 'draftLocal' },

@@ -11,6 +11,7 @@ import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { MenuRow } from '../MenuRow';
 import { ProgressBar } from '../ProgressBar';
+import { DepartmentPrompt } from './DepartmentPrompt';
 
 function BatchProgress({ batch: { itemCounts, itemCount } }: { batch: Batch }): ReactElement {
   const { t } = useTranslation('items');
@@ -77,6 +78,7 @@ export function BatchSummaryCard({ batch }: { batch: Batch }): ReactElement {
   return (
     <Card>
       <BatchProgress batch={batch} />
+      <DepartmentPrompt batch={batch} />
       {batch.itemCounts.draftLocal > 0 && (
         <>
           <Divider />

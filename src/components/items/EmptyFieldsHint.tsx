@@ -7,7 +7,7 @@ import type { Item } from '../../services/api/types';
 import { AppText } from '../AppText';
 
 /** Buyers filter by these, so a listing without one is seldom found. */
-const FILTER_FIELDS = ['brand', 'size', 'category', 'colour', 'department'] as const;
+const FILTER_FIELDS = ['brand', 'size', 'category', 'colour'] as const;
 
 function listEmptyFields(item: Item): (typeof FILTER_FIELDS)[number][] {
   return FILTER_FIELDS.filter((field) => !item[field] && !(field === 'size' && item.category === 'bag'));

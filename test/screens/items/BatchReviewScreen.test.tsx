@@ -9,8 +9,9 @@ import type { Item } from '../../../src/services/api/types';
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import type { PushResult } from '../../../src/services/marketplace/types';
 import type { Services } from '../../../src/services/services';
+import { sendAllEdits } from '../../../src/store/items/sendEdits';
 import { createErrorResponse, FREE_QUOTA } from '../../support/fakeServer';
-import { installFakeTimers, pressButton } from '../../support/interactions';
+import { installFakeTimers, pressButton, pressRadio } from '../../support/interactions';
 import { createItemServices, createPushDraft, REFUSAL } from '../../support/itemRoutes';
 import { createBatch, createItem } from '../../support/items';
 import { renderScreen } from '../../support/renderScreen';
@@ -99,9 +100,18 @@ test('links to an overflow batch', async () => {
 });
 
 test('names the empty fields that buyers filter by', async () => {
-  await openBatch({ size: null, material: null, department: null });
+  await openBatch({ size: null, material: null });
 
-  expect(screen.getByText('Missing: Size, Department')).toBeVisible();
+  expect(screen.getByText('Missing: Size')).toBeVisible();
+});
+
+test('one tap sets the department of the items that have none', async () => {
+  const { services, getItem } = await openBatch({ department: null }, { department: 'women' }, { department: null });
+
+  await pressRadio('Men');
+
+  await act(() => sendAllEdits(services));
+  expect(['item-1', 'item-2', 'item-3'].map((id) => getItem(id).department)).toEqual(['men', 'women', 'men']);
 });
 
 test('links to the saved drafts while other items remain', async () => {
