@@ -33,34 +33,34 @@ def draw_listings(seed):
 
 
 @pytest.fixture(scope="module")
-def model():
+def price_model():
     listings = draw_listings(seed=1)
     listings.loc[listings.query("brand == 'Common'").index[:4], "price"] = 1e20
     return fit_models(listings)["EUR"]
 
 
-def predict_fair_price(model, brand, category):
-    return float(predict_prices(model, ListingFacts(Condition.GOOD, category=category, brand=brand)).fair)
+def predict_fair_price(price_model, brand, category):
+    return float(predict_prices(price_model, ListingFacts(Condition.GOOD, category=category, brand=brand)).fair)
 
 
-def test_outliers_do_not_move_a_price(model):
-    assert predict_fair_price(model, "Common", Category.DRESS) == pytest.approx(8, rel=0.1)
+def test_outliers_do_not_move_a_price(price_model):
+    assert predict_fair_price(price_model, "Common", Category.DRESS) == pytest.approx(8, rel=0.1)
 
 
-def test_a_luxury_source_does_not_raise_unbranded_prices(model):
-    assert predict_fair_price(model, None, Category.COAT) == pytest.approx(16, rel=0.1)
+def test_a_luxury_source_does_not_raise_unbranded_prices(price_model):
+    assert predict_fair_price(price_model, None, Category.COAT) == pytest.approx(16, rel=0.1)
 
 
-def test_a_brand_from_a_luxury_source_keeps_its_price(model):
-    assert predict_fair_price(model, "Couture", Category.COAT) == pytest.approx(400, rel=0.15)
+def test_a_brand_from_a_luxury_source_keeps_its_price(price_model):
+    assert predict_fair_price(price_model, "Couture", Category.COAT) == pytest.approx(400, rel=0.15)
 
 
-def test_a_brand_seen_in_another_currency_keeps_its_premium(model):
-    assert predict_fair_price(model, "Premium", Category.DRESS) == pytest.approx(26, rel=0.15)
+def test_a_brand_seen_in_another_currency_keeps_its_premium(price_model):
+    assert predict_fair_price(price_model, "Premium", Category.DRESS) == pytest.approx(26, rel=0.15)
 
 
-def test_the_interval_covers_the_25th_to_80th_percentile_of_new_rows(model):
-    scores = score_model(model, draw_listings(seed=2).query("currency == 'EUR'"))
+def test_the_interval_covers_the_25th_to_80th_percentile_of_new_rows(price_model):
+    scores = score_model(price_model, draw_listings(seed=2).query("currency == 'EUR'"))
 
     assert scores["interval_coverage"] == pytest.approx(0.55, abs=0.05)
 
