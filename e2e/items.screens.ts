@@ -73,6 +73,7 @@ test('Items and editor', async ({ app, api }) => {
 
   await app.context().setOffline(true);
   await getField(app, 'Your own price').fill('0,50');
+  await scrollToCard(app, 'Price');
   await captureScreen(app, 'items/editor-offline');
   await getButton(app, 'Back').click();
   await captureScreen(app, 'items/list-offline');
@@ -176,7 +177,7 @@ test.describe(() => {
   test.use(SMALL_DARK_GERMAN);
 
   test('Items on a small phone', async ({ app, api }) => {
-    const [dress] = await createReadyItems(api, GARMENTS.slice(0, 2));
+    const [dress] = await createReadyItems(api, GARMENTS);
     await openTab(app, 'Artikel');
     await expect(app.getByText(dress.title)).toBeVisible();
     await captureEnlarged(app, 'items/small-list');
@@ -184,6 +185,10 @@ test.describe(() => {
     await app.goto(`/batches/${dress.batchId}`);
     await expect(app.getByText(dress.title)).toBeVisible();
     await captureEnlarged(app, 'items/small-batch');
+    await getButton(app, 'Alle als Entwurf speichern').click();
+    await app.getByRole('checkbox').first().click();
+    await captureEnlarged(app, 'items/small-free-choice');
+    await getButton(app, 'Schließen').click();
 
     await openItem(app, dress.title);
     await captureEnlarged(app, 'items/small-photos');

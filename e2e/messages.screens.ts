@@ -4,7 +4,7 @@ import type { ApiClient } from '../src/services/api/client';
 import { test } from './support/fixtures';
 import { getButton, getVisibleText, openTab } from './support/locators';
 import { openThread, runSearchCheck } from './support/messageSteps';
-import { captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
+import { captureEnlarged, captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
 import { API_URL } from './support/stack';
 
 async function saveSearches(api: ApiClient) {
@@ -116,28 +116,23 @@ test.describe(() => {
   test.use(SMALL_DARK_GERMAN);
 
   test('Messages and alerts on a small phone', async ({ app }) => {
-    async function captureEnlarged(name: string) {
-      await enlargeText(app);
-      await captureScreen(app, name);
-    }
-
     await app.evaluate(() => localStorage.setItem('preview-notification-permission', 'blocked'));
     await getButton(app, /aufträge/).click();
     await getButton(app, 'Suche hinzufügen').click();
     await enlargeText(app);
     await app.getByLabel('Suchbegriffe').fill('floral midi dress');
     await app.getByLabel('Max. Preis').fill('45');
-    await captureEnlarged('alerts/editor-small');
+    await captureEnlarged(app, 'alerts/editor-small');
     await getButton(app, 'Suche speichern').click();
     await getVisibleText(app, 'Zuletzt geprüft').waitFor();
-    await captureEnlarged('alerts/list-small');
+    await captureEnlarged(app, 'alerts/list-small');
 
     await getButton(app, 'Zurück').click();
     await openTab(app, 'Postfach');
-    await captureEnlarged('messages/inbox-small');
+    await captureEnlarged(app, 'messages/inbox-small');
     await getButton(app, /friperie/).click();
-    await captureEnlarged('messages/thread-small');
+    await captureEnlarged(app, 'messages/thread-small');
     await getButton(app, 'Alle 3 zeigen').click();
-    await captureEnlarged('messages/suggestions-small');
+    await captureEnlarged(app, 'messages/suggestions-small');
   });
 });

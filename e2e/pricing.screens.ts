@@ -9,7 +9,7 @@ import {
   selectFirstListings,
   switchOnLikeDrop,
 } from './support/pricingSteps';
-import { captureScreen, enlargeText, SMALL_DARK_GERMAN } from './support/screenshots';
+import { captureEnlarged, captureScreen, SMALL_DARK_GERMAN } from './support/screenshots';
 import { signIn } from './support/signIn';
 
 test('Shop without a connection', async ({ page, seller }) => {
@@ -156,38 +156,33 @@ test.describe(() => {
   test.use(SMALL_DARK_GERMAN);
 
   test('Shop tools on a small phone', async ({ app, marketplace }) => {
-    async function captureEnlarged(name: string) {
-      await enlargeText(app);
-      await captureScreen(app, `shop/${name}-small`);
-    }
-
     await openTab(app, 'Shop');
-    await captureEnlarged('shop');
+    await captureEnlarged(app, 'shop/shop-small');
 
     await getButton(app, /^Like-Rabatt/).click();
     await app.getByRole('switch').first().click();
     await app.getByLabel('Untergrenze').fill('6');
-    await captureEnlarged('like-drop-rule');
+    await captureEnlarged(app, 'shop/like-drop-rule-small');
     await getButton(app, 'Einschalten').click();
-    await captureEnlarged('like-drop');
+    await captureEnlarged(app, 'shop/like-drop-small');
     await getButton(app, 'Zurück').click();
 
     await getButton(app, /^Sammelpreis/).click();
     await selectFirstListings(app, 3);
-    await captureEnlarged('bulk-selection');
+    await captureEnlarged(app, 'shop/bulk-selection-small');
     await getButton(app, /^Preisänderung/).click();
     await app.getByRole('radio', { name: 'Betrag' }).click();
     await app.getByRole('radio', { name: '−5,00' }).click();
-    await captureEnlarged('bulk-rule');
+    await captureEnlarged(app, 'shop/bulk-rule-small');
     await getButton(app, 'Übernehmen').click();
     await getButton(app, 'Vorschau').click();
-    await captureEnlarged('bulk-preview');
+    await captureEnlarged(app, 'shop/bulk-preview-small');
 
     await marketplace.injectFault('serverError');
     await marketplace.injectFault('rateLimit', { skipCount: 2, retryAfterSeconds: 600 });
     await getButton(app, 'Anwenden').click();
     await getButton(app, 'Preise ändern').click();
     await getButton(app, 'Fortsetzen').waitFor();
-    await captureEnlarged('bulk-paused');
+    await captureEnlarged(app, 'shop/bulk-paused-small');
   });
 });

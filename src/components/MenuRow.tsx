@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/theme';
-import { spacing } from '../theme/tokens';
+import { DISABLED_OPACITY, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -57,7 +57,7 @@ export function MenuRow({
     </Row>
   );
 
-  if (!onPress) return row;
+  if (!onPress) return <View style={disabled && styles.disabled}>{row}</View>;
   return (
     <Touchable onPress={() => onPress()} disabled={disabled}>
       {row}
@@ -65,4 +65,8 @@ export function MenuRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs }, value: { maxWidth: '32%' } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+  value: { maxWidth: '32%' },
+  disabled: { opacity: DISABLED_OPACITY },
+});

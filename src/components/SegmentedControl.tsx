@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles } from '../theme/defineStyles';
+import { getTint } from '../theme/theme';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = defineStyles(({ colors, isDark, radii, shadows, spacing }) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.sm, backgroundColor: colors.mutedFill },
   segment: {
     flex: 1,
@@ -45,5 +46,6 @@ const useStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.thumbnail,
   },
-  selected: { backgroundColor: colors.card, ...shadows.small },
+  // The selected segment is lighter than its track, which the dark card colour is not.
+  selected: { backgroundColor: isDark ? getTint(colors.text) : colors.card, ...shadows.small },
 }));

@@ -9,7 +9,7 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactEle
   const styles = useStyles();
   return (
     <View style={[styles.mark, isSelected && styles.selected]}>
-      {isSelected && <Icon name="checkmark" size={16} color="onPrimary" />}
+      {isSelected && <Icon name="checkmark" size={15} color="onPrimary" />}
     </View>
   );
 }
@@ -19,15 +19,14 @@ const useStyles = defineStyles(({ colors, radii }) => ({
     position: 'absolute',
     top: 6,
     right: 6,
-    width: 24,
+    width: 22,
     aspectRatio: 1,
     borderRadius: radii.full,
-    borderWidth: 2,
-    borderColor: colors.onScrim,
-    backgroundColor: colors.scrim,
-    opacity: 0.75,
+    borderWidth: 1.5,
+    borderColor: colors.secondaryText,
+    backgroundColor: colors.card,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selected: { backgroundColor: colors.primary, opacity: 1 },
+  selected: { borderColor: colors.card, backgroundColor: colors.primary },
 }));

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { DISABLED_OPACITY } from '../theme/tokens';
+
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
@@ -19,4 +21,4 @@ export function Touchable({ role = 'button', style, disabled, ...pressableProps 
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: DISABLED_OPACITY } });

@@ -30,6 +30,7 @@ export type TextVariant = keyof typeof typography;
 /** Colours that lie over photos or dim the screen, and so do not change with the palette. */
 export const overlayColors = { scrim: 'rgba(0, 0, 0, 0.55)', onScrim: '#FFFFFF', viewer: '#000000' };
 
+export const DISABLED_OPACITY = 0.45;
 export const MIN_TOUCH_SIZE = 44;
 /** Excludes the top inset. */
 export const HEADER_HEIGHT = 60;

@@ -53,7 +53,12 @@ export function ListingSettingsCard({ account }: { account: Account }): ReactEle
         disabled={isOffline}
       />
       <Divider />
-      <MenuRow icon="sparkles-outline" label={t('settings.studio')} description={t('settings.studioDescription')}>
+      <MenuRow
+        icon="sparkles-outline"
+        label={t('settings.studio')}
+        description={t('settings.studioDescription')}
+        disabled={isOffline}
+      >
         <Toggle
           label={t('settings.studio')}
           value={account.isStudioDefault}

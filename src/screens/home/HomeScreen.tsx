@@ -65,7 +65,11 @@ export function HomeScreen(): ReactElement {
         )}
         ListFooterComponent={
           <>
-            {(query.isLoading || query.isFetchingNextPage) && <LoadingState />}
+            {(query.isLoading || query.isFetchingNextPage) && (
+              <View style={styles.skeleton}>
+                <LoadingState />
+              </View>
+            )}
             {query.isError && !query.isFetching && (
               <View style={styles.row}>
                 <ErrorNotice
@@ -85,5 +89,7 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.md },
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // Offsets the skeleton's own padding.
+  skeleton: { marginTop: -spacing.lg },
   listTitle: { marginTop: spacing.md },
 });

@@ -1,6 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -22,9 +23,14 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../store/toastStore';
 
+/** In dp at the default font scale. On a shorter screen, the benefits would push the button out of view. */
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 700;
+
 export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('onboarding');
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const areBenefitsFirst = height / fontScale >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const linkRequest = useSignInLinkRequest();
   const signIn = useSignIn();
   const isRestoringCache = useIsRestoring();
@@ -78,12 +84,13 @@ export function WelcomeScreen({ route }: ScreenProps<'Welcome'>): ReactElement {
           ) : (
             <>
               <WelcomeHero />
-              <BenefitsCard />
+              {areBenefitsFirst && <BenefitsCard />}
               <Card>
                 {linkRequestError || <OfflineNotice />}
                 <EmailForm initialEmail={linkRequest.variables} isSending={linkRequest.isPending} onSubmit={sendLink} />
                 <AppleSignInButton onPress={() => startSignIn({ type: 'apple' })} />
               </Card>
+              {!areBenefitsFirst && <BenefitsCard />}
               <AppText variant="caption" color="secondaryText" align="center">
                 {t('welcome.independence')}
               </AppText>

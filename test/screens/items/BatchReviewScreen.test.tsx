@@ -94,7 +94,7 @@ test('links to an overflow batch', async () => {
   server.setHandler('GET /batches/batch-2', () => createBatch([createItem({ id: 'item-2' })], { status: 'grouped' }));
   await renderBatch(services);
 
-  await pressButton(/1 more item in the next batch/);
+  await pressButton(/1 more item in another batch/);
 
   expect(await screen.findByText('{"batchId":"batch-2"}')).toBeVisible();
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { WelcomeScreen } from '../../../src/screens/onboarding/WelcomeScreen';
 import { useSessionStore } from '../../../src/store/sessionStore';
 import { ACCOUNT, createErrorResponse, failNetwork } from '../../support/fakeServer';
-import { installBackButton } from '../../support/interactions';
+import { installBackButton, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { createTestServices } from '../../support/testServices';
 
@@ -24,7 +24,7 @@ async function createSignedOutServices() {
 
 async function submitEmail(email: string) {
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await pressButton('Create account');
 }
 
 test('sends a link to the trimmed address', async () => {
@@ -64,7 +64,7 @@ test('offers a retry when the server is unreachable', async () => {
   await renderScreen(WelcomeScreen, services);
   await submitEmail('seller@example.com');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Check your inbox')).toBeVisible();
 });

@@ -8,6 +8,7 @@ import { startUploadQueue } from '../../../src/store/batches/uploadQueue';
 import { getUploads, useUploadStore } from '../../../src/store/batches/uploadStore';
 import { useSessionStore } from '../../../src/store/sessionStore';
 import { ACCOUNT, createErrorResponse, failNetwork } from '../../support/fakeServer';
+import { installFakeTimers } from '../../support/interactions';
 import { createBatch, createPhoto } from '../../support/items';
 import { createPhotoServices } from '../../support/photoServices';
 import { createPickedPhotos, createUpload } from '../../support/uploads';
@@ -18,7 +19,7 @@ const NEW_BATCH = { batchId: 'batch-1', itemId: null };
 
 let stopQueue: (() => void) | undefined;
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+beforeEach(installFakeTimers);
 afterEach(() => {
   stopQueue?.();
   jest.useRealTimers();

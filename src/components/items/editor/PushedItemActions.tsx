@@ -20,6 +20,7 @@ export function PushedItemActions({ item }: { item: Item }): ReactElement {
     <Row gap="sm">
       <DraftButton item={item} variant="outline" fill />
       <Button
+        fill
         label={t('nextItem')}
         onPress={() => navigation.dispatch(StackActions.replace('ItemEditor', { itemId: nextItem.id }))}
       />
