@@ -24,6 +24,7 @@ const stack: Stack = {
   databaseUrl: DATABASE_URL,
 };
 
+console.log('Preparing the database and building the extension…');
 prepareDatabase(stack);
 runStep(stack, 'npm run --silent --workspace extension build');
 

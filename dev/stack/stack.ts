@@ -48,15 +48,20 @@ export function getEnvironment(stack: Stack): NodeJS.ProcessEnv {
   };
 }
 
-/** Runs a command to its end, and exits with its status if it fails. */
+/**
+ * Runs a command to its end. If it fails, prints its output and exits with its status.
+ * The output is captured because WXT's spinner never stops on a terminal that reports a width of 0.
+ */
 export function runStep(stack: Stack, command: string): void {
-  const { status } = spawnSync(command, {
+  const { status, stdout, stderr } = spawnSync(command, {
     cwd: ROOT_DIRECTORY,
     env: getEnvironment(stack),
     shell: true,
-    stdio: 'inherit',
+    encoding: 'utf8',
   });
-  if (status !== 0) process.exit(status ?? 1);
+  if (status === 0) return;
+  console.error(`${stdout}${stderr}`.trim());
+  process.exit(status ?? 1);
 }
 
 export function prepareDatabase(stack: Stack, options = ''): void {
@@ -69,7 +74,7 @@ export function getServerCommands(stack: Stack, uvicornOptions = ''): Concurrent
   const uvicorn = `${RUN_IN_SERVER} uvicorn config.asgi:application --log-level warning --timeout-graceful-shutdown 1`;
   return [
     { name: 'api', command: `${uvicorn} --port ${stack.ports.api} ${uvicornOptions}` },
-    { name: 'worker', command: `${celery} worker --concurrency 2` },
+    { name: 'worker', command: `${celery} worker --concurrency 2 --include dev.worker_signals` },
     { name: 'beat', command: `${celery} beat --schedule ../.cache/${stack.name}/beat-schedule` },
     { name: 'marketplace', command: 'tsx dev/marketplace/main.ts', env: { PORT: stack.ports.marketplace } },
   ];
