@@ -5,6 +5,9 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import { BASE_PATH, LOGIN_PATH, MARKETPLACE_NAME } from '../constants';
 import type { Shop } from '../model';
 
+/** Absolute, because React moves icon and preload links above `<base>`. */
+const LOGO_PATH = `${BASE_PATH}/assets/logo.svg`;
+
 function Layout({ title, shop, children }: { title: string; shop?: Shop; children: ReactNode }): ReactElement {
   return (
     <html lang="en">
@@ -13,14 +16,14 @@ function Layout({ title, shop, children }: { title: string; shop?: Shop; childre
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${title} | ${MARKETPLACE_NAME}`}</title>
         <base href={`${BASE_PATH}/`} />
-        <link rel="icon" href="assets/logo.svg" />
+        <link rel="icon" href={LOGO_PATH} />
         <link rel="stylesheet" href="assets/site.css" />
         <link rel="stylesheet" href="assets/controls.css" />
       </head>
       <body>
         <header>
           <a className="logo" href=".">
-            <img src="/assets/logo.svg" alt="" />
+            <img src={LOGO_PATH} alt="" />
             {MARKETPLACE_NAME}
           </a>
           {shop ? (
