@@ -115,6 +115,19 @@ test('The extension asks for the website sign-in before it reserves a listing', 
   expect(await fetchItem(api, item)).toMatchObject({ status: 'ready' });
 });
 
+test('The failure of a deleted item leaves the toolbar badge', async ({ api, computer }) => {
+  const { id } = await createReadyItem(api, JUMPER);
+  const popup = await openPairedPopup(computer, api);
+  const getBadgeText = () => popup.evaluate('chrome.action.getBadgeText({})');
+  await getButton(popup, 'Save as draft').click();
+  await expect.poll(getBadgeText).toBe('!');
+
+  await readData(api.DELETE('/items/{id}', { params: { path: { id } } }));
+  await popup.reload();
+
+  await expect.poll(getBadgeText).toBe('');
+});
+
 test('Unpairing in the popup revokes its token', async ({ api, computer }) => {
   const popup = await openPairedPopup(computer, api);
   await getButton(popup, 'Unpair').click();
@@ -245,6 +258,8 @@ test.describe('The extension, signed in to the website,', () => {
     await getButton(popup, 'Save 4 items as drafts').click();
 
     await expect(popup.getByRole('alert')).toContainText('You have used your free listings', { timeout: 90_000 });
+    await popup.getByRole('link', { name: "1 item wasn't saved" }).click();
+    await expect(popup.getByRole('alert')).toBeInViewport();
     expect((await marketplace.getState()).drafts).toHaveLength(3);
   });
 

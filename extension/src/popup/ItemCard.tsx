@@ -14,7 +14,7 @@ interface ItemCardProps {
 export function ItemCard({ item, photoUrl, children }: ItemCardProps): ReactElement {
   const { formatPrice } = createFormatters(useTranslation().i18n.language);
   return (
-    <article className="card" aria-label={item.title}>
+    <article id={item.id} className="card" aria-label={item.title}>
       <div className="summary">
         <div className="thumbnail">{photoUrl && <img src={photoUrl} alt="" />}</div>
         <div className="facts">

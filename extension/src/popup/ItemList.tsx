@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { convertToFailure } from '../failure';
 import { removePushStates } from '../pushStates';
 import { storedPushStates } from '../storage';
-import { ErrorNotice } from './FailureNotice';
+import { EmptyState } from './EmptyState';
 import { QueueBar } from './QueueBar';
 import { ReadyItemCard } from './ReadyItemCard';
 import { SavedDraftCard } from './SavedDraftCard';
+import { useFailureMessage } from './useFailureMessage';
 import { useItems } from './useItems';
 import { useStoredValue } from './useStoredValue';
 
 export function ItemList(): ReactElement {
   const { t } = useTranslation(['extension', 'common']);
+  const getFailureMessage = useFailureMessage();
   const items = useItems();
   const statesByItemId = useStoredValue(storedPushStates) ?? {};
   const entries = items.data ?? [];
@@ -48,13 +51,17 @@ export function ItemList(): ReactElement {
 
         {items.isPending && <progress aria-label={t('common:loading')} />}
         {items.isSuccess && entries.length === 0 && (
-          <section className="empty">
-            <h2>{t('items.emptyTitle')}</h2>
-            <p className="secondary">{t('items.emptyMessage')}</p>
-          </section>
+          <EmptyState tone="primary" title={t('items.emptyTitle')} message={t('items.emptyMessage')} />
         )}
-        <ErrorNotice error={items.error} />
-        {items.isError && <button onClick={() => void items.refetch()}>{t('common:retry')}</button>}
+        {items.isError && (
+          <EmptyState
+            tone="danger"
+            title={t('common:loadFailed')}
+            message={getFailureMessage(convertToFailure(items.error))}
+          >
+            <button onClick={() => void items.refetch()}>{t('common:retry')}</button>
+          </EmptyState>
+        )}
         {items.hasNextPage && (
           <button disabled={items.isFetching} onClick={() => void items.fetchNextPage()}>
             {t('items.showMore')}

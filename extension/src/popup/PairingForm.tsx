@@ -25,6 +25,11 @@ export function PairingForm(): ReactElement {
   // The server ignores letter case and spaces.
   const pairing = useMutation({ mutationFn: async () => pairExtension({ code, name: await getBrowserName() }) });
 
+  function changeCode(newCode: string): void {
+    if (pairing.isError) pairing.reset();
+    setCode(newCode);
+  }
+
   function submitCode(event: SyntheticEvent): void {
     event.preventDefault();
     pairing.mutate();
@@ -41,7 +46,7 @@ export function PairingForm(): ReactElement {
         <input
           id="code"
           value={code}
-          onChange={(event) => setCode(event.target.value)}
+          onChange={(event) => changeCode(event.target.value)}
           maxLength={20}
           autoComplete="off"
           spellCheck={false}

@@ -10,13 +10,14 @@ interface QueueBarProps {
   statesByItemId: PushStatesByItemId;
 }
 
-/** Pushes every listed item, or stops the pushes that have not started. */
+/** Pushes every listed item, stops the waiting pushes, and links to a failure, which can be far down the list. */
 export function QueueBar({ entries, statesByItemId }: QueueBarProps): ReactElement {
   const { t } = useTranslation();
   const runningCount = Object.values(statesByItemId).filter((state) => state?.status === 'running').length;
   const pushableEntries = entries.filter(
     ({ item, foreignPush }) => !foreignPush && statesByItemId[item.id]?.status !== 'saved',
   );
+  const failedEntries = entries.filter(({ item }) => statesByItemId[item.id]?.status === 'failed');
 
   function pushAllItems(): void {
     for (const { item } of pushableEntries) sendCommand({ type: 'pushItem', item });
@@ -24,6 +25,11 @@ export function QueueBar({ entries, statesByItemId }: QueueBarProps): ReactEleme
 
   return (
     <footer>
+      {entries.length > 1 && failedEntries[0] && (
+        <a className="danger" href={`#${failedEntries[0].item.id}`}>
+          {t('queue.failed', { count: failedEntries.length })}
+        </a>
+      )}
       {runningCount === 0 && pushableEntries.length > 1 && (
         <button className="solid" onClick={pushAllItems}>
           {t('queue.saveAll', { total: pushableEntries.length })}

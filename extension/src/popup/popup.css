@@ -1,8 +1,6 @@
 /* applyTheme.ts sets the custom properties. */
 :root {
   color-scheme: light dark;
-  /* Keeps a focused control clear of the sticky header and footer. */
-  scroll-padding-block: 72px 104px;
 }
 * {
   box-sizing: border-box;
@@ -62,6 +60,12 @@ footer p {
   color: var(--secondaryText);
   font-size: 12px;
   text-align: center;
+  text-wrap: balance;
+}
+footer a {
+  font-size: 13px;
+  font-weight: 600;
+  text-align: center;
 }
 header,
 .summary,
@@ -89,6 +93,10 @@ main,
 main {
   min-height: 240px;
 }
+main * {
+  /* Keeps a focused control clear of the sticky header and footer. */
+  scroll-margin-block: 76px 140px;
+}
 .card {
   padding: 14px;
   border-radius: var(--radius-md);
@@ -108,9 +116,28 @@ main {
   font-weight: 600;
 }
 .empty {
+  display: grid;
+  justify-items: center;
   margin: auto;
   padding: 16px 24px;
   text-align: center;
+  text-wrap: balance;
+}
+.empty svg {
+  width: 72px;
+  margin-bottom: 16px;
+  padding: 18px;
+  border-radius: var(--radius-full);
+  background: color-mix(in srgb, currentColor 8%, transparent);
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 1.5;
+}
+.empty button {
+  min-width: 160px;
+  margin-top: 16px;
 }
 .facts {
   flex: 1;
@@ -143,6 +170,9 @@ main {
 .secondary,
 label {
   color: var(--secondaryText);
+}
+.primary {
+  color: var(--primary);
 }
 .success {
   color: var(--success);
@@ -182,6 +212,13 @@ input {
   outline: 2px solid var(--primary);
   outline-offset: 1px;
 }
+input:focus-visible {
+  outline-offset: -2px;
+}
+input[aria-invalid='true'] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
 button,
 .button {
   display: grid;
@@ -206,6 +243,7 @@ button,
 }
 .actions > * {
   flex: 1;
+  white-space: nowrap;
 }
 .solid {
   background: var(--primary);

@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import type { Item, Schemas } from '../../../src/services/api/types';
 import { listItems } from '../api';
 import { setPushState } from '../pushStates';
-import { storedPushRecords, storedPushStates } from '../storage';
+import { storedPushRecords, storedPushStates, type PushStatesByItemId } from '../storage';
 import { sendCommand } from './sendCommand';
 
 export const ITEMS_QUERY_KEY = ['items'];
@@ -14,6 +14,13 @@ export interface ItemEntry {
   foreignPush: Schemas['Push'] | null;
 }
 
+/** The failure of an item that was since deleted or pushed in the app would keep the toolbar badge on. */
+async function removeStaleFailures(states: PushStatesByItemId, allItems: Item[]): Promise<void> {
+  for (const [itemId, state] of Object.entries(states)) {
+    if (state?.status === 'failed' && !allItems.some(({ id }) => id === itemId)) await setPushState(itemId, undefined);
+  }
+}
+
 /** Also has the service worker settle this browser's interrupted pushes. */
 async function loadPage(cursor: string | undefined): Promise<{ entries: ItemEntry[]; nextCursor: string | null }> {
   // Read before the list, in which a push that is about to finish looks like an interrupted one.
@@ -21,6 +28,7 @@ async function loadPage(cursor: string | undefined): Promise<{ entries: ItemEntr
   const [{ results, nextCursor }, records] = await Promise.all([listItems(cursor), storedPushRecords.getValue()]);
   const hasOwnPush = (item: Item): boolean => item.push !== null && item.push.id === records[item.id]?.pushId;
 
+  if (!cursor && !nextCursor) await removeStaleFailures(states, results);
   for (const item of results) {
     const status = states[item.id]?.status;
     // A saved item is listed again when its draft is gone and the seller has reopened it in the app.
