@@ -37,7 +37,7 @@ test('Inbox and threads', async ({ app, marketplace }) => {
   await captureScreen(app, 'messages/inbox');
 
   await app.route(`${API_URL}/threads/suggest`, (route) => route.abort());
-  await getButton(app, /little.hangers/).click();
+  await getButton(app, /thrift.magpie/).click();
   await getButton(app, 'Suggested replies').click();
   await getButton(app, 'Retry').waitFor();
   await captureScreen(app, 'messages/suggestions-failed');

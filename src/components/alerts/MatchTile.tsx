@@ -38,9 +38,9 @@ export function MatchTile({ match, isNew }: Props): ReactElement {
         )}
       </ListingThumbnail>
       <Column>
-        <Row gap="sm">
+        <Row style={styles.facts}>
           <AppText variant="section">{formatPrice(parseDecimalAmount(match.price), match.currency)}</AppText>
-          <AppText variant="caption" color="secondaryText" align="right" numberOfLines={1} style={styles.size}>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
             {match.size}
           </AppText>
         </Row>
@@ -54,7 +54,7 @@ export function MatchTile({ match, isNew }: Props): ReactElement {
 
 const useStyles = defineStyles(({ colors, radii, spacing }) => ({
   tile: { width: TILE_WIDTH, gap: 6 },
-  size: { flex: 1 },
+  facts: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.xs },
   badge: {
     position: 'absolute',
     top: 6,

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useInbox } from '../../hooks/messages/useThreads';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isFromBuyer } from '../../store/messages/threads';
-import { EmptyState } from '../EmptyState';
 import { ErrorNotice } from '../ErrorNotice';
 import { Column } from '../Layout';
 import { OfflineNotice } from '../OfflineNotice';
 import { QueryFallback } from '../QueryFallback';
 import { SegmentedControl } from '../SegmentedControl';
+import { ListEmptyState } from '../shop/ListEmptyState';
 import { ShopList } from '../shop/ShopList';
 import { ThreadCard } from './ThreadCard';
 
@@ -46,17 +45,12 @@ export function Inbox({ shopId }: { shopId: string }): ReactElement {
         </Column>
       }
       ListEmptyComponent={
-        <Column style={styles.empty}>
-          <EmptyState
-            icon={filter === 'all' ? 'chatbubbles-outline' : 'checkmark-done-outline'}
-            title={t(`inbox.empty.${filter}.title`)}
-            message={t(`inbox.empty.${filter}.message`)}
-          />
-        </Column>
+        <ListEmptyState
+          icon={filter === 'all' ? 'chatbubbles-outline' : 'checkmark-done-outline'}
+          title={t(`inbox.empty.${filter}.title`)}
+          message={t(`inbox.empty.${filter}.message`)}
+        />
       }
     />
   );
 }
-
-// FlashList does not stretch its empty component to the height of the list.
-const styles = StyleSheet.create({ empty: { paddingTop: '30%' } });

@@ -1,7 +1,7 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { fetchPriceRules, shopKeys } from '../../store/shop/shopQueries';
+import { getPriceRulesQuery } from '../../store/shop/shopQueries';
 import { useSavedSearches } from '../alerts/useSavedSearches';
 import { useConnectedShop } from '../useConnectedShop';
 import { useServices } from '../useServices';
@@ -11,10 +11,7 @@ export function useBackgroundTaskRegistration(): void {
   const { api, device } = useServices();
   const shop = useConnectedShop();
   const searches = useSavedSearches().data;
-  const rules = useQuery({
-    queryKey: shopKeys.getPriceRulesKey(shop?.id ?? ''),
-    queryFn: shop ? () => fetchPriceRules(api, shop.id) : skipToken,
-  }).data;
+  const rules = useQuery({ ...getPriceRulesQuery(api, shop?.id ?? ''), enabled: shop !== null }).data;
 
   const isNeeded = shop !== null && [...(searches ?? []), ...(rules ?? [])].some(({ enabled }) => enabled);
   // A launch without a connection must not cancel the registration.

@@ -2,7 +2,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 
 import { readData } from '../../services/api/client';
 import { MarketplaceError } from '../../services/marketplace/errors';
-import { fetchPriceRules, shopKeys, updateCachedListing, type PriceRule } from '../../store/shop/shopQueries';
+import { getPriceRulesQuery, shopKeys, updateCachedListing, type PriceRule } from '../../store/shop/shopQueries';
 import { useServices } from '../useServices';
 
 export type RulesByListingId = ReadonlyMap<string, PriceRule>;
@@ -14,11 +14,7 @@ function indexRules(rules: PriceRule[]): RulesByListingId {
 
 export function usePriceRules(shopId: string): UseQueryResult<RulesByListingId> {
   const { api } = useServices();
-  return useQuery({
-    queryKey: shopKeys.getPriceRulesKey(shopId),
-    queryFn: () => fetchPriceRules(api, shopId),
-    select: indexRules,
-  });
+  return useQuery({ ...getPriceRulesQuery(api, shopId), select: indexRules });
 }
 
 export function usePriceRuleSave(shopId: string): UseMutationResult<PriceRule, Error, RuleEdit> {

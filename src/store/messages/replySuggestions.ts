@@ -4,7 +4,7 @@ import type { Schemas } from '../../services/api/types';
 import { truncateText } from '../../services/marketplace/text';
 import type { Listing, ListingStatus, Message, Thread } from '../../services/marketplace/types';
 import type { Services } from '../../services/services';
-import { fetchPriceRules, shopKeys, type PriceRule } from '../shop/shopQueries';
+import { getPriceRulesQuery, type PriceRule } from '../shop/shopQueries';
 
 export type ReplySuggestion = Schemas['Reply'];
 
@@ -45,10 +45,7 @@ export async function fetchReplySuggestions(
   { messages, listing }: Thread,
   sellerLanguage: string,
 ): Promise<ReplySuggestion[]> {
-  const rules = await queryClient.query({
-    queryKey: shopKeys.getPriceRulesKey(shopId),
-    queryFn: () => fetchPriceRules(api, shopId),
-  });
+  const rules = await queryClient.query(getPriceRulesQuery(api, shopId));
   const body = {
     messages: messages.flatMap(serializeMessage).slice(-MAX_MESSAGE_COUNT),
     listing: listing && serializeListing(listing, rules),

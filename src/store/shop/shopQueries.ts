@@ -29,6 +29,13 @@ export async function fetchPriceRules(api: ApiClient, shopId: string, cursor?: s
   return nextCursor ? [...results, ...(await fetchPriceRules(api, shopId, nextCursor))] : results;
 }
 
+export function getPriceRulesQuery(
+  api: ApiClient,
+  shopId: string,
+): { queryKey: QueryKey; queryFn: () => Promise<PriceRule[]> } {
+  return { queryKey: shopKeys.getPriceRulesKey(shopId), queryFn: () => fetchPriceRules(api, shopId) };
+}
+
 /** Shows a change to one listing without reading every page of the shop again. */
 export function updateCachedListing(
   queryClient: QueryClient,

@@ -5,9 +5,12 @@ import { ThreadScreen } from '../../../src/screens/messages/ThreadScreen';
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import type { Services } from '../../../src/services/services';
 import { failNetwork } from '../../support/fakeServer';
+import { installFakeTimers } from '../../support/interactions';
 import { createMessageServices, THREAD } from '../../support/messages';
 import { createUsage, PRICE_RULE } from '../../support/pricing';
 import { renderScreen } from '../../support/renderScreen';
+
+installFakeTimers();
 
 async function renderThread(services: Services) {
   await renderScreen(ThreadScreen, services, { threadId: THREAD.id });

@@ -6,17 +6,17 @@ import { BulkPriceScreen } from '../../../src/screens/shop/BulkPriceScreen';
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import type { SetPriceResult } from '../../../src/services/marketplace/types';
 import { connectShop, expireMarketplaceLink } from '../../../src/store/marketplaceLinkStore';
+import { installFakeTimers, pressButton } from '../../support/interactions';
 import { createListing, createPricingServices, createUsage, SHOP_PATH } from '../../support/pricing';
 import { renderScreen } from '../../support/renderScreen';
 import { SHOP } from '../../support/testServices';
 
-// FlashList updates its state from timers, which would otherwise fire outside `act`.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+installFakeTimers();
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressButton(name);
 }
 
 test('selects only the listings that match the search', async () => {

@@ -5,13 +5,13 @@ import { LikeDropScreen } from '../../../src/screens/shop/LikeDropScreen';
 import { MarketplaceError } from '../../../src/services/marketplace/errors';
 import type { PriceRule } from '../../../src/store/shop/shopQueries';
 import { failNetwork } from '../../support/fakeServer';
+import { installFakeTimers } from '../../support/interactions';
 import { createListing, createPricingServices, LIKE_DROP, PRICE_RULE, SHOP_PATH } from '../../support/pricing';
 import { renderScreen } from '../../support/renderScreen';
 
 const SAVE_ROUTE = `PUT ${SHOP_PATH}/price-rules/jumper`;
 
-// FlashList updates its state from timers, which would otherwise fire outside `act`.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+installFakeTimers();
 
 async function renderLikeDrop(rules: PriceRule[]) {
   const context = await createPricingServices();

@@ -6,10 +6,10 @@ import type { Schemas } from '../../../src/services/api/types';
 import type { NotificationPermission } from '../../../src/services/device/notifications';
 import { createAlertServices, createMatch, createSearch } from '../../support/alerts';
 import { failNetwork } from '../../support/fakeServer';
+import { installFakeTimers } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
-// FlatList updates its state on a timer, which must fire inside act().
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+installFakeTimers();
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 's-1' }));
 

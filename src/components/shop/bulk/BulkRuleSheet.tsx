@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   MAX_BULK_PERCENT,
@@ -9,6 +10,7 @@ import {
   type BulkRule,
 } from '../../../domain/bulkPrice';
 import { useBulkRuleLabel } from '../../../hooks/shop/useBulkRuleLabel';
+import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
 import { ChipGroup } from '../../ChipGroup';
@@ -71,8 +73,8 @@ export function BulkRuleSheet({ currency, onConfirm, isOpen, onClose }: Props): 
           {...fieldProps}
           inputMode="decimal"
           maxLength={8}
-          prefix={
-            <AppText variant="bodyStrong" color="secondaryText">
+          suffix={
+            <AppText variant="bodyStrong" color="secondaryText" style={styles.percentSign}>
               %
             </AppText>
           }
@@ -86,3 +88,5 @@ export function BulkRuleSheet({ currency, onConfirm, isOpen, onClose }: Props): 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ percentSign: { paddingRight: spacing.md } });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useListingSearch } from '../../../hooks/shop/useListingSearch';
 import type { Listing } from '../../../services/marketplace/types';
 import { LISTING_FILTERS, LISTING_PREDICATES, type ListingFilter } from '../../../store/shop/listingFilters';
-import { spacing } from '../../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
 import { ChipGroup } from '../../ChipGroup';
@@ -60,13 +60,14 @@ export function ListingPicker({ listings, criteria, onCriteriaChange, selectedId
               {t('bulk.selectedCount', { count: selectedCount, total: listings.length })}
             </AppText>
           </Column>
-          <Button
-            variant="plain"
-            size="small"
-            label={isAllSelected ? t('bulk.deselectAll') : t('bulk.selectAll', { total: matchingIds.length })}
-            disabled={matchingIds.length === 0}
-            onPress={() => onSelect(matchingIds, !isAllSelected)}
-          />
+          {matchingIds.length > 0 && (
+            <Button
+              variant="plain"
+              size="small"
+              label={isAllSelected ? t('bulk.deselectAll') : t('bulk.selectAll', { total: matchingIds.length })}
+              onPress={() => onSelect(matchingIds, !isAllSelected)}
+            />
+          )}
         </Row>
       </Column>
       <ShopList
@@ -88,6 +89,6 @@ export function ListingPicker({ listings, criteria, onCriteriaChange, selectedId
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   // Aligns the plain button's text, not its padding, with the screen margin.
-  selectionRow: { marginRight: -spacing.md },
+  selectionRow: { minHeight: MIN_TOUCH_SIZE, marginRight: -spacing.md },
   grid: { paddingHorizontal: spacing.lg - TILE_PADDING, paddingTop: 0 },
 });

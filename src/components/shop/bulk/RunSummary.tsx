@@ -62,6 +62,8 @@ export function RunSummary({ entries }: { entries: BulkEntry[] }): ReactElement 
       ? { done: doneCount, count: totalCount }
       : { done: filterEntries(entries, 'applied').length, count: entries.length };
   const progressText = t(stage === 'running' ? 'bulk.run.progress' : 'bulk.run.result', progress);
+  // The progress of a run covers only today's entries, so a count of all waiting ones would contradict it.
+  const countedStatuses = COUNTED_STATUSES.filter(({ name }) => name !== 'waiting' || stage !== 'running');
 
   return (
     <Column gap="sm">
@@ -81,7 +83,7 @@ export function RunSummary({ entries }: { entries: BulkEntry[] }): ReactElement 
           <>
             <ProgressBar label={progressText} value={progress.done} max={progress.count} />
             <PillRow>
-              {COUNTED_STATUSES.map(({ name, statuses }) => {
+              {countedStatuses.map(({ name, statuses }) => {
                 const total = filterEntries(entries, ...statuses).length;
                 const label = t(`bulk.run.counts.${name}`, { total });
                 return total > 0 && <StatusPill key={name} label={label} {...STATUS_APPEARANCES[statuses[0]]} />;

@@ -12,7 +12,6 @@ import type { PriceRule } from '../../../store/shop/shopQueries';
 import { Button } from '../../Button';
 import { Notice } from '../../Notice';
 import { OfflineNotice } from '../../OfflineNotice';
-import { DropForecast } from './DropForecast';
 import { DropPercentField } from './DropPercentField';
 import { FloorPriceField } from './FloorPriceField';
 
@@ -43,15 +42,13 @@ export function RuleFormFields({ shopId, listing, rule, now, form, onChange, onS
   return (
     <>
       <DropPercentField percent={dropPercent} onChange={(percent) => onChange({ ...form, dropPercent: percent })} />
-      <FloorPriceField listing={listing} text={floorText} onChange={(text) => onChange({ ...form, floorText: text })} />
-      {floorCents !== undefined && (
-        <DropForecast
-          listing={listing}
-          dropPercent={dropPercent}
-          floorCents={floorCents}
-          nextDropTime={getNextDropTime(rule?.lastDropAt, now)}
-        />
-      )}
+      <FloorPriceField
+        listing={listing}
+        dropPercent={dropPercent}
+        nextDropTime={getNextDropTime(rule?.lastDropAt, now)}
+        text={floorText}
+        onChange={(text) => onChange({ ...form, floorText: text })}
+      />
       <OfflineNotice />
       {ruleSave.isError && <Notice tone="danger" message={getErrorMessage(ruleSave.error)} />}
       <Button

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDropHistory } from '../../../hooks/shop/useDropHistory';
 import { useListings } from '../../../hooks/shop/useListings';
 import type { Shop } from '../../../services/marketplace/types';
-import { EmptyState } from '../../EmptyState';
 import { QueryFallback } from '../../QueryFallback';
+import { ListEmptyState } from '../ListEmptyState';
 import { ListingRow } from '../ListingRow';
 import { RowCard } from '../RowCard';
 import { ShopList } from '../ShopList';
@@ -35,7 +35,7 @@ export function ShopDropHistory({ shop }: { shop: Shop }): ReactElement {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       }}
       ListEmptyComponent={
-        <EmptyState
+        <ListEmptyState
           icon="trending-down"
           title={t('likeDrop.history.emptyTitle')}
           message={t('likeDrop.history.emptyMessage')}

@@ -5,13 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useListingNavigation } from '../../../hooks/shop/useListingNavigation';
 import type { Listing } from '../../../services/marketplace/types';
 import { spacing } from '../../../theme/tokens';
-import { AppText } from '../../AppText';
 import { Card } from '../../Card';
-import { Column, Row } from '../../Layout';
+import { Row } from '../../Layout';
 import { SectionTitle } from '../../SectionTitle';
 import { Touchable } from '../../Touchable';
-import { ListingFacts } from '../ListingFacts';
-import { ListingThumbnail } from '../ListingThumbnail';
+import { ListingTileContent } from '../ListingTileContent';
 
 const TILE_COUNT = 3;
 
@@ -30,13 +28,7 @@ export function MostLikedCard({ listings }: { listings: Listing[] }): ReactEleme
       <Row style={styles.tiles}>
         {mostLiked.map((listing) => (
           <Touchable key={listing.id} onPress={() => openListing(listing.id, listing.title)} style={styles.tile}>
-            <ListingThumbnail photoUrl={listing.photoUrl} size="100%" />
-            <Column>
-              <ListingFacts listing={listing} />
-              <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-                {listing.title}
-              </AppText>
-            </Column>
+            <ListingTileContent listing={listing} />
           </Touchable>
         ))}
       </Row>
@@ -46,5 +38,5 @@ export function MostLikedCard({ listings }: { listings: Listing[] }): ReactEleme
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'flex-start', marginHorizontal: -spacing.xs },
-  tile: { width: `${100 / TILE_COUNT}%`, gap: spacing.xs, paddingHorizontal: spacing.xs },
+  tile: { width: `${100 / TILE_COUNT}%`, paddingHorizontal: spacing.xs },
 });
