@@ -8,8 +8,7 @@ def create_session(model_path: Path) -> InferenceSession:
     options = SessionOptions()
     options.intra_op_num_threads = 1
     options.inter_op_num_threads = 1
-    # Input sizes vary, and memory that is reserved for each size would make the process grow.
-    options.enable_cpu_mem_arena = False
+    # Input sizes vary, and a memory pattern for each size would make the process grow.
     options.enable_mem_pattern = False
     # The text detector has subnormal weights, which triple its time on Intel processors. ONNX Runtime applies this
     # setting from the first session of the process only, so every session requests it.

@@ -3,7 +3,8 @@
 import numpy as np
 from cv2.typing import MatLike
 
-from ai.ocr.boxes import Box, crop_grey
+from ai.ocr.boxes import Box
+from ai.ocr.crops import crop_grey
 
 COLUMN_WIDTH_PIXELS = 48
 MIN_CELL_HEIGHT_PIXELS = 8

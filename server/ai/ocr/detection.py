@@ -8,7 +8,8 @@ import numpy as np
 from cv2.typing import MatLike
 from numpy.typing import NDArray
 
-from ai.ocr.boxes import Box, crop_box
+from ai.ocr.boxes import Box
+from ai.ocr.crops import crop_box, resize_photo
 from ai.ocr.models import load_model, run_model
 
 MODEL_FILE_NAME = "PP-OCRv6_det_small.onnx"
@@ -49,13 +50,15 @@ class LineDetector:
         """Detect text in a whole photo, resized by about `scale`."""
         photo_height, photo_width = pixels.shape[:2]
         window = Box(photo_width / 2, photo_height / 2, photo_width, photo_height)
-        overview = crop_box(pixels, window, _get_input_size(window, scale), blur_pixels=0)
-        probabilities = run_model(self._session, _append_reference_text(overview))[0, 0, : len(overview)]
-        return _extract_detections(probabilities, window, scale)
+        overview = resize_photo(pixels, _get_input_size(window, scale))
+        return _extract_detections(self._compute_probabilities(overview), window, scale)
 
     def detect_in_window(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
-        probabilities = run_model(self._session, crop_box(pixels, window, _get_input_size(window, scale)))[0, 0]
-        return _extract_detections(probabilities, window, scale)
+        crop = crop_box(pixels, window, _get_input_size(window, scale))
+        return _extract_detections(self._compute_probabilities(crop), window, scale)
+
+    def _compute_probabilities(self, pixels: MatLike) -> NDArray[np.float32]:
+        return run_model(self._session, _append_reference_text(pixels))[0, 0, : len(pixels)]
 
 
 def _get_input_size(window: Box, scale: float) -> tuple[int, int]:
@@ -75,7 +78,7 @@ def _extract_detections(probabilities: NDArray[np.float32], window: Box, scale: 
 def _append_reference_text(pixels: MatLike) -> MatLike:
     """Add a strip of small text below the image.
 
-    In an image without clear text the detector marks the whole garment as one character, which hides small labels.
+    Without clear text in view, the detector marks a whole garment or label as one character, which hides its lines.
     """
     strip = np.full((MODEL_STRIDE_PIXELS, pixels.shape[1], 3), 128, np.uint8)
     cv2.putText(strip, "Reference text 0123", (8, 21), cv2.FONT_HERSHEY_SIMPLEX, 0.45, (40, 40, 40), 1, cv2.LINE_AA)

@@ -1,12 +1,14 @@
 """Finds single characters on a plain background. The detector overlooks them, and most sizes are one letter."""
 
 import math
+from dataclasses import replace
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike, Rect
 
-from ai.ocr.boxes import Box, crop_grey
+from ai.ocr.boxes import Box
+from ai.ocr.crops import crop_grey
 
 # The label is resized so that its smallest word has this height, to which the lengths below refer.
 WORD_HEIGHT_PIXELS = 20
@@ -21,6 +23,9 @@ MIN_CONTRAST_RATIO = 0.5
 SIDE_MARGIN = 0.7
 MAX_SIDE_INK_RATIO = 0.05
 BOX_MARGIN = 0.2
+# The ground left and right of a character varies less than this, relative to the character itself.
+MAX_GROUND_VARIATION = 0.6
+GROUND_STRIP_PIXELS = 2
 
 
 def find_glyphs(pixels: MatLike, window: Box, word_box: Box) -> list[Box]:
@@ -29,13 +34,21 @@ def find_glyphs(pixels: MatLike, window: Box, word_box: Box) -> list[Box]:
     grey = crop_grey(pixels, window, scale)
     contrast = MIN_CONTRAST_RATIO * _measure_contrast(grey, window, word_box, scale)
     grey_centre = np.divide(grey.shape[::-1], 2)
+    rectangles = _find_dark_glyphs(grey, contrast) + _find_dark_glyphs(cv2.bitwise_not(grey), contrast)
     boxes = []
-    for left, top, width, height in _find_dark_glyphs(grey, contrast) + _find_dark_glyphs(
-        cv2.bitwise_not(grey), contrast
-    ):
+    for left, top, width, height in rectangles:
         x, y = window.convert_offsets((np.array([left + width / 2, top + height / 2]) - grey_centre) / scale)
         boxes.append(Box(x, y, width / scale, height / scale, window.angle).add_margin(BOX_MARGIN * height / scale))
+    boxes = [box for box in boxes if is_on_plain_ground(pixels, box)]
     return sorted(boxes, key=lambda box: math.hypot(box.x - word_box.x, box.y - word_box.y))
+
+
+def is_on_plain_ground(pixels: MatLike, box: Box) -> bool:
+    """Tell a character on a label from a stitch or a pattern, in which the model reads characters just as clearly."""
+    band = replace(box, width=1.2 * box.width, height=0.8 * box.height)
+    grey = crop_grey(pixels, band, WORD_HEIGHT_PIXELS / min(box.width, box.height))
+    ground = np.hstack([grey[:, :GROUND_STRIP_PIXELS], grey[:, -GROUND_STRIP_PIXELS:]])
+    return bool(ground.std() < MAX_GROUND_VARIATION * grey[:, GROUND_STRIP_PIXELS:-GROUND_STRIP_PIXELS].std())
 
 
 def _measure_contrast(grey: MatLike, window: Box, word_box: Box, scale: float) -> float:

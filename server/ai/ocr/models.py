@@ -6,8 +6,8 @@ from cv2.typing import MatLike
 from numpy.typing import NDArray
 from onnxruntime import InferenceSession
 from rapidocr import RapidOCR
-from rapidocr.ch_ppocr_rec.utils import CTCLabelDecode
 
+from ai.ocr.decoding import CtcDecoder
 from ai.onnx_sessions import create_session
 
 
@@ -25,9 +25,8 @@ def run_model(session: InferenceSession, rgb_pixels: MatLike) -> NDArray[np.floa
 class RecognitionModel:
     def __init__(self) -> None:
         self._session = load_model("PP-OCRv6_rec_small.onnx")
-        self._decode = CTCLabelDecode(self._session.get_modelmeta().custom_metadata_map["character"].splitlines())
+        self._decoder = CtcDecoder(self._session.get_modelmeta().custom_metadata_map["character"].splitlines())
 
     def recognise_text(self, line_pixels: MatLike) -> tuple[str, float]:
-        """Return the text of an upright line, and the mean probability of its characters."""
-        [(text, score)], _ = self._decode(run_model(self._session, line_pixels))
-        return text.strip(), score
+        """Return the text of an upright line and its score."""
+        return self._decoder.decode_text(run_model(self._session, line_pixels)[0])

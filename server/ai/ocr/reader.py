@@ -8,11 +8,11 @@ from PIL import Image
 
 from ai.analysis import TextLine
 from ai.ocr.boxes import Box, find_distinct_indexes
-from ai.ocr.detection import Detection, LineDetector
+from ai.ocr.detection import LineDetector
 from ai.ocr.glyphs import find_glyphs
 from ai.ocr.models import RecognitionModel
 from ai.ocr.recognition import CONFIDENT_SCORE, MAX_NAME_ELONGATION, LineRecogniser, Recognition
-from ai.ocr.windows import cluster_detections, may_be_fragment, plan_window
+from ai.ocr.windows import cluster_lines, may_be_fragment, plan_label_window, plan_search_window, rank_weak_boxes
 
 OVERVIEW_SIDE_PIXELS = 640
 # These limits bound the time spent on patterned fabric, where many places look like text.
@@ -23,6 +23,7 @@ DIRECTION_PROBE_COUNT = 2
 # Fainter responses in an enlarged window are fabric.
 MIN_WINDOW_PROBABILITY = 0.05
 MIN_LINE_HEIGHT_PIXELS = 9
+MAX_PART_WIDTH_RATIO = 0.85
 MAX_GLYPH_COUNT = 4
 # Boxes with no word among them are a pattern, or at most a lone size.
 MAX_WORDLESS_BOX_COUNT = 3
@@ -61,20 +62,18 @@ class PhotoScan:
 
     def read_photo(self) -> list[Recognition]:
         detections = self.detector.detect_in_photo(self.pixels, self.overview_scale)
-        for cluster in cluster_detections(detections, self.overview_scale)[:MAX_CLUSTER_COUNT]:
-            self._read_cluster(cluster)
+        for boxes in cluster_lines(detections, self.overview_scale)[:MAX_CLUSTER_COUNT]:
+            self._read_cluster(boxes)
+        photo_height, photo_width = self.pixels.shape[:2]
+        for box in rank_weak_boxes(detections, photo_width, photo_height):
+            if len(self.windows) < MAX_WEAK_WINDOW_COUNT and not self._is_in_window(box):
+                self._search_for_label([box], self.overview_scale)
         ranked_lines = sorted(self.lines, key=lambda line: line.evidence, reverse=True)
         return [ranked_lines[index] for index in find_distinct_indexes([line.box for line in ranked_lines])]
 
-    def _read_cluster(self, cluster: list[Detection]) -> None:
-        boxes = [detection.box for detection in cluster]
-        is_unseen = not any(boxes[0].is_covered_by(window) for window in self.windows)
-        if cluster[0].is_weak:
-            if is_unseen and len(self.windows) < MAX_WEAK_WINDOW_COUNT:
-                self._search_for_label(boxes, self.overview_scale)
-            return
+    def _read_cluster(self, boxes: list[Box]) -> None:
         word = self._find_word(boxes)
-        if is_unseen and len(self.windows) < MAX_WINDOW_COUNT:
+        if len(self.windows) < MAX_WINDOW_COUNT and not self._is_in_window(boxes[0]):
             if word:
                 self._read_label(boxes, word, self.overview_scale)
             else:
@@ -83,35 +82,37 @@ class PhotoScan:
 
     def _search_for_label(self, boxes: list[Box], base_scale: float) -> None:
         """Enlarge the surroundings of `boxes`, which were illegible at `base_scale`, and read what this reveals."""
-        window, scale = plan_window(boxes, None, base_scale)
+        window, scale = plan_search_window(boxes, base_scale)
         line_boxes = self._detect_in_window(window, scale)
         word = self._find_word(line_boxes)
         if word:
             self._read_label(line_boxes, word, base_scale)
+            # A line that this window cut off would be read more clearly than the whole line, and replace it.
+            line_boxes = [box for box in line_boxes if not self._is_part_of_line(box)]
         self._read_remaining_boxes(line_boxes, word)
 
     def _read_label(self, boxes: list[Box], word: Recognition, base_scale: float) -> None:
-        window, scale = plan_window(boxes, word.box, base_scale)
+        window, scale = plan_label_window(boxes, word.box.angle, base_scale)
         line_boxes = self._detect_in_window(window, scale)
         self._read_boxes(line_boxes, window.angle)
         self.sentence_boxes += [box for box in line_boxes if box.elongation > MAX_NAME_ELONGATION]
         self._read_glyphs(window, word)
         # A small illegible box beside a name may be a size tab, with finer text in any direction.
-        tab_boxes = [box for box in line_boxes if box.elongation < MAX_TAB_ELONGATION and not self._is_read(box)]
+        tab_boxes = [box for box in line_boxes if box.elongation < MAX_TAB_ELONGATION and self._is_worth_reading(box)]
         if tab_boxes and base_scale == self.overview_scale:
             self._search_for_label(tab_boxes[:MAX_TAB_BOX_COUNT], scale)
 
     def _read_glyphs(self, window: Box, word: Recognition) -> None:
         word_boxes = [line.box for line in self.lines if line.is_word and line.box.is_covered_by(window)]
         smallest_box = min(word_boxes, key=lambda box: box.height, default=word.box)
-        glyphs = [box for box in find_glyphs(self.pixels, window, smallest_box) if not self._is_read(box)]
-        self._read_boxes(glyphs[:MAX_GLYPH_COUNT], window.angle)
+        glyphs = [box for box in find_glyphs(self.pixels, window, smallest_box) if self._is_worth_reading(box)]
+        self.lines += self.recogniser.recognise_upright(glyphs[:MAX_GLYPH_COUNT])
 
     def _detect_in_window(self, window: Box, scale: float) -> list[Box]:
         self.windows.append(window)
         detections = self.detector.detect_in_window(self.pixels, window, scale)
         boxes = [detection.box for detection in detections if detection.probability >= MIN_WINDOW_PROBABILITY]
-        return [box for box in boxes if not may_be_fragment(box, window)]
+        return [box for box in boxes if box.height >= MIN_LINE_HEIGHT_PIXELS and not may_be_fragment(box, window)]
 
     def _find_word(self, boxes: list[Box]) -> Recognition | None:
         return self.recogniser.find_word(boxes[:DIRECTION_PROBE_COUNT])
@@ -120,13 +121,21 @@ class PhotoScan:
         if word:
             self._read_boxes(boxes, word.box.angle)
         else:
-            self._read_boxes(boxes[:MAX_WORDLESS_BOX_COUNT], 0)
+            for box in filter(self._is_worth_reading, boxes[:MAX_WORDLESS_BOX_COUNT]):
+                self.lines += self.recogniser.recognise_lone_text(box)
 
     def _read_boxes(self, boxes: list[Box], label_angle: float) -> None:
-        unread_boxes = [box for box in boxes if box.height >= MIN_LINE_HEIGHT_PIXELS and not self._is_read(box)]
+        unread_boxes = [box for box in boxes if self._is_worth_reading(box)]
         for box in unread_boxes:
             self.lines += self.recogniser.recognise_lines(box, label_angle)
 
-    def _is_read(self, box: Box) -> bool:
-        confident_boxes = [line.box for line in self.lines if line.score >= CONFIDENT_SCORE]
-        return any(map(box.is_covered_by, confident_boxes + self.sentence_boxes))
+    def _is_in_window(self, box: Box) -> bool:
+        return any(map(box.is_covered_by, self.windows))
+
+    def _is_part_of_line(self, box: Box) -> bool:
+        word_boxes = [line.box for line in self.lines if line.is_word]
+        return any(box.is_covered_by(other) and box.width < MAX_PART_WIDTH_RATIO * other.width for other in word_boxes)
+
+    def _is_worth_reading(self, box: Box) -> bool:
+        finished_boxes = [line.box for line in self.lines if line.score >= CONFIDENT_SCORE] + self.sentence_boxes
+        return box.height >= MIN_LINE_HEIGHT_PIXELS and not any(map(box.is_covered_by, finished_boxes))

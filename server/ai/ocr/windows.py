@@ -1,6 +1,7 @@
 """Chooses the parts of a photo in which to detect text again, deskewed and enlarged."""
 
 import math
+from dataclasses import replace
 from statistics import median
 
 from ai.ocr.boxes import Box, enclose_boxes
@@ -9,42 +10,66 @@ from ai.ocr.detection import Detection
 
 # Lengths are in pixels of the detector's input, so that they suit photos of any resolution.
 MAX_CLUSTER_GAP_PIXELS = 28
-MIN_WINDOW_MARGIN_PIXELS = 30
+MIN_LABEL_MARGIN_PIXELS = 30
+SEARCH_MARGIN_PIXELS = 14
+MIN_SEARCH_SIDE_PIXELS = 64
 # A size tab is sewn this far from the brand's name.
-WINDOW_MARGIN_LINE_HEIGHTS = 2.2
+LABEL_MARGIN_LINE_HEIGHTS = 2.2
 # The detector separates neighbouring lines best at about this height.
 TARGET_LINE_HEIGHT_PIXELS = 32
-MAX_ENLARGEMENT = 3.0
-MIN_ENLARGEMENT = 1.3
+MIN_ENLARGEMENT, MAX_ENLARGEMENT = 1.3, 3.0
 MAX_SCALE = 1.5
+MAX_WINDOW_PIXEL_COUNT = 448 * 448
+# Where a neck or waist label is, and how much that varies, as shares of the photo's width and height.
+LABEL_X, LABEL_X_SPREAD = 0.5, 0.15
+LABEL_Y, LABEL_Y_SPREAD = 0.28, 0.25
 MAX_FRAGMENT_ELONGATION = 1.5
 MIN_INSIDE_RATIO = 0.95
-MAX_WINDOW_PIXEL_COUNT = 448 * 448
 
 
-def cluster_detections(detections: list[Detection], overview_scale: float) -> list[list[Detection]]:
-    """Group the lines of each label, with the most text-like group first. A weak detection stays alone."""
+def cluster_lines(detections: list[Detection], overview_scale: float) -> list[list[Box]]:
+    """Group the clear detections by label, with the most text-like group first."""
     max_gap = MAX_CLUSTER_GAP_PIXELS / overview_scale
 
     def are_neighbours(first: Detection, second: Detection) -> bool:
-        if first.is_weak or second.is_weak:
-            return False
         return first.box.add_margin(max_gap).compute_overlap_area(second.box) > 0
 
-    groups = group_neighbours(detections, are_neighbours)
-    return sorted(groups, key=lambda group: sum(detection.text_likeness for detection in group), reverse=True)
+    groups = group_neighbours([detection for detection in detections if not detection.is_weak], are_neighbours)
+    groups.sort(key=lambda group: sum(detection.text_likeness for detection in group), reverse=True)
+    return [[detection.box for detection in group] for group in groups]
 
 
-def plan_window(boxes: list[Box], word_box: Box | None, base_scale: float) -> tuple[Box, float]:
-    """Return the window around `boxes`, which were detected at `base_scale`, and the scale to detect at in it.
+def rank_weak_boxes(detections: list[Detection], photo_width: int, photo_height: int) -> list[Box]:
+    """Return the boxes of the weak detections, with the likeliest to be a label first."""
 
-    Without a legible `word_box` the boxes may be whole paragraphs, so the text is assumed to be small and upright.
-    """
-    line_height = median(box.height for box in boxes) if word_box else 1.0
-    margin = max(WINDOW_MARGIN_LINE_HEIGHTS * line_height, MIN_WINDOW_MARGIN_PIXELS / base_scale)
-    window = enclose_boxes(boxes, word_box.angle if word_box else 0).add_margin(margin)
+    def compute_likelihood(detection: Detection) -> float:
+        x_offset = (detection.box.x / photo_width - LABEL_X) / LABEL_X_SPREAD
+        y_offset = (detection.box.y / photo_height - LABEL_Y) / LABEL_Y_SPREAD
+        return detection.text_likeness / (1 + x_offset**2 + y_offset**2)
+
+    weak_detections = [detection for detection in detections if detection.is_weak]
+    return [detection.box for detection in sorted(weak_detections, key=compute_likelihood, reverse=True)]
+
+
+def plan_label_window(boxes: list[Box], angle: float, base_scale: float) -> tuple[Box, float]:
+    """Return the window around a label's lines, which were detected at `base_scale`, and the scale to detect at."""
+    line_height = median(box.height for box in boxes)
+    margin = max(LABEL_MARGIN_LINE_HEIGHTS * line_height, MIN_LABEL_MARGIN_PIXELS / base_scale)
+    window = enclose_boxes(boxes, angle).add_margin(margin)
     enlargement = min(max(TARGET_LINE_HEIGHT_PIXELS / (line_height * base_scale), MIN_ENLARGEMENT), MAX_ENLARGEMENT)
-    return window, min(enlargement * base_scale, MAX_SCALE, math.sqrt(MAX_WINDOW_PIXEL_COUNT / window.area))
+    return window, _limit_scale(enlargement * base_scale, window)
+
+
+def plan_search_window(boxes: list[Box], base_scale: float) -> tuple[Box, float]:
+    """Return the window and scale for illegible `boxes`, each of which may be a part of a line or a whole label."""
+    window = enclose_boxes(boxes, angle=0).add_margin(SEARCH_MARGIN_PIXELS / base_scale)
+    min_side = MIN_SEARCH_SIDE_PIXELS / base_scale
+    window = replace(window, width=max(window.width, min_side), height=max(window.height, min_side))
+    return window, _limit_scale(MAX_ENLARGEMENT * base_scale, window)
+
+
+def _limit_scale(scale: float, window: Box) -> float:
+    return min(scale, MAX_SCALE, math.sqrt(MAX_WINDOW_PIXEL_COUNT / window.area))
 
 
 def may_be_fragment(box: Box, window: Box) -> bool:

@@ -1,27 +1,13 @@
-import numpy as np
 import pytest
-from PIL import Image, ImageDraw
+from PIL import Image
 
-from ai.ocr.boxes import Box
-from ai.ocr.columns import split_column
-from ai.ocr.glyphs import find_glyphs
 from ai.ocr.reader import TextReader
+from tests.ai.ocr.drawing import draw_label
 
 
 @pytest.fixture(scope="module")
 def text_reader():
     return TextReader()
-
-
-def draw_label(rows, font_size=48):
-    """Return a 1200x1600 photo of a white label whose first row is centred on (600, 700)."""
-    image = Image.new("RGB", (1200, 1600), "slategray")
-    draw = ImageDraw.Draw(image)
-    row_pitch = 1.5 * font_size
-    draw.rectangle((600 - 5 * font_size, 700 - row_pitch, 600 + 5 * font_size, 700 + len(rows) * row_pitch), "white")
-    for index, text in enumerate(rows):
-        draw.text((600, 700 + index * row_pitch), text, "black", font_size=font_size, anchor="mm")
-    return image
 
 
 @pytest.mark.parametrize("angle", [0, 25, 90, 180, 270])
@@ -48,18 +34,8 @@ def test_blank_image_has_no_lines(text_reader, size):
     assert text_reader.read_lines(Image.new("RGB", size, "white")) == []
 
 
-def test_single_letter_is_the_nearest_glyph_to_a_word():
-    pixels = np.asarray(draw_label(["MARLOWEN", "L"]))
-    word_box = Box(600, 700, 290, 55)
+@pytest.mark.parametrize("angle", [90, 270])
+def test_sideways_size_without_a_word_is_read_whole(text_reader, angle):
+    image = draw_label(["XL"]).rotate(angle, fillcolor="slategray")
 
-    glyphs = find_glyphs(pixels, Box(600, 735, 440, 190), word_box)
-
-    assert (glyphs[0].x, glyphs[0].y) == pytest.approx((600, 772), abs=8)
-
-
-def test_column_is_split_between_its_letters():
-    pixels = np.asarray(draw_label(["M", "M", "G"]))
-
-    cells = split_column(pixels, Box(600, 772, 70, 220))
-
-    assert [cell.y for cell in cells] == pytest.approx([700, 772, 844], abs=8)
+    assert [line.text for line in text_reader.read_lines(image)] == ["XL"]
