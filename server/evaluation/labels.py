@@ -18,13 +18,9 @@ from training.label_reading.fit import (
     create_written_samples,
     fit_weights,
 )
-from training.label_reading.synthetic.rendering import render_examples
-from training.label_reading.synthetic.simulated_ocr import (
-    SYNTHETIC_SELLER,
-    simulate_examples,
-    simulate_lines,
-    transcribe_lines,
-)
+from training.label_reading.synthetic.examples import SYNTHETIC_SELLER, generate_examples
+from training.label_reading.synthetic.rendering import RenderedLineReader
+from training.label_reading.synthetic.simulated_ocr import simulate_lines, transcribe_lines
 from training.label_reading.written.loading import BLIND_PATH, load_written_examples
 
 Scores = dict[str, float]
@@ -102,9 +98,9 @@ def main() -> None:
     print_scores("cross-validated", {"brand": score_brands(examples, weights, is_brand_listed=True)})
     print_scores("cross-validated, unlisted", {"brand": score_brands(examples, weights, is_brand_listed=False)})
 
-    simulated = list(simulate_examples(SIMULATED_GARMENT_COUNT, TEST_SEED, has_rare_brand=False))
+    simulated = generate_examples(SIMULATED_GARMENT_COUNT, TEST_SEED, simulate_lines)
     print_scores("simulated", score_examples(simulated))
-    simulated = list(simulate_examples(SIMULATED_GARMENT_COUNT, TEST_SEED, has_rare_brand=True))
+    simulated = generate_examples(SIMULATED_GARMENT_COUNT, TEST_SEED, simulate_lines, has_rare_brand=True)
     weights = {SYNTHETIC_SELLER: load_weights()}
     print_scores("simulated, unlisted", {"brand": score_brands(simulated, weights, is_brand_listed=False)})
 
@@ -116,8 +112,10 @@ def main() -> None:
         print_scores(f"{set_name}, unlisted", {"brand": score_brands(written, weights, is_brand_listed=False)})
 
     if arguments.font_directory:
-        font_paths = sorted(arguments.font_directory.rglob("*.ttf"))
-        print_scores("rendered", score_examples(list(render_examples(RENDERED_GARMENT_COUNT, TEST_SEED, font_paths))))
+        reader = RenderedLineReader(sorted(arguments.font_directory.rglob("*.[ot]tf")))
+        print_scores(
+            "rendered", score_examples(generate_examples(RENDERED_GARMENT_COUNT, TEST_SEED, reader.read_lines))
+        )
 
 
 if __name__ == "__main__":

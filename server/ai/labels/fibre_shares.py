@@ -8,8 +8,8 @@ from itertools import chain, pairwise
 
 from rapidfuzz import fuzz, process
 
-from ai.labels.layout import Block, Line
-from ai.labels.vocabulary import FIBRE_WORDS, fold_text, invert_table
+from ai.labels.layout import Block, Line, join_text
+from ai.labels.vocabulary import FIBRE_BY_WORD, FIBRE_WORDS, PURITY_PATTERN, fold_text, invert_table
 
 
 class Part(Enum):
@@ -18,7 +18,6 @@ class Part(Enum):
     SECONDARY = auto()
 
 
-FIBRE_BY_WORD = invert_table(FIBRE_WORDS["names"])
 PART_BY_WORD = {word: Part[key.upper()] for word, key in invert_table(FIBRE_WORDS["parts"]).items()}
 TERM_BY_WORD: dict[str, str | Part] = FIBRE_BY_WORD | PART_BY_WORD
 FIBRE_BY_ABBREVIATION = invert_table(FIBRE_WORDS["abbreviations"])
@@ -31,6 +30,9 @@ TOKEN_PATTERN = re.compile(
     """,
     re.VERBOSE,
 )
+# These hold the name of a part or a fibre that the next share does not describe.
+MISLEADING_PHRASE_PATTERN = re.compile(r"exclu(sive ?of|ding) ?[a-z]+|(long|short) ?sleeves?|tencel(tm)?(?= ?modal)")
+TURKISH_PERCENT_PATTERN = re.compile(r"(?<!\d)(?<!\d )%(\d+)")
 # A percentage and its fibre are at most this many words apart, as in "50% recycled organic cotton".
 MAX_WORD_DISTANCE = 4
 # Shorter words are matched exactly: with one letter changed they are other words.
@@ -48,7 +50,7 @@ LONG_WORDS = [word for word in TERM_BY_WORD if len(word) >= MIN_INEXACT_WORD_LEN
 class Share:
     fibre: str
     percent: int
-    line: Line
+    row: list[Line]
     part: Part
     section_index: int
     """The number of part names before this share."""
@@ -58,14 +60,14 @@ class Share:
 class Token:
     value: int | str | Part | None
     """A percentage, a fibre, a part's name, or None for any other word."""
-    line: Line
+    row: list[Line]
 
 
 def find_shares(block: Block) -> Iterator[Share]:
     """Yield the shares in reading order. A leading fibre whose percentage is hidden has a share of 0."""
-    if "%" not in block.folded_text:
+    if "%" not in _normalize_wording(block.folded_text):
         return
-    rows = [[token for line in row for token in _tokenize_line(line)] for row in block.rows]
+    rows = [list(_tokenize_row(row)) for row in block.rows]
     tokens = [(index, token) for index, token in enumerate(chain(*rows)) if token.value]
     is_fibre_first = _is_fibre_first(rows)
     part, section_index = Part.UNNAMED, 0
@@ -74,9 +76,14 @@ def find_shares(block: Block) -> Iterator[Share]:
         if isinstance(token.value, Part):
             part, section_index = token.value, section_index + 1
         elif isinstance(fibre, str) and isinstance(percent, int) and next_index - index <= MAX_WORD_DISTANCE:
-            yield Share(fibre, percent, token.line, part, section_index)
+            yield Share(fibre, percent, token.row, part, section_index)
         elif isinstance(token.value, str) and index == tokens[0][0]:
-            yield Share(token.value, 0, token.line, part, section_index)
+            yield Share(token.value, 0, token.row, part, section_index)
+
+
+def _normalize_wording(folded_text: str) -> str:
+    text = MISLEADING_PHRASE_PATTERN.sub("", PURITY_PATTERN.sub("100%", folded_text))
+    return TURKISH_PERCENT_PATTERN.sub(r"\1%", text)
 
 
 def _is_fibre_first(rows: list[list[Token]]) -> bool:
@@ -87,9 +94,9 @@ def _is_fibre_first(rows: list[list[Token]]) -> bool:
     return sum(isinstance(values[-1], int) - isinstance(values[0], int) for values in value_rows if values) > 0
 
 
-def _tokenize_line(line: Line) -> Iterator[Token]:
+def _tokenize_row(row: list[Line]) -> Iterator[Token]:
     value: int | str | Part | None = None
-    for match in TOKEN_PATTERN.finditer(fold_text(line.text)):
+    for match in TOKEN_PATTERN.finditer(_normalize_wording(fold_text(join_text(row)))):
         if not match["word"]:
             value = 100 if match["hundred"] else int(match["percent"].replace("o", "0"))
         elif isinstance(value, int) and match["word"] in FIBRE_BY_ABBREVIATION:
@@ -100,7 +107,7 @@ def _tokenize_line(line: Line) -> Iterator[Token]:
             value = _match_term(match["word"])
             if match["ordinal"] and (value is Part.MAIN or match["word"] in FABRIC_WORDS):
                 value = Part.SECONDARY
-        yield Token(value, line)
+        yield Token(value, row)
 
 
 def _match_term(word: str) -> str | Part | None:

@@ -35,7 +35,7 @@ class Composition:
         return self.shares[0].part is Part.MAIN
 
     def create_reading(self, is_certain: bool) -> Reading[Fibres]:
-        return self.block.create_reading(self.fibres, is_certain, [share.line for share in self.shares])
+        return self.block.create_reading(self.fibres, is_certain, [line for share in self.shares for line in share.row])
 
 
 def read_fibres(blocks: list[Block]) -> Reading[Fibres] | None:

@@ -12,4 +12,6 @@ from ai.results import LabelReadings
 def read_labels(analyses: Sequence[PhotoAnalysis]) -> LabelReadings:
     """Read brand, size and fibres from the text lines of one item's photos."""
     blocks = find_blocks(analyses)
-    return LabelReadings(read_brand(blocks), read_size(blocks), read_fibres(blocks), has_hang_tag(blocks))
+    brand = read_brand(blocks)
+    size = read_size(blocks, brand_name=brand.value if brand and brand.is_certain else "")
+    return LabelReadings(brand, size, read_fibres(blocks), has_hang_tag(blocks))

@@ -63,12 +63,14 @@ class WordList:
 
 _VOCABULARY = load_data("vocabulary.toml")
 FIBRE_WORDS = load_data("fibres.toml")
-INSTRUCTIONS = WordList(
-    " ".join([_VOCABULARY["instructions"], *FIBRE_WORDS["names"].values(), *FIBRE_WORDS["parts"].values()])
-)
+FIBRE_BY_WORD = invert_table(FIBRE_WORDS["names"])
+INSTRUCTIONS = WordList(" ".join([_VOCABULARY["instructions"], *FIBRE_BY_WORD, *FIBRE_WORDS["parts"].values()]))
 DESCRIPTORS = WordList(_VOCABULARY["descriptors"])
 PLACES = WordList(_VOCABULARY["places"])
 SLOGAN_WORDS = frozenset(_VOCABULARY["slogans"].split())
+LANGUAGE_CODES = frozenset(_VOCABULARY["language_codes"].split())
 CARE_PATTERN = re.compile(r"\b(wash|lav[ae][rg]|wasch|bleach|tumble|dry ?clean)|\d ?%")
 FIELD_NAME_PATTERN = re.compile(r"\b(size|taille|talla|taglia|eur|rn)\b")
 ORIGIN_PATTERN = re.compile(r"\b(made ?in|fabriquee? ?(en|au|a)|hecho ?en|fabricado ?(en|em|na|no)|fait ?(en|au))")
+# A row such as "pure new wool" states a single fibre.
+PURITY_PATTERN = re.compile(rf"^(pure new|pur[aeo]?|reine|all)(?= ?({'|'.join(FIBRE_BY_WORD)})$)", re.MULTILINE)

@@ -32,7 +32,6 @@ class ExpectedValues:
 
 @dataclass(frozen=True)
 class Example:
-    name: str
     seller: str
     analyses: list[PhotoAnalysis]
     expected: ExpectedValues
@@ -67,4 +66,4 @@ def load_examples(data_directory: Path, cache_directory: Path) -> Iterator[Examp
     records = json.loads((data_directory / "garments.json").read_text(encoding="utf-8"))
     for record, garment in zip(records, load_garments(data_directory, cache_directory), strict=True):
         expected = ExpectedValues(record["brand"] or [], record["size"] or [], record["fibres"] or {})
-        yield Example(record["id"], record["seller"], [photo.analysis for photo in garment.photos], expected)
+        yield Example(record["seller"], [photo.analysis for photo in garment.photos], expected)

@@ -12,7 +12,8 @@ from ai.labels.brands.features import Features
 from ai.labels.brands.selection import WEIGHTS_PATH, Weights
 from evaluation.seller_photos import create_argument_parser
 from training.label_reading.examples import Example, load_examples
-from training.label_reading.synthetic.simulated_ocr import simulate_examples, simulate_lines
+from training.label_reading.synthetic.examples import generate_examples
+from training.label_reading.synthetic.simulated_ocr import simulate_lines
 from training.label_reading.written.loading import TUNING_PATH, load_written_examples
 
 SIMULATED_GARMENT_COUNT = 5000
@@ -35,8 +36,8 @@ class Sample:
 
 def create_simulated_samples(garment_count: int = SIMULATED_GARMENT_COUNT) -> list[Sample]:
     unlisted_count = round(UNLISTED_BRAND_RATIO * garment_count)
-    listed = simulate_examples(garment_count - unlisted_count, LISTED_SEED, has_rare_brand=False)
-    unlisted = simulate_examples(unlisted_count, UNLISTED_SEED, has_rare_brand=True)
+    listed = generate_examples(garment_count - unlisted_count, LISTED_SEED, simulate_lines)
+    unlisted = generate_examples(unlisted_count, UNLISTED_SEED, simulate_lines, has_rare_brand=True)
     return [_create_sample(example, is_brand_listed=True) for example in listed] + [
         _create_sample(example, is_brand_listed=False) for example in unlisted
     ]

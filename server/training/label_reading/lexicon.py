@@ -9,7 +9,7 @@ import tomllib
 from pathlib import Path
 
 from ai.labels.brands.lexicon import LEXICON_PATH, Brand
-from ai.labels.brands.mentions import FILLER_WORDS, get_stem
+from ai.labels.brands.names import FILLER_WORDS, get_stem
 from ai.normalization import normalize_key
 
 CORRECTIONS_PATH = Path(__file__).parent / "brand_names.toml"
@@ -23,6 +23,8 @@ REGIONAL_LISTING_COUNT = 40
 MAX_LICENSED_LISTING_COUNT = 5
 MAX_LISTING_COUNT = 100_000
 MIN_KEY_LENGTH = 2
+# A longer value is a listing's title.
+MAX_WORD_COUNT = 6
 MIN_PARENT_POPULARITY = 0.65
 
 
@@ -37,7 +39,9 @@ def build_lexicon(rows: list[dict[str, str]]) -> dict[str, Brand]:
     lexicon: dict[str, Brand] = {}
     for listing_count, name in sorted(counted_names, reverse=True):
         key = normalize_key(name)
-        if len(key) < MIN_KEY_LENGTH or key in non_brand_keys or (_is_filler(name) and key not in filler_brand_keys):
+        if len(key) < MIN_KEY_LENGTH or len(name.split()) > MAX_WORD_COUNT:
+            continue
+        if key in non_brand_keys or (_is_filler(name) and key not in filler_brand_keys):
             continue
         is_typed_carelessly = listing_count < CHAIN_LISTING_COUNT and name.islower()
         credited_count = min(listing_count, MAX_LICENSED_LISTING_COUNT) if key in licensed_keys else listing_count

@@ -7,7 +7,8 @@ from itertools import chain, pairwise, takewhile
 from rapidfuzz import fuzz
 
 from ai.labels.brands.lexicon import compute_name_likeness, get_zipf_frequency, is_brand_fragment, is_word_fragment
-from ai.labels.brands.mentions import FILLER_WORDS, Mention
+from ai.labels.brands.mentions import Mention
+from ai.labels.brands.names import FILLER_WORDS
 from ai.labels.layout import Line, join_text
 from ai.labels.sizes.tokens import is_size_line
 from ai.labels.vocabulary import (
@@ -63,13 +64,14 @@ def _describe_text(mention: Mention) -> Features:
     other_keys = [normalize_key(word) for word in mention.other_words]
     return {
         "ocr_doubt": _scale_value(mention.score, 1.0, 0.7),
+        "expected_error_count": _scale_value(mention.expected_error_count, 0, 0.6),
         "shortness": _scale_value(len(key), 6, 2),
         "length": _scale_value(len(key), 6, 14),
         "excess_length": _scale_value(len(key), 14, 24),
         "word_count": _scale_value(len(words), 2, 5),
         "digit_ratio": sum(map(str.isdigit, key)) / len(key),
         "name_likeness": compute_name_likeness(key),
-        "word_frequency": _scale_value(min(map(get_zipf_frequency, words)), 3, 6),
+        "word_frequency": _measure_word_frequency(mention.text),
         "are_words_known": all(map(get_zipf_frequency, words)),
         "has_word_fragment": any(map(is_word_fragment, words)),
         "is_brand_fragment": is_brand_fragment(key),
@@ -87,6 +89,11 @@ def _describe_text(mention: Mention) -> Features:
     }
 
 
+def _measure_word_frequency(text: str) -> float:
+    """Return 0 when `text` has a rare word, as names do, and up to 1 when all its words are common."""
+    return _scale_value(min(map(get_zipf_frequency, split_words(text)), default=0), 3, 6)
+
+
 def _describe_lexicon_match(mention: Mention) -> Features:
     return {
         "popularity": mention.popularity,
@@ -99,7 +106,8 @@ def _describe_layout(mention: Mention) -> Features:
     block = mention.block
     other_names = [line for line in block.lines if line not in mention.lines and _is_name_line(line)]
     lines_above = chain(*takewhile(lambda row: mention.lines[0] not in row, block.rows))
-    height_ratio = min(line.height for line in mention.lines) / mention.height
+    smallest_line = min(mention.lines, key=lambda line: line.height)
+    height_ratio = smallest_line.height / mention.height
     return {
         "height_among_names": mention.height / max(line.height for line in [*other_names, *mention.lines]),
         "height_over_median": _scale_value(mention.height / block.median_line_height, 0.8, 1.8),
@@ -107,10 +115,24 @@ def _describe_layout(mention: Mention) -> Features:
         "is_multiline": len(mention.lines) > 1,
         "font_difference": _scale_value(height_ratio, 0.9, 0.6),
         "has_same_font_neighbour": any(_is_same_font(line, other) for line in mention.lines for other in other_names),
+        "omitted_name_line": max((_measure_name_part(mention, line) for line in other_names), default=0.0),
+        "included_tagline": _measure_tagline(smallest_line) * _scale_value(height_ratio, 0.9, 0.75),
         "is_name_continued": _is_name_continued(mention),
         "continues_instruction": _measure_adjacent_instructions(mention),
         "other_name_count": _scale_value(len(other_names), 0, 5),
     }
+
+
+def _measure_name_part(mention: Mention, other: Line) -> float:
+    """Tell how much `other` looks like the rest of the name, as a surname in smaller letters does."""
+    if not any(_is_adjacent(line, other) for line in mention.lines):
+        return 0.0
+    return _scale_value(other.height / mention.height, 0.35, 0.6) * (1 - _measure_tagline(other))
+
+
+def _measure_tagline(line: Line) -> float:
+    has_tagline_word = any(word in SLOGAN_WORDS or word in FILLER_WORDS for word in split_words(line.text))
+    return 1.0 if has_tagline_word else _measure_word_frequency(line.text)
 
 
 def _is_name_continued(mention: Mention) -> bool:
@@ -143,7 +165,11 @@ def _measure_adjacent_instructions(mention: Mention) -> float:
 
 def _is_same_font(line: Line, other: Line) -> bool:
     shorter, taller = sorted((line.height, other.height))
-    return shorter > MIN_SAME_FONT_HEIGHT_RATIO * taller and abs(line.get_offset(other.centre).imag) < shorter + taller
+    return shorter > MIN_SAME_FONT_HEIGHT_RATIO * taller and _is_adjacent(line, other)
+
+
+def _is_adjacent(line: Line, other: Line) -> bool:
+    return abs(line.get_offset(other.centre).imag) < line.height + other.height
 
 
 def _describe_block(mention: Mention) -> Features:
@@ -154,6 +180,7 @@ def _describe_block(mention: Mention) -> Features:
         "label_view": label_probability,
         "whole_view": block.get_view_probability(View.WHOLE),
         "largeness": (1 - label_probability) * _scale_value(photo_ratio, 0.015, 0.05),
+        "hugeness": _scale_value(photo_ratio, 0.08, 0.16),
         "smallness": _scale_value(photo_ratio, 0.025, 0.005),
         "block_has_size": _has_size_nearby(mention),
         "block_has_label_text": block.has_label_text,
@@ -180,7 +207,12 @@ def _describe_repetition(mention: Mention, variants: list[Mention]) -> Features:
         "is_misread_twice": mention.edit_distance > 0 and is_text_repeated,
         "has_clearer_variant": any(other.text_key != key and other.score > mention.score for other in other_readings),
         "has_longer_variant": any(_is_proper_part(key, clear_key) for clear_key in clear_keys),
+        "is_disputed": not is_text_repeated and any(_contradicts_text(other, mention) for other in other_readings),
     }
+
+
+def _contradicts_text(other: Mention, mention: Mention) -> bool:
+    return other.text_key not in mention.text_key and mention.text_key not in other.text_key
 
 
 def _describe_rivals(mention: Mention, mentions: list[Mention]) -> Features:

@@ -6,26 +6,24 @@ from dataclasses import dataclass, replace
 from functools import cached_property
 
 from ai.labels.brands.lexicon import Brand, Lexicon, get_zipf_frequency
+from ai.labels.brands.names import SUFFIX_WORDS, find_name_end, format_name, get_stem, split_name_words
 from ai.labels.layout import Block, Line, join_text
-from ai.labels.sizes.tokens import LETTER_BY_WORD, is_size_line
-from ai.labels.vocabulary import DESCRIPTORS, INSTRUCTIONS, ORIGIN_PATTERN, PLACES, fold_text, split_words
+from ai.labels.sizes.tokens import SYSTEM_BY_WORD, is_size_line
+from ai.labels.vocabulary import INSTRUCTIONS, LANGUAGE_CODES, ORIGIN_PATTERN, PURITY_PATTERN, fold_text, split_words
 from ai.normalization import normalize_key
 
 MAX_NAME_LINE_COUNT = 3
 MAX_NAME_WORD_COUNT = 5
-MIN_UNLISTED_LETTER_COUNT = 3
+UNLISTED_LETTER_COUNTS = range(3, 27)
 MAX_UNLISTED_INSTRUCTION_COVERAGE = 0.7
-MAX_ACRONYM_LENGTH = 3
-# Many small brands differ in one letter, so a reading with this score is corrected only to a common brand.
-MIN_EXACT_SCORE = 0.98
+# Many small brands differ in one letter, so a clear reading is corrected only to a common brand.
+MIN_EXPECTED_ERRORS_PER_EDIT = 0.1
 MIN_COMMON_POPULARITY = 0.4
 MIN_OBVIOUS_POPULARITY = 0.8
 MIN_JOINED_WORD_LENGTH = 4
 MIN_JOINED_BRAND_POPULARITY = 0.45
-WEB_ADDRESS_PATTERN = re.compile(r"(?:www\.?)?([a-z][a-z\d-]+)\.(?:com|net|co\.uk|fr|de|es|it|pt|nl|pl|eu)\b", re.I)
-WORD_PATTERN = re.compile(r"[A-Za-zÀ-ž\d&+][A-Za-zÀ-ž\d&+'’.!-]*")
-SUFFIX_WORDS = DESCRIPTORS.words | PLACES.words | {*LETTER_BY_WORD, "size", "made", "in", "tm", "ltd", "inc"}
-FILLER_WORDS = SUFFIX_WORDS | INSTRUCTIONS.words
+TRAILING_SIZE_PATTERN = re.compile(r" x+[sl]$")
+NON_NAME_PATTERNS = (ORIGIN_PATTERN, PURITY_PATTERN, TRAILING_SIZE_PATTERN)
 
 
 @dataclass(frozen=True, eq=False)
@@ -40,11 +38,7 @@ class Mention:
 
     @cached_property
     def name(self) -> str:
-        if self.brand:
-            return self.brand.name
-        text = self.text.rstrip(".-")
-        has_one_case = text.islower() or (text.isupper() and len(text) > MAX_ACRONYM_LENGTH)
-        return re.sub(r"[\w'’]+", lambda word: word[0].capitalize(), text) if has_one_case else text
+        return self.brand.name if self.brand else format_name(self.text)
 
     @cached_property
     def key(self) -> str:
@@ -70,11 +64,15 @@ class Mention:
     def score(self) -> float:
         return min(line.score for line in self.lines)
 
+    @property
+    def expected_error_count(self) -> float:
+        return (1 - self.score) * len(self.text_key)
+
 
 def find_mentions(block: Block, lexicon: Lexicon) -> Iterator[Mention]:
     """Yield every listed name, and each other name-like text both as it was read and as its similar brands."""
     for lines in _find_line_runs(block):
-        words_by_line = [WORD_PATTERN.findall(WEB_ADDRESS_PATTERN.sub(r"\1 ", line.text)) for line in lines]
+        words_by_line = [split_name_words(line.text) for line in lines]
         if not all(words_by_line):
             continue
         words = [word for line_words in words_by_line for word in line_words]
@@ -84,11 +82,27 @@ def find_mentions(block: Block, lexicon: Lexicon) -> Iterator[Mention]:
             first_end = max(start, len(words) - len(words_by_line[-1])) + 1
             for end in range(first_end, min(len(words), start + MAX_NAME_WORD_COUNT) + 1):
                 text, other_words = " ".join(words[start:end]), words[:start] + words[end:]
-                key = normalize_key(text)
-                if brand := lexicon.find_brand(key) or _find_brand_with_joined_suffix(text, lexicon):
+                if _is_label_code(text, block):
+                    continue
+                if brand := _find_listed_brand(text, lexicon):
                     yield Mention(block, lines, text, other_words, brand)
                 elif start == 0 and name_end > 0 and end in (name_end, name_end + 1) and _may_be_name(text):
                     yield from _find_interpretations(Mention(block, lines, text, other_words), lexicon)
+
+
+def _is_label_code(text: str, block: Block) -> bool:
+    """Tell whether `text` is a code, although its key is a brand's: "CA" for Canada, "TU" for one size."""
+    if text.replace(".", "") == "TU":
+        return sum(map(is_size_line, block.lines)) < 2
+    code = fold_text(text).rstrip(".-")
+    return code in SYSTEM_BY_WORD or code in LANGUAGE_CODES
+
+
+def _find_listed_brand(text: str, lexicon: Lexicon) -> Brand | None:
+    brand = lexicon.find_brand(normalize_key(text)) or _find_brand_with_joined_suffix(text, lexicon)
+    # Almost any two letters are the initials of some small brand.
+    is_coincidence = brand and len(text) <= 2 and brand.popularity < MIN_COMMON_POPULARITY
+    return None if is_coincidence else brand
 
 
 def _find_interpretations(mention: Mention, lexicon: Lexicon) -> Iterator[Mention]:
@@ -98,7 +112,8 @@ def _find_interpretations(mention: Mention, lexicon: Lexicon) -> Iterator[Mentio
         yield mention
     for brand, distance in similar_brands:
         is_cut_off = mention.text_key in normalize_key(brand.name)
-        if is_cut_off or mention.score < MIN_EXACT_SCORE or brand.popularity >= MIN_COMMON_POPULARITY:
+        may_be_misread = mention.expected_error_count >= MIN_EXPECTED_ERRORS_PER_EDIT * distance**2
+        if is_cut_off or may_be_misread or brand.popularity >= MIN_COMMON_POPULARITY:
             yield replace(mention, brand=brand, edit_distance=distance)
 
 
@@ -141,33 +156,8 @@ def _continues_name(line: Line, next_line: Line) -> bool:
     return line.is_parallel_to(next_line) and is_word and (is_beside or is_below)
 
 
-def get_stem(name: str) -> str:
-    """Return the key of `name` without a trailing range or city, which "Zara" and "Zara Basic" share."""
-    words = name.split()
-    return normalize_key("".join(words[: find_name_end(words)]) or name)
-
-
-def find_name_end(words: list[str]) -> int:
-    """Return the number of words before a trailing city, range, size or year: 1 for "Maje Paris 1998"."""
-    keys = [normalize_key(word) for word in words]
-    end = len(keys)
-    while end > 0:
-        if end > 1 and keys[end - 2] + keys[end - 1] in PLACES.words:
-            end -= 2
-        elif end > 2 and words[end - 2] in ("&", "+"):
-            break
-        elif keys[end - 1] in SUFFIX_WORDS or not any(map(str.isalpha, keys[end - 1])):
-            end -= 1
-        else:
-            break
-    return end
-
-
 def _may_be_name(text: str) -> bool:
-    has_enough_letters = sum(map(str.isalpha, text)) >= MIN_UNLISTED_LETTER_COUNT
-    is_origin = ORIGIN_PATTERN.search(fold_text(text))
-    return (
-        has_enough_letters
-        and not is_origin
-        and INSTRUCTIONS.compute_coverage(text) <= MAX_UNLISTED_INSTRUCTION_COVERAGE
-    )
+    if sum(map(str.isalpha, text)) not in UNLISTED_LETTER_COUNTS or normalize_key(text) in INSTRUCTIONS.words:
+        return False
+    is_label_text = any(pattern.search(fold_text(text)) for pattern in NON_NAME_PATTERNS)
+    return not is_label_text and INSTRUCTIONS.compute_coverage(text) <= MAX_UNLISTED_INSTRUCTION_COVERAGE

@@ -6,9 +6,11 @@ import math
 from collections import defaultdict
 from functools import cache
 
+from ai.labels.brands.completion import complete_mentions
 from ai.labels.brands.features import Features, compute_features
 from ai.labels.brands.lexicon import Lexicon, load_lexicon
-from ai.labels.brands.mentions import WEB_ADDRESS_PATTERN, Mention, find_mentions
+from ai.labels.brands.mentions import Mention, find_mentions
+from ai.labels.brands.names import WEB_ADDRESS_PATTERN
 from ai.labels.layout import Block
 from ai.labels.vocabulary import DATA_DIRECTORY
 from ai.normalization import normalize_key
@@ -21,6 +23,8 @@ Candidate = tuple[Mention, Features]
 WEIGHTS_PATH = DATA_DIRECTORY / "brand_weights.json"
 # A wrong brand costs a seller more than an empty field.
 MIN_CERTAIN_PROBABILITY = 0.6
+# No lexicon entry confirms the spelling or the extent of an unlisted name.
+MIN_CERTAIN_UNLISTED_PROBABILITY = 0.7
 MIN_SUGGESTION_PROBABILITY = 0.15
 # Mentions are compared in pairs, so pages of text need a limit. A garment has a few dozen.
 MAX_MENTION_COUNT = 400
@@ -37,7 +41,7 @@ def load_weights() -> Weights:
 
 def find_candidates(blocks: list[Block], lexicon: Lexicon) -> list[Candidate]:
     mentions = [mention for block in blocks for mention in find_mentions(block, lexicon)]
-    mentions = heapq.nlargest(MAX_MENTION_COUNT, mentions, key=lambda mention: mention.height)
+    mentions = complete_mentions(heapq.nlargest(MAX_MENTION_COUNT, mentions, key=lambda mention: mention.height))
     domains = [normalize_key(name) for block in blocks for name in WEB_ADDRESS_PATTERN.findall(block.folded_text)]
     return [(mention, _add_match_terms(mention, compute_features(mention, mentions, domains))) for mention in mentions]
 
@@ -58,7 +62,8 @@ def choose_brand(candidates: list[Candidate], weights: Weights) -> Reading[str] 
     if probability < MIN_SUGGESTION_PROBABILITY:
         return None
     clearest = max((mention for mention in odds if mention.key == best.key), key=_score_legibility)
-    return clearest.block.create_reading(best.name, probability >= MIN_CERTAIN_PROBABILITY, clearest.lines)
+    is_certain = probability >= (MIN_CERTAIN_PROBABILITY if best.brand else MIN_CERTAIN_UNLISTED_PROBABILITY)
+    return clearest.block.create_reading(best.name, is_certain, clearest.lines)
 
 
 def _score_legibility(mention: Mention) -> float:

@@ -50,10 +50,10 @@ class SizeCandidate:
         """The size as a listing shows it."""
         text = self.token.text
         match self.token.kind:
-            case Kind.ONE_SIZE:
+            case Kind.ONE_SIZE | Kind.TAILLE_UNIQUE:
                 return "One size"
             case Kind.LETTER:
-                return LETTER_BY_WORD.get(normalize_key(text), text.upper().replace("-", "/"))
+                return LETTER_BY_WORD.get(normalize_key(text), re.sub(" ?[-/] ?", "/", text.upper()))
             case Kind.TRANSLATED_LETTER:
                 return f"{text.upper()} / {LETTER_BY_TRANSLATION[text]}"
             case Kind.WAIST_LENGTH:
@@ -66,7 +66,7 @@ class SizeCandidate:
             case Kind.NUMBER:
                 return f"{self.system or ''} {text.replace(',', '.')}".strip()
             case _:
-                return text.upper()
+                return f"{self.system} {text.upper()}" if self.system and text[:2].isdigit() else text.upper()
 
 
 def find_size_candidates(block: Block) -> Iterator[SizeCandidate]:
@@ -89,7 +89,11 @@ def find_size_candidates(block: Block) -> Iterator[SizeCandidate]:
 
 def _contradicts_translation(token: Token, tokens: list[Token]) -> bool:
     """Tell whether OCR has added or lost an X, as in "XL/G" or "L/TG". A "P" may also mean petite."""
-    translations = {LETTER_BY_TRANSLATION.get(other.text) for other in tokens if other.text != "p"} - {None}
+    translations = {
+        LETTER_BY_TRANSLATION[other.text]
+        for other in tokens
+        if other.kind is Kind.TRANSLATED_LETTER and other.text != "p"
+    }
     return bool(translations) and token.text in LETTER_BY_WORD and LETTER_BY_WORD[token.text] not in translations
 
 

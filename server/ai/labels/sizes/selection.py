@@ -22,9 +22,10 @@ KIND_PREFERENCE = (
     Kind.TRANSLATED_LETTER,
     Kind.NUMBER,
     Kind.HEIGHT,
+    Kind.TAILLE_UNIQUE,
 )
 MIN_CERTAIN_SCORE = 0.78
-# A number without a system, or a letter with no word near it, has only its OCR score to vouch for it.
+# A number or a single letter without a header has only its OCR score to vouch for it.
 MIN_UNSUPPORTED_SCORE = 0.93
 MIN_LINE_HEIGHT_PIXELS = 12
 # On a small label a number is about as large as the words. Among the codes of a long one, it must stand out.
@@ -44,8 +45,12 @@ WORD_PATTERN = re.compile(r"[^\W\d_]{3}|\w[&.]\w|^[A-Z]{2}$")
 TRAILING_SIZE_PATTERN = re.compile(r"\b(X{1,3}[SL]|[2-5]XL|S/P|M/M|L[/I]G)(/\w+)*$")
 
 
-def read_size(blocks: list[Block]) -> Reading[str] | None:
+def read_size(blocks: list[Block], brand_name: str = "") -> Reading[str] | None:
     candidates = [candidate for block in blocks for candidate in find_size_candidates(block) if _is_on_label(candidate)]
+    candidates = [candidate for candidate in candidates if not _is_part_of_name(candidate, brand_name)]
+    if any(candidate.system == "UK" and candidate.token.kind is Kind.NUMBER for candidate in candidates):
+        # Beside a British number, "Medium" is the leg length.
+        candidates = [candidate for candidate in candidates if candidate.token.text != "medium"]
     reliable_candidates = [candidate for candidate in candidates if _is_reliable(candidate)]
     finalists = reliable_candidates or candidates
     if not finalists:
@@ -54,10 +59,16 @@ def read_size(blocks: list[Block]) -> Reading[str] | None:
     finalists = [candidate for candidate in finalists if _get_rank(candidate) == best_rank]
     votes = Counter[str]()
     for candidate in finalists:
-        votes[candidate.value] += _count_votes(candidate)
-    best = max(finalists, key=lambda candidate: (votes[candidate.value], candidate.token.line.height))
-    has_majority = votes[best.value] > votes.total() / 2
+        votes[_get_vote_key(candidate)] += _count_votes(candidate)
+    best = max(finalists, key=lambda candidate: (votes[_get_vote_key(candidate)], candidate.token.line.height))
+    has_majority = votes[_get_vote_key(best)] > votes.total() / 2
     return best.block.create_reading(best.value, bool(reliable_candidates) and has_majority, [best.token.line])
+
+
+def _is_part_of_name(candidate: SizeCandidate, brand_name: str) -> bool:
+    """Tell whether the candidate's line is a word of `brand_name`, such as the number of "Forever 21"."""
+    key = normalize_key(candidate.token.line.text)
+    return len(key) > 1 and key in map(normalize_key, brand_name.split())
 
 
 def _get_rank(candidate: SizeCandidate) -> tuple[bool, int, int]:
@@ -68,9 +79,16 @@ def _get_rank(candidate: SizeCandidate) -> tuple[bool, int, int]:
     return not _has_context(candidate), KIND_PREFERENCE.index(candidate.token.kind), system_rank
 
 
+def _get_vote_key(candidate: SizeCandidate) -> str:
+    """Return one key for an age in all its translations, such as "4 ans" and "4Y"."""
+    if candidate.token.kind is Kind.AGE:
+        return re.sub(r"[^\dm]", "", candidate.token.text)
+    return candidate.value
+
+
 def _count_votes(candidate: SizeCandidate) -> int:
-    """Noise and the remains of a covered size are short and have no header. The preferred system breaks a tie."""
-    return 2 * (len(candidate.token.text) + _has_clear_header(candidate)) + (candidate.system == SYSTEMS[0])
+    """Noise and the remains of a covered size are short and have no header. "EU S" outvotes "US XS"."""
+    return 2 * (len(candidate.token.text) + _has_clear_header(candidate)) + 3 * (candidate.system == SYSTEMS[0])
 
 
 def _has_clear_header(candidate: SizeCandidate) -> bool:
@@ -80,7 +98,7 @@ def _has_clear_header(candidate: SizeCandidate) -> bool:
         return False
     if header.kind is Kind.KEYWORD:
         return True
-    if candidate.token.kind is Kind.NUMBER:
+    if candidate.token.kind in (Kind.NUMBER, Kind.CODE):
         return candidate.is_alone or header.text in UNMISTAKABLE_SYSTEM_WORDS
     return candidate.is_alone and len(header.text) > 1
 
@@ -122,7 +140,8 @@ def _is_reliable(candidate: SizeCandidate) -> bool:
     block, token = candidate.block, candidate.token
     is_bare_number = token.kind in (Kind.NUMBER, Kind.NUMBER_PAIR) and not _has_clear_header(candidate)
     is_supported = _has_context(candidate) and not is_bare_number
-    if token.line.score < (MIN_CERTAIN_SCORE if is_supported else MIN_UNSUPPORTED_SCORE):
+    is_bare_letter = len(token.line.text) == 1 and not _has_clear_header(candidate)
+    if token.line.score < (MIN_CERTAIN_SCORE if is_supported and not is_bare_letter else MIN_UNSUPPORTED_SCORE):
         return False
     if not is_bare_number:
         return is_supported or block.photo.garment.view is View.LABEL

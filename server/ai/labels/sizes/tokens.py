@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import lru_cache
-from itertools import permutations
+from itertools import pairwise, permutations
 
 from ai.labels.layout import Line
 from ai.labels.vocabulary import CACHE_SIZE, ORIGIN_PATTERN, fold_text, invert_table, load_data
@@ -14,6 +14,8 @@ from ai.labels.vocabulary import CACHE_SIZE, ORIGIN_PATTERN, fold_text, invert_t
 class Kind(StrEnum):
     IGNORED = auto()
     ONE_SIZE = auto()
+    TAILLE_UNIQUE = auto()
+    """TU means one size, unless the label has another size: then it is the British brand."""
     WAIST_LENGTH = auto()
     AGE = auto()
     HEIGHT = auto()
@@ -50,18 +52,23 @@ _END = r"(?![a-z])"
 _JEANS_SIZES = [(size, waist + size // 2) for size in range(19) for waist in (24, 25, 26)]
 # Children's clothes print an age and its height, which is 80 cm plus 6 cm a year.
 _CHILD_SIZES = [(age, 80 + 6 * age) for age in range(2, 17)]
+_HEIGHT_RANGES = [f"{height}/{height + 6}" for _, height in _CHILD_SIZES]
 _NUMBER_PAIRS = [f"{first} / {second}" for pair in _JEANS_SIZES + _CHILD_SIZES for first, second in permutations(pair)]
+_LETTER_RANGES = [f"{first} [/-] {second}" for first, second in pairwise(("xs", "s", "m", "l", "xl", "xxl"))]
 # The first pattern that matches decides a token's kind.
 _PATTERNS_BY_KIND = {
     Kind.IGNORED: [
-        r"1\d\d ?/ ?\d{2,3}[a-c]?(?!\d| ?cm)",  # A Chinese size: 170/92A.
+        rf"(?!{_join_alternatives(_HEIGHT_RANGES)})1\d\d ?/ ?\d{{2,3}}[a-c]?(?!\d| ?cm)",  # A Chinese size: 170/92A.
         r"\d\d-\d{2,3} ?cm",  # A measurement of the body.
+        r"\bup ?to",  # Before a baby's age.
+        r"^s(?:1[3-9]|2[0-5])$",  # A season: S20.
         r"^l ?3[0246]$",  # A leg length on its own.
         r"(?:(?<=[.,]5)|(?<=\b[5-9])|(?<=\b1[01])|(?<=1/2)) ?[mbd]$",  # A shoe's width: 8.5 M.
         r"(?<=us )[mlw](?= ?\d)",  # A shoe's department: US M 7.
         rf"\b{_join_alternatives(_WORDS['qualifiers'].split())}\b",
     ],
     Kind.ONE_SIZE: [_join_alternatives(_WORDS["one_size"]) + _END],
+    Kind.TAILLE_UNIQUE: [r"^t\.? ?u\.?$"],
     Kind.WAIST_LENGTH: [
         r"w[ :]?[2-5]\d(?:[ /x-]*l[ :]?[23]\d)?(?!\d)",  # W32 L34
         r"[2-5]\d ?w[ /x-]*[23]\d ?l",  # 32W 34L
@@ -71,7 +78,7 @@ _PATTERNS_BY_KIND = {
     Kind.AGE: [
         rf"11[/⁄]2-2 ?(?:{_AGE_UNIT}|y){_END}",  # 1½-2Y
         rf"(?:\d\d? ?[-/] ?)?(?:1?\d|24|36)(?: ?{_AGE_UNIT}| ?y|[ma]){_END}",  # 5-6 years, 12M, 8A
-        rf"(?:\d\d?-\d\d?|12|18|24) m{_END}",
+        rf"(?:\d\d?-\d\d?|[0369]/\d\d?|12|18|24) m{_END}",
     ],
     Kind.HEIGHT: [r"(?:1[0-7]\d|[5-9]\d) ?cm"],
     Kind.CODE: [
@@ -87,14 +94,18 @@ _PATTERNS_BY_KIND = {
         )
     ],
     Kind.LETTER: [
-        rf"(?:xs[/-]s|s[/-]m|m[/-]l|l[/-]xl|xl[/-]xxl){_END}",
+        rf"{_join_alternatives(_LETTER_RANGES)}{_END}",
         r"(?:x+|extra)[ -](?:small|large)",
         r"xs(?=xs ?\d)|m(?=m ?\d)|l(?=l ?\d)|xl(?=xl ?\d)",  # A table's joined cells: MM28.
-        rf"(?<!\d){_LETTER}(?={_JOINED_SYSTEM}|[^a-z'&.]|\.?$)",
+        rf"(?<![\d'’]){_LETTER}(?={_JOINED_SYSTEM}|[^a-z'&.]|\.?$)",
     ],
-    Kind.KEYWORD: [rf"(?!tg$){_KEYWORD}{_END}", rf"{_JOINED_KEYWORD}(?=[a-z]{{1,3}}{_END})", r"^t(?=[. ]*[345]\d$)"],
+    Kind.KEYWORD: [
+        rf"(?!tg$){_KEYWORD}{_END}",
+        rf"{_JOINED_KEYWORD}(?=[a-z]{{1,3}}{_END})",
+        r"^t(?=[-.: ]*[345]\d$|[-.:] ?[0-6]$)",
+    ],
     # A single letter beside a digit is a misread digit or a part of a code: 3G, P40.
-    Kind.TRANSLATED_LETTER: [rf"(?<!\d)(?![gp]\d){_join_alternatives(LETTER_BY_TRANSLATION)}{_END}"],
+    Kind.TRANSLATED_LETTER: [rf"(?<!\d)(?![gp]\d){_join_alternatives(LETTER_BY_TRANSLATION)}(?![a-z'’])"],
     Kind.SYSTEM: [
         _join_alternatives(SYSTEM_BY_WORD) + _END,
         rf"{_JOINED_SYSTEM}(?=(?:{_LETTER}|{_JOINED_SYSTEM}){{1,5}}{_END})",
@@ -134,4 +145,5 @@ def tokenize_line(line: Line) -> list[Token]:
 @lru_cache(maxsize=CACHE_SIZE)
 def is_size_line(line: Line) -> bool:
     tokens = tokenize_line(line)
-    return bool(tokens) and all(token.kind is not Kind.OTHER for token in tokens)
+    is_lone_qualifier = line.text.isalpha() and [token.kind for token in tokens] == [Kind.IGNORED]
+    return bool(tokens) and not is_lone_qualifier and all(token.kind is not Kind.OTHER for token in tokens)

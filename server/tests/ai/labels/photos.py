@@ -2,7 +2,7 @@ from ai.analysis import GarmentAnalysis, PhotoAnalysis, TextLine
 from ai.taxonomy import View
 
 
-def create_photo(*rows, view=View.LABEL):
+def create_photo(*rows, view=View.LABEL, score=0.995):
     """Return a 1500x2000 photo with centred rows from y=800. A row is a text or (text, height); ";" separates cells."""
     lines, top = [], 800
     for row in rows:
@@ -12,7 +12,7 @@ def create_photo(*rows, view=View.LABEL):
             centre, half_width = 750 + 150 * (index - (len(cells) - 1) / 2), len(cell) * height / 4
             left, right, bottom = centre - half_width, centre + half_width, top + height
             corners = [(left, top), (right, top), (right, bottom), (left, bottom)]
-            lines.append(TextLine(text=cell, score=0.99, corners=corners))
+            lines.append(TextLine(text=cell, score=score, corners=corners))
         top += height + 5
     garment = GarmentAnalysis.model_construct(view_probabilities=dict.fromkeys(View, 0.05) | {view: 0.9})
     return PhotoAnalysis(width=1500, height=2000, text_lines=lines, garment=garment)

@@ -22,7 +22,12 @@ def create_neck_label(*name_rows):
         pytest.param(["HOLLISTERCALIFORNIA"], "Hollister", id="joined to its city"),
         pytest.param([("MAISON", 65), "MARLOWEN"], "Maison Marlowen", id="smaller first word"),
         pytest.param(["THE", "NORTH", "FACE"], "The North Face", id="three lines"),
+        pytest.param(["PETIT", "BATEAU"], "Petit Bateau", id="first line is a size word"),
+        pytest.param(["JR MARLOWEN"], "JR Marlowen", id="initials"),
+        pytest.param(["C&A"], "C&A", id="letters of a size system"),
+        pytest.param(["TU"], "TU", id="abbreviation of one size beside another size"),
         pytest.param(["MARLOWEN"], "Marlowen", id="unlisted"),
+        pytest.param(["M A R L O W EN"], "Marlowen", id="letter-spaced"),
         pytest.param(["MARLOWEN", ("PARIS", 50)], "Marlowen", id="city below"),
         pytest.param(["MARLOWEN", ("made to wander", 45)], "Marlowen", id="tagline below"),
         pytest.param(["HOLLIS", "VERDANT"], "Hollis Verdant", id="unlisted on two lines"),
@@ -41,11 +46,28 @@ def test_brand_is_read_from_a_neck_label(name_rows, expected):
         ["KEEP AWAY FROM FIRE"],
         ["MADE IN", "BANGLADESH"],
         [("FASHION", 110), "S"],
+        ["US;S", "CA;P", "MX;CH"],
+        ["TU", "MADE IN ITALY"],
+        ["NB"],
+        ["MS", "100% KAPAS"],
+        [("VERA PELLE", 110), "38"],
         ["100% COTTON", "Lavar con colores similares", "RN 12345"],
     ],
 )
 def test_label_without_a_name_gives_no_brand(rows):
     assert get_filled_value(read_labels([create_photo(*rows)]).brand) is None
+
+
+def test_cut_off_unlisted_name_is_completed_from_another_photo():
+    photos = [create_neck_label("MARLOWE"), create_photo(("MARLOWEN", 30), view=View.DETAIL)]
+
+    assert get_filled_value(read_labels(photos).brand) == "Marlowen"
+
+
+def test_unlisted_name_with_a_doubtful_letter_is_a_suggestion():
+    brand = read_labels([create_photo(("MARLOWEN", 110), score=0.95)]).brand
+
+    assert (brand.value, brand.is_certain) == ("Marlowen", False)
 
 
 def test_slogan_print_is_no_brand():

@@ -14,6 +14,10 @@ from tests.ai.labels.photos import create_photo, get_filled_value, rotate_upside
         pytest.param(["95% CO 5% EA"], id="abbreviated"),
         pytest.param(["95% COTTON/COTON/", "KATOEN", "5% SPANDEX/ELASTAAN"], id="translated names"),
         pytest.param(["95% COTTON", "95% COTON", "5% ELASTANE", "5% ÉLASTHANNE"], id="translated shares"),
+        pytest.param(["95;% COTTON", "5;% ELASTANE"], id="number in its own box"),
+        pytest.param(["%95 PAMUK %5 ELASTAN"], id="Turkish"),
+        pytest.param(["EXCLUSIVE OF TRIM", "95% COTTON 5% ELASTANE"], id="excluded trim"),
+        pytest.param(["LONG SLEEVE TEE", "95% COTTON 5% ELASTANE"], id="part in the product's name"),
         pytest.param(["95%COTTO", "5%SPANDE"], id="cut off"),
         pytest.param(["95% ORGANICCOTTON", "5% ELASIANE"], id="joined and misread"),
         pytest.param(["95% Boumwolle", "5% Elasthan"], id="misread word that contains another fibre"),
@@ -33,6 +37,11 @@ def test_american_fibre_names_become_european_ones():
 @pytest.mark.parametrize("rows", [["DOUBLURE", "100% POLYESTER"], ["SHELL 2: 100% POLYESTER"], ["100% AUTHENTIC"]])
 def test_label_without_a_main_fabric_gives_no_fibres(rows):
     assert read_labels([create_photo(*rows)]).fibres is None
+
+
+@pytest.mark.parametrize(("text", "expected"), [("PURE NEW WOOL", {"wool": 100}), ("PURE COTTON FEEL", None)])
+def test_pure_fibre_in_its_own_row_is_100_percent(text, expected):
+    assert get_filled_value(read_labels([create_photo(text)]).fibres) == expected
 
 
 def test_shares_below_100_percent_are_a_suggestion():

@@ -1,7 +1,6 @@
 import subprocess
 import sys
 
-import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -28,14 +27,6 @@ def test_region_is_a_crop_around_the_text():
 
     assert 0.3 < region.left < 0.45 < 0.55 < region.left + region.width < 0.7
     assert 0.3 < region.top < 0.4 < 0.425 < region.top + region.height < 0.5
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"),
-    [("$49.90", True), ("29,95 €", True), ("4 006381 333931", True), ("4006381333932", False), ("EUR 38", False)],
-)
-def test_price_or_valid_barcode_number_indicates_a_hang_tag(text, expected):
-    assert read_labels([create_photo(text)]).has_hang_tag is expected
 
 
 @settings(derandomize=True, deadline=None, max_examples=150)

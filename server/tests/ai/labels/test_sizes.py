@@ -21,6 +21,19 @@ from tests.ai.labels.photos import create_photo, get_filled_value
         (["SIZEXL"], "XL"),
         (["TALLA10"], "10"),
         (["TG. 44"], "44"),
+        (["TG. M"], "M"),
+        (["T-44"], "44"),
+        (["MARLOWEN", "T.3"], "3"),
+        (["EU S", "US XS"], "S"),
+        (["UK 16 EUR 44", "Medium"], "EU 44"),
+        (["IT 3B EU 75B"], "EU 75B"),
+        (["4 ans", "4 yrs"], "4 ans"),
+        (["Up to 3 mths"], "3 mths"),
+        (["134/140"], "134/140"),
+        (["3/6 M"], "3/6M"),
+        (["L - XL"], "L/XL"),
+        (["TU", "MADE IN ITALY"], "One size"),
+        (["Tu", "14"], "14"),
         (["T38"], "38"),
         (["COLOUR NAVY SIZE 12"], "12"),
         (["MADE IN CHINA M"], "M"),
@@ -70,11 +83,15 @@ def test_size_is_read_from_its_layout(rows, expected):
         ["EUR 29,95"],
         ["H&M"],
         ["LEVI'S"],
+        ["CHICO'S"],
+        ["FOREVER", "21"],
+        ["PETIT", "BATEAU"],
         ["MADE IN U.S.A."],
         ["LAVER A L'ENVERS"],
         ["MENOS DE 40 GRADOS"],
         ["08/2022"],
         ["SS26"],
+        ["S20"],
         ["G402"],
         ["50m"],
     ],
@@ -99,6 +116,12 @@ def test_size_is_a_suggestion_when_two_labels_disagree():
     size = read_labels([create_photo("SIZE M"), create_photo("SIZE L")]).size
 
     assert not size.is_certain
+
+
+def test_unclear_single_letter_beside_a_name_is_a_suggestion():
+    size = read_labels([create_photo("MARLOWEN", "L", score=0.85)]).size
+
+    assert (size.value, size.is_certain) == ("L", False)
 
 
 def test_lone_letter_outside_a_label_view_is_a_suggestion():

@@ -1,6 +1,7 @@
 from ai.labels.brands.selection import load_weights
 from training.label_reading.fit import create_simulated_samples, fit_weights
-from training.label_reading.synthetic.simulated_ocr import simulate_examples
+from training.label_reading.synthetic.examples import generate_examples
+from training.label_reading.synthetic.simulated_ocr import simulate_lines
 
 
 def test_fit_on_simulated_labels_favours_the_first_row():
@@ -8,7 +9,7 @@ def test_fit_on_simulated_labels_favours_the_first_row():
 
 
 def test_equal_seeds_give_equal_examples():
-    first, second = (list(simulate_examples(5, seed=3, has_rare_brand=False)) for _ in range(2))
+    first, second = (generate_examples(5, seed=3, read_lines=simulate_lines) for _ in range(2))
 
     assert first == second
 
@@ -16,7 +17,7 @@ def test_equal_seeds_give_equal_examples():
 def test_unlisted_brand_has_no_lexicon_match():
     listed_names = [
         mention.name
-        for example in simulate_examples(20, seed=3, has_rare_brand=False)
+        for example in generate_examples(20, seed=3, read_lines=simulate_lines)
         for mention, _ in example.find_brand_candidates(is_brand_listed=False)
         if mention.brand and example.expected.accepts_brand(mention.name)
     ]

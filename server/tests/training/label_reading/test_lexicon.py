@@ -11,7 +11,9 @@ def test_most_listed_spelling_names_the_brand():
     assert build_lexicon([create_row("levis", 5), create_row("Levi's", 5000)])["levis"].name == "Levi's"
 
 
-@pytest.mark.parametrize("name", ["Vintage", "Made in Italy", "sans marque"])
+@pytest.mark.parametrize(
+    "name", ["Vintage", "Made in Italy", "sans marque", "French Chore Jacket Mens Large Workwear Canvas Shirt"]
+)
 def test_value_that_names_no_brand_is_dropped(name):
     assert build_lexicon([create_row(name, 5000)]) == build_lexicon([])
 

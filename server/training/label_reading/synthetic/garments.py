@@ -7,7 +7,7 @@ from itertools import accumulate
 from random import Random
 
 from ai.labels.brands.lexicon import Brand, load_lexicon
-from ai.labels.brands.mentions import find_name_end
+from ai.labels.brands.names import find_name_end
 from ai.normalization import normalize_key
 from ai.taxonomy import View
 from training.label_reading.examples import ExpectedValues
@@ -18,6 +18,7 @@ from training.label_reading.synthetic.sizes import generate_size
 # The most popular brand is drawn this many times as often as the least popular.
 POPULARITY_WEIGHT_RANGE = 400
 MIN_LOGO_POPULARITY = 0.25
+PRINT_LINE_HEIGHTS = {View.WHOLE: (18, 90), View.DETAIL: (30, 200)}
 HANG_TAG_GROUPS = ("model_names", "codes", "colours")
 EVENT_PROBABILITIES = {
     "slogan": 0.17,
@@ -81,7 +82,7 @@ def _occurs(random: Random, event: str) -> bool:
 
 def _photograph_print(random: Random, rows: list[Row]) -> list[Printing]:
     views = random.sample([View.WHOLE, View.DETAIL], random.choice((1, 1, 2, 2, 3, 4)), counts=[4, 2])
-    return [Printing(rows, view, random.uniform(18, 90), random.gauss(0, 0.1)) for view in views]
+    return [Printing(rows, view, random.uniform(*PRINT_LINE_HEIGHTS[view]), random.gauss(0, 0.1)) for view in views]
 
 
 @cache
@@ -124,5 +125,7 @@ def _generate_care(random: Random, brands: list[str]) -> list[Row]:
 def _photograph_label(random: Random, rows: list[Row]) -> Printing:
     view = View.LABEL if random.random() < 0.9 else View.DETAIL
     max_line_height = 0.7 * PHOTO_HEIGHT / max(1, sum(row.relative_height for row in rows))
-    angle = random.gauss(0, 0.15) if random.random() < 0.8 else random.uniform(-math.pi, math.pi)
+    # A label in a side seam is often photographed sideways or upside down.
+    quarter_turns = random.choice((0, 0, 0, 0, 0, 0, 1, 2, 3, random.uniform(0, 4)))
+    angle = random.gauss(quarter_turns * math.pi / 2, 0.15)
     return Printing(rows, view, min(random.triangular(16, 75, 28), max_line_height), angle)

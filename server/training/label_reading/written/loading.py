@@ -5,17 +5,14 @@ A photo is a label view unless it starts with "whole>" or "detail>". "@7" after 
 """
 
 import re
-from collections.abc import Callable, Iterator
 from pathlib import Path
 from random import Random
 
-from ai.analysis import TextLine
 from ai.taxonomy import View
 from training.label_reading.examples import Example, ExpectedValues
+from training.label_reading.synthetic.examples import LineReader, create_example
+from training.label_reading.synthetic.garments import SyntheticGarment
 from training.label_reading.synthetic.printing import Printing, Row
-from training.label_reading.synthetic.simulated_ocr import SYNTHETIC_SELLER, create_analysis
-
-LineReader = Callable[[Random, Printing], Iterator[TextLine]]
 
 # Rules and weights may be tuned on the first file, and never on the second.
 TUNING_PATH = Path(__file__).parent / "tuning.txt"
@@ -28,17 +25,15 @@ LINE_HEIGHT_PIXELS_BY_VIEW = {View.LABEL: 42, View.DETAIL: 36, View.WHOLE: 27}
 def load_written_examples(path: Path, read_lines: LineReader, repetition_count: int = 1) -> list[Example]:
     """Return each garment `repetition_count` times, with its photos read anew by `read_lines`."""
     random = Random(0)
-    examples = []
-    for index, record in enumerate(path.read_text(encoding="utf-8").splitlines() * repetition_count):
-        brands, sizes, fibres, photos = record.split(";", maxsplit=3)
-        percent_by_fibre = {fibre: int(percent) for fibre, percent in re.findall(r"(\w+)=(\d+)", fibres)}
-        expected = ExpectedValues(_split_values(brands), _split_values(sizes), percent_by_fibre)
-        analyses = [
-            create_analysis(random, list(read_lines(random, printing)), printing.view)
-            for printing in map(_parse_photo, photos.split(" // "))
-        ]
-        examples.append(Example(f"{path.stem}-{index}", SYNTHETIC_SELLER, analyses, expected))
-    return examples
+    garments = [_parse_garment(record) for record in path.read_text(encoding="utf-8").splitlines()]
+    return [create_example(random, garment, read_lines) for garment in garments * repetition_count]
+
+
+def _parse_garment(record: str) -> SyntheticGarment:
+    brands, sizes, fibres, photos = record.split(";", maxsplit=3)
+    percent_by_fibre = {fibre: int(percent) for fibre, percent in re.findall(r"(\w+)=(\d+)", fibres)}
+    expected = ExpectedValues(_split_values(brands), _split_values(sizes), percent_by_fibre)
+    return SyntheticGarment([_parse_photo(photo) for photo in photos.split(" // ")], expected)
 
 
 def _split_values(text: str) -> list[str]:
