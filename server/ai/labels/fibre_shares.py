@@ -8,7 +8,7 @@ from itertools import chain, pairwise
 
 from rapidfuzz import fuzz, process
 
-from ai.labels.layout import Block, Line, join_text
+from ai.labels.layout import Block, Line
 from ai.labels.vocabulary import FIBRE_BY_WORD, FIBRE_WORDS, PURITY_PATTERN, fold_text, invert_table
 
 
@@ -95,8 +95,10 @@ def _is_fibre_first(rows: list[list[Token]]) -> bool:
 
 
 def _tokenize_row(row: list[Line]) -> Iterator[Token]:
+    # A number and its percent sign may be in two boxes. Other boxes stay apart, so that noise is no part's ordinal.
+    text = "|".join(line.text for line in row).replace("|%", "%")
     value: int | str | Part | None = None
-    for match in TOKEN_PATTERN.finditer(_normalize_wording(fold_text(join_text(row)))):
+    for match in TOKEN_PATTERN.finditer(_normalize_wording(fold_text(text))):
         if not match["word"]:
             value = 100 if match["hundred"] else int(match["percent"].replace("o", "0"))
         elif isinstance(value, int) and match["word"] in FIBRE_BY_ABBREVIATION:

@@ -51,13 +51,18 @@ class LineDetector:
         photo_height, photo_width = pixels.shape[:2]
         window = Box(photo_width / 2, photo_height / 2, photo_width, photo_height)
         overview = resize_photo(pixels, _get_input_size(window, scale))
-        return _extract_detections(self._compute_probabilities(overview), window, scale)
+        return _extract_detections(self._run_with_reference_text(overview), window, scale)
 
-    def detect_in_window(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
+    def detect_in_search_window(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
         crop = crop_box(pixels, window, _get_input_size(window, scale))
-        return _extract_detections(self._compute_probabilities(crop), window, scale)
+        return _extract_detections(self._run_with_reference_text(crop), window, scale)
 
-    def _compute_probabilities(self, pixels: MatLike) -> NDArray[np.float32]:
+    def detect_in_label_window(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
+        """Detect around a legible word. Reference text is not needed, and would weaken the response to a size tab."""
+        crop = crop_box(pixels, window, _get_input_size(window, scale))
+        return _extract_detections(run_model(self._session, crop)[0, 0], window, scale)
+
+    def _run_with_reference_text(self, pixels: MatLike) -> NDArray[np.float32]:
         return run_model(self._session, _append_reference_text(pixels))[0, 0, : len(pixels)]
 
 

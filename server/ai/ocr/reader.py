@@ -8,7 +8,7 @@ from PIL import Image
 
 from ai.analysis import TextLine
 from ai.ocr.boxes import Box, find_distinct_indexes
-from ai.ocr.detection import LineDetector
+from ai.ocr.detection import Detection, LineDetector
 from ai.ocr.glyphs import find_glyphs
 from ai.ocr.models import RecognitionModel
 from ai.ocr.recognition import CONFIDENT_SCORE, MAX_NAME_ELONGATION, LineRecogniser, Recognition
@@ -83,7 +83,8 @@ class PhotoScan:
     def _search_for_label(self, boxes: list[Box], base_scale: float) -> None:
         """Enlarge the surroundings of `boxes`, which were illegible at `base_scale`, and read what this reveals."""
         window, scale = plan_search_window(boxes, base_scale)
-        line_boxes = self._detect_in_window(window, scale)
+        self.windows.append(window)
+        line_boxes = _select_line_boxes(self.detector.detect_in_search_window(self.pixels, window, scale), window)
         word = self._find_word(line_boxes)
         if word:
             self._read_label(line_boxes, word, base_scale)
@@ -93,13 +94,15 @@ class PhotoScan:
 
     def _read_label(self, boxes: list[Box], word: Recognition, base_scale: float) -> None:
         window, scale = plan_label_window(boxes, word.box.angle, base_scale)
-        line_boxes = self._detect_in_window(window, scale)
+        self.windows.append(window)
+        line_boxes = _select_line_boxes(self.detector.detect_in_label_window(self.pixels, window, scale), window)
         self._read_boxes(line_boxes, window.angle)
         self.sentence_boxes += [box for box in line_boxes if box.elongation > MAX_NAME_ELONGATION]
         self._read_glyphs(window, word)
         # A small illegible box beside a name may be a size tab, with finer text in any direction.
         tab_boxes = [box for box in line_boxes if box.elongation < MAX_TAB_ELONGATION and self._is_worth_reading(box)]
-        if tab_boxes and base_scale == self.overview_scale:
+        is_tab = base_scale != self.overview_scale
+        if tab_boxes and not is_tab:
             self._search_for_label(tab_boxes[:MAX_TAB_BOX_COUNT], scale)
 
     def _read_glyphs(self, window: Box, word: Recognition) -> None:
@@ -107,12 +110,6 @@ class PhotoScan:
         smallest_box = min(word_boxes, key=lambda box: box.height, default=word.box)
         glyphs = [box for box in find_glyphs(self.pixels, window, smallest_box) if self._is_worth_reading(box)]
         self.lines += self.recogniser.recognise_upright(glyphs[:MAX_GLYPH_COUNT])
-
-    def _detect_in_window(self, window: Box, scale: float) -> list[Box]:
-        self.windows.append(window)
-        detections = self.detector.detect_in_window(self.pixels, window, scale)
-        boxes = [detection.box for detection in detections if detection.probability >= MIN_WINDOW_PROBABILITY]
-        return [box for box in boxes if box.height >= MIN_LINE_HEIGHT_PIXELS and not may_be_fragment(box, window)]
 
     def _find_word(self, boxes: list[Box]) -> Recognition | None:
         return self.recogniser.find_word(boxes[:DIRECTION_PROBE_COUNT])
@@ -139,3 +136,8 @@ class PhotoScan:
     def _is_worth_reading(self, box: Box) -> bool:
         finished_boxes = [line.box for line in self.lines if line.score >= CONFIDENT_SCORE] + self.sentence_boxes
         return box.height >= MIN_LINE_HEIGHT_PIXELS and not any(map(box.is_covered_by, finished_boxes))
+
+
+def _select_line_boxes(detections: list[Detection], window: Box) -> list[Box]:
+    boxes = [detection.box for detection in detections if detection.probability >= MIN_WINDOW_PROBABILITY]
+    return [box for box in boxes if box.height >= MIN_LINE_HEIGHT_PIXELS and not may_be_fragment(box, window)]

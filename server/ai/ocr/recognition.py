@@ -18,7 +18,7 @@ MIN_LEGIBLE_SCORE = 0.6
 MIN_UPRIGHT_SCORE = 0.75
 MIN_WORD_SCORE = 0.8
 CONFIDENT_SCORE = 0.85
-# Text that is read upside down stays below this score.
+# Text that is read upside down seldom reaches this score.
 CERTAIN_SCORE = 0.97
 # A box that is less elongated holds a few characters, and its shape says little about their direction.
 MIN_LINE_ELONGATION = 1.8

@@ -24,7 +24,7 @@ KIND_PREFERENCE = (
     Kind.HEIGHT,
     Kind.TAILLE_UNIQUE,
 )
-MIN_CERTAIN_SCORE = 0.78
+MIN_CERTAIN_SCORE = 0.83
 # A number or a single letter without a header has only its OCR score to vouch for it.
 MIN_UNSUPPORTED_SCORE = 0.93
 MIN_LINE_HEIGHT_PIXELS = 12

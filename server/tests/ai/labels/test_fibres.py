@@ -18,6 +18,7 @@ from tests.ai.labels.photos import create_photo, get_filled_value, rotate_upside
         pytest.param(["%95 PAMUK %5 ELASTAN"], id="Turkish"),
         pytest.param(["EXCLUSIVE OF TRIM", "95% COTTON 5% ELASTANE"], id="excluded trim"),
         pytest.param(["LONG SLEEVE TEE", "95% COTTON 5% ELASTANE"], id="part in the product's name"),
+        pytest.param(["BODY;3", "95% COTTON 5% ELASTANE"], id="noise beside the part's name"),
         pytest.param(["95%COTTO", "5%SPANDE"], id="cut off"),
         pytest.param(["95% ORGANICCOTTON", "5% ELASIANE"], id="joined and misread"),
         pytest.param(["95% Boumwolle", "5% Elasthan"], id="misread word that contains another fibre"),
