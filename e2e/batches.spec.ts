@@ -84,6 +84,8 @@ test.describe(() => {
     await groupPhotos(app, getSamplePhotos(12));
     const lastGroup = getGroups(app).last();
     await expect(lastGroup).not.toBeInViewport();
+    const lastGroupPhotos = getButton(lastGroup, /photo/);
+    const initialPhotoCount = await lastGroupPhotos.count();
     const list = (await app.getByTestId('group-list').boundingBox())!;
 
     await startDrag(app, getButton(app, 'Item 1, photo 2'));
@@ -92,6 +94,6 @@ test.describe(() => {
     await movePointer(app, lastGroup);
     await app.mouse.up();
 
-    await expect(lastGroup).toContainText('4 photos');
+    await expect(lastGroupPhotos).toHaveCount(initialPhotoCount + 1);
   });
 });

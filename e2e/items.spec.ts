@@ -148,7 +148,7 @@ test('A push uploads the version of each photo that the seller sees', async ({ a
   for (const [index, variant] of (['original', 'studio'] as const).entries()) {
     const params = { path: { id: item.photos[index]!.id }, query: { variant } };
     const expectedBytes = await readData(api.GET('/photos/{id}', { params, parseAs: 'arrayBuffer' }));
-    const upload = await app.request.get(`${MARKETPLACE_URL}/photos/${photoIds[index]!}`);
+    const upload = await app.request.get(new URL(`/photos/${photoIds[index]!}`, MARKETPLACE_URL).href);
     expect((await upload.body()).equals(Buffer.from(expectedBytes)), variant).toBe(true);
   }
 });
