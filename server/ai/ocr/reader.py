@@ -29,6 +29,8 @@ MAX_GLYPH_COUNT = 4
 MAX_WORDLESS_BOX_COUNT = 3
 MAX_TAB_ELONGATION = 4
 MAX_TAB_BOX_COUNT = 2
+# A label with more lines is a care label, which has no size tab.
+MAX_NECK_LABEL_LINE_COUNT = 14
 
 
 class TextReader:
@@ -102,7 +104,7 @@ class PhotoScan:
         # A small illegible box beside a name may be a size tab, with finer text in any direction.
         tab_boxes = [box for box in line_boxes if box.elongation < MAX_TAB_ELONGATION and self._is_worth_reading(box)]
         is_tab = base_scale != self.overview_scale
-        if tab_boxes and not is_tab:
+        if tab_boxes and not is_tab and len(line_boxes) <= MAX_NECK_LABEL_LINE_COUNT:
             self._search_for_label(tab_boxes[:MAX_TAB_BOX_COUNT], scale)
 
     def _read_glyphs(self, window: Box, word: Recognition) -> None:

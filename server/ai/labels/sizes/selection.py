@@ -25,7 +25,7 @@ KIND_PREFERENCE = (
     Kind.TAILLE_UNIQUE,
 )
 MIN_CERTAIN_SCORE = 0.83
-# A number or a single letter without a header has only its OCR score to vouch for it.
+# A misread number is another size and a stitch reads as a letter, so only the OCR score vouches for these.
 MIN_UNSUPPORTED_SCORE = 0.93
 MIN_LINE_HEIGHT_PIXELS = 12
 # On a small label a number is about as large as the words. Among the codes of a long one, it must stand out.
@@ -139,12 +139,12 @@ def _is_print(candidate: SizeCandidate) -> bool:
 def _is_reliable(candidate: SizeCandidate) -> bool:
     block, token = candidate.block, candidate.token
     is_bare_number = token.kind in (Kind.NUMBER, Kind.NUMBER_PAIR) and not _has_clear_header(candidate)
-    is_supported = _has_context(candidate) and not is_bare_number
     is_bare_letter = len(token.line.text) == 1 and not _has_clear_header(candidate)
-    if token.line.score < (MIN_CERTAIN_SCORE if is_supported and not is_bare_letter else MIN_UNSUPPORTED_SCORE):
+    is_supported = _has_context(candidate) and not (is_bare_number or is_bare_letter or token.line.text.isdigit())
+    if token.line.score < (MIN_CERTAIN_SCORE if is_supported else MIN_UNSUPPORTED_SCORE):
         return False
     if not is_bare_number:
-        return is_supported or block.photo.garment.view is View.LABEL
+        return _has_context(candidate) or block.photo.garment.view is View.LABEL
     if candidate.is_beside_table or (token.text in WASH_TEMPERATURES and CARE_PATTERN.search(block.folded_text)):
         return False
     if _count_numbers(block) > MAX_NUMBER_COUNT:

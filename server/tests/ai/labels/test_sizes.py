@@ -124,6 +124,12 @@ def test_unclear_single_letter_beside_a_name_is_a_suggestion():
     assert (size.value, size.is_certain) == ("L", False)
 
 
+def test_unclear_number_in_a_table_is_a_suggestion():
+    size = read_labels([create_photo("EUR;USA", "38;6", score=0.88)]).size
+
+    assert (size.value, size.is_certain) == ("EU 38", False)
+
+
 def test_lone_letter_outside_a_label_view_is_a_suggestion():
     size = read_labels([create_photo("S", view=View.DETAIL)]).size
 
