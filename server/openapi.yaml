@@ -3207,9 +3207,14 @@ components:
         height:
           type: number
           format: double
+        textQuarterTurns:
+          type: integer
+          default: 0
+          description: The text's clockwise rotation, from 0 to 3.
       required:
       - height
       - left
+      - textQuarterTurns
       - top
       - width
     Reply:

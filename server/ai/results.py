@@ -38,6 +38,8 @@ class Region:
     top: float
     width: float
     height: float
+    text_quarter_turns: int = 0
+    """How far the text in the rectangle is rotated clockwise, from 0 to 3."""
 
 
 @dataclass(frozen=True)

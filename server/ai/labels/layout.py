@@ -84,7 +84,8 @@ class Block:
         corners = [corner for line in lines for corner in line.corners]
         left, right = _get_span([corner.real for corner in corners], margin, self.photo.width)
         top, bottom = _get_span([corner.imag for corner in corners], margin, self.photo.height)
-        return Reading(value, is_certain, self.photo_index, Region(left, top, right - left, bottom - top))
+        region = Region(left, top, right - left, bottom - top, _count_quarter_turns(lines))
+        return Reading(value, is_certain, self.photo_index, region)
 
 
 def join_text(lines: Sequence[Line]) -> str:
@@ -101,6 +102,11 @@ def find_blocks(analyses: Sequence[PhotoAnalysis]) -> list[Block]:
 
 def _get_span(coordinates: list[float], margin: float, length: int) -> tuple[float, float]:
     return max(0.0, (min(coordinates) - margin) / length), min(1.0, (max(coordinates) + margin) / length)
+
+
+def _count_quarter_turns(lines: Sequence[Line]) -> int:
+    direction = max(lines, key=lambda line: len(line.text)).direction
+    return round(cmath.phase(direction) / (cmath.pi / 2)) % 4
 
 
 def _convert_line(line: TextLine) -> Line:

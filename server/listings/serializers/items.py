@@ -19,6 +19,8 @@ class RegionSerializer(CamelCaseSerializer):
     top = serializers.FloatField()
     width = serializers.FloatField()
     height = serializers.FloatField()
+    # The default applies to a stored region that lacks the key.
+    text_quarter_turns = serializers.IntegerField(default=0, help_text="The text's clockwise rotation, from 0 to 3.")
 
 
 class LabelReadingSerializer(CamelCaseModelSerializer[LabelReading]):

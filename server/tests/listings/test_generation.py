@@ -1,11 +1,11 @@
-from dataclasses import asdict
 from unittest.mock import Mock
 
 import pytest
 
 from ai.taxonomy import View
+from listings.models import LabelReading
 from tests.support.clients import get_error, get_json
-from tests.support.fake_ai import LABEL_REGION, encode_test_photo
+from tests.support.fake_ai import encode_test_photo
 from tests.support.flows import (
     create_generating_item,
     create_grouped_batch,
@@ -54,9 +54,17 @@ def test_generation_fills_attributes_text_and_prices(ready_item):
 
 
 def test_reading_names_its_photo_and_region(ready_item):
+    expected_region = {"left": 0.25, "top": 0.5, "width": 0.5, "height": 0.125, "textQuarterTurns": 1}
+
     reading = get_reading(ready_item, "brand")
 
-    assert (reading["photoId"], reading["region"]) == (ready_item["photos"][1]["id"], asdict(LABEL_REGION))
+    assert (reading["photoId"], reading["region"]) == (ready_item["photos"][1]["id"], expected_region)
+
+
+def test_region_stored_without_a_rotation_is_not_rotated(api_client, ready_item):
+    LabelReading.objects.update(region={"left": 0, "top": 0, "width": 1, "height": 1})
+
+    assert get_reading(reload_item(api_client, ready_item), "brand")["region"]["textQuarterTurns"] == 0
 
 
 def test_uncertain_reading_is_suggested_and_not_filled_in(ready_item):

@@ -26,7 +26,7 @@ from listings.services.image_encoding import encode_jpeg
 
 # Wider than the error that JPEG compression adds to a flat colour.
 CHANNEL_STEP = 5
-LABEL_REGION = Region(left=0.25, top=0.5, width=0.5, height=0.125)
+LABEL_REGION = Region(left=0.25, top=0.5, width=0.5, height=0.125, text_quarter_turns=1)
 
 
 def encode_test_photo(garment_index=0, view=View.WHOLE):

@@ -16,7 +16,7 @@ const READING: Schemas['LabelReading'] = {
   value: 'Wrangler',
   isCertain: false,
   photoId: 'photo-2',
-  region: { left: 0.2, top: 0.2, width: 0.5, height: 0.1 },
+  region: { left: 0.2, top: 0.2, width: 0.5, height: 0.1, textQuarterTurns: 0 },
 };
 
 async function waitUntilSaved() {
@@ -200,6 +200,18 @@ describe('prices', () => {
 });
 
 describe('labels', () => {
+  test.each([
+    [1, { width: 47, height: 96, transform: [{ rotate: '-90deg' }] }],
+    [2, { width: 96, height: 47, transform: [{ rotate: '-180deg' }] }],
+    [undefined, { width: 96, height: 47, transform: [{ rotate: '0deg' }] }],
+  ])('shows the crop upright when textQuarterTurns is %s', async (textQuarterTurns, expectedStyle) => {
+    const region = { ...READING.region, textQuarterTurns } as Schemas['Region'];
+
+    await openEditor({ labelReadings: [{ ...READING, region }] });
+
+    expect(screen.getByTestId('label-crop')).toHaveStyle(expectedStyle);
+  });
+
   test('fills in an uncertain reading with one tap', async () => {
     await openEditor({ brand: null, labelReadings: [READING] });
 

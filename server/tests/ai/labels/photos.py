@@ -1,3 +1,6 @@
+import cmath
+import math
+
 from ai.analysis import GarmentAnalysis, PhotoAnalysis, TextLine
 from ai.taxonomy import View
 
@@ -18,12 +21,17 @@ def create_photo(*rows, view=View.LABEL, score=0.995):
     return PhotoAnalysis(width=1500, height=2000, text_lines=lines, garment=garment)
 
 
-def rotate_upside_down(photo):
-    lines = [
-        line.model_copy(update={"corners": [(photo.width - x, photo.height - y) for x, y in line.corners]})
-        for line in reversed(photo.text_lines)
-    ]
+def rotate_clockwise(photo, degrees):
+    centre, rotation = complex(photo.width, photo.height) / 2, cmath.rect(1, math.radians(degrees))
+    lines = []
+    for line in photo.text_lines:
+        corners = [centre + (complex(x, y) - centre) * rotation for x, y in line.corners]
+        lines.append(line.model_copy(update={"corners": [(corner.real, corner.imag) for corner in corners]}))
     return photo.model_copy(update={"text_lines": lines})
+
+
+def rotate_upside_down(photo):
+    return photo.model_copy(update={"text_lines": rotate_clockwise(photo, 180).text_lines[::-1]})
 
 
 def get_filled_value(reading):

@@ -1,12 +1,13 @@
 import subprocess
 import sys
 
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from ai.labels.readings import read_labels
 from ai.results import LabelReadings
-from tests.ai.labels.photos import create_photo
+from tests.ai.labels.photos import create_photo, rotate_clockwise
 
 LABEL_FRAGMENTS = st.sampled_from([*"WLMSx0123489%/-.,½² &", "EUR", "size", "cotton", "cm", "ans", "made in", "www."])
 LINE_TEXTS = st.text(min_size=1, max_size=20) | st.lists(LABEL_FRAGMENTS, min_size=1, max_size=8).map("".join)
@@ -27,6 +28,13 @@ def test_region_is_a_crop_around_the_text():
 
     assert 0.3 < region.left < 0.45 < 0.55 < region.left + region.width < 0.7
     assert 0.3 < region.top < 0.4 < 0.425 < region.top + region.height < 0.5
+
+
+@pytest.mark.parametrize(("degrees", "expected"), [(0, 0), (30, 0), (-30, 0), (80, 1), (170, 2), (190, 2), (270, 3)])
+def test_region_gives_the_nearest_quarter_turn_of_its_text(degrees, expected):
+    photo = rotate_clockwise(create_photo("SIZE M"), degrees)
+
+    assert read_labels([photo]).size.region.text_quarter_turns == expected
 
 
 @settings(derandomize=True, deadline=None, max_examples=150)

@@ -10,8 +10,9 @@ import { Touchable } from '../../Touchable';
 import { FullPhoto } from '../photos/FullPhoto';
 
 const FRAME_SIZE = { width: 96, height: 47 };
+const SIDEWAYS_FRAME_SIZE = { width: FRAME_SIZE.height, height: FRAME_SIZE.width };
 
-/** The part of a photo from which a value was read. A press shows the whole photo. */
+/** The part of a photo from which a value was read, rotated so that its text is upright. A press shows the whole photo. */
 export function LabelCrop({ item, reading }: { item: Item; reading: Schemas['LabelReading'] }): ReactElement | null {
   const { t } = useTranslation('editor');
   const styles = useStyles();
@@ -19,6 +20,9 @@ export function LabelCrop({ item, reading }: { item: Item; reading: Schemas['Lab
   const photo = item.photos.find(({ id }) => id === reading.photoId);
   if (!photo) return null;
 
+  // A reading from the persisted query cache can lack the rotation.
+  const textQuarterTurns = reading.region.textQuarterTurns || 0;
+  const cropSize = textQuarterTurns % 2 === 0 ? FRAME_SIZE : SIDEWAYS_FRAME_SIZE;
   return (
     <>
       <Touchable
@@ -26,8 +30,10 @@ export function LabelCrop({ item, reading }: { item: Item; reading: Schemas['Lab
         onPress={() => setViewerIndex(0)}
         style={styles.frame}
       >
-        <View style={[styles.photo, getCropLayout(photo, reading.region, FRAME_SIZE)]}>
-          <FullPhoto photoId={photo.id} />
+        <View testID="label-crop" style={[cropSize, { transform: [{ rotate: `${-90 * textQuarterTurns}deg` }] }]}>
+          <View style={[styles.photo, getCropLayout(photo, reading.region, cropSize)]}>
+            <FullPhoto photoId={photo.id} />
+          </View>
         </View>
       </Touchable>
       <PhotoViewer photos={[{ id: photo.id }]} index={viewerIndex} onIndexChange={setViewerIndex} />
@@ -36,6 +42,13 @@ export function LabelCrop({ item, reading }: { item: Item; reading: Schemas['Lab
 }
 
 const useStyles = defineStyles(({ colors, radii }) => ({
-  frame: { ...FRAME_SIZE, overflow: 'hidden', borderRadius: radii.sm, backgroundColor: colors.mutedFill },
+  frame: {
+    ...FRAME_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.mutedFill,
+  },
   photo: { position: 'absolute' },
 }));
