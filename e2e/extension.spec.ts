@@ -11,7 +11,7 @@ import {
   test,
 } from './support/extension';
 import { expect } from './support/fixtures';
-import { fetchItem, JUMPER_PHOTOS } from './support/items';
+import { BLANK_PHOTOS, fetchItem, JUMPER_PHOTOS } from './support/items';
 import { getButton } from './support/locators';
 import { signIn } from './support/signIn';
 import { API_URL, MARKETPLACE_URL } from './support/stack';
@@ -210,6 +210,16 @@ test.describe('The extension, signed in to the website,', () => {
     await expect(popup.getByRole('alert')).toContainText('asked for a pause');
     await expect(getButton(popup, 'Save 2 items as drafts')).toBeVisible();
     expect((await marketplace.getState()).requestLog.filter((line) => line.startsWith('POST'))).toHaveLength(1);
+  });
+
+  test('leaves an item without a garment out of the queue', async ({ api, computer }) => {
+    await Promise.all([createReadyItem(api, JUMPER), createReadyItem(api, JUMPER)]);
+    await createReadyItem(api, {}, BLANK_PHOTOS);
+
+    const popup = await openPairedPopup(computer, api);
+
+    await expect(popup.getByRole('article', { name: 'New item' })).toContainText('needs a title and a price');
+    await expect(getButton(popup, 'Save 2 items as drafts')).toBeVisible();
   });
 
   test('finishes only the current item after Stop', async ({ api, computer, marketplace }) => {

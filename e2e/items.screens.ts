@@ -2,6 +2,7 @@ import type { Item } from '../src/services/api/types';
 import { createBatch } from '../test/support/items';
 import { expect, test } from './support/fixtures';
 import {
+  BLANK_PHOTOS,
   createReadyItems,
   DRESS_PHOTOS,
   getField,
@@ -204,6 +205,16 @@ test.describe(() => {
     await getButton(app, 'Entwurf speichern').click();
     await expect(getButton(app, 'Bei Loopstall öffnen')).toBeVisible();
     await captureEnlarged(app, 'items/small-pushed');
+  });
+
+  test('An item without a garment', async ({ app, api }) => {
+    const [item] = await createReadyItems(api, [BLANK_PHOTOS]);
+    await app.goto(`/batches/${item.batchId}`);
+    await getVisibleText(app, 'Keine Kleidung erkannt').scrollIntoViewIfNeeded();
+    await captureEnlarged(app, 'items/small-batch-no-garment');
+
+    await openItem(app, 'Neuer Artikel');
+    await captureEnlarged(app, 'items/small-editor-no-garment');
   });
 });
 

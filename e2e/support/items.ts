@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { SAMPLE_PHOTO_DIRECTORY } from '../../dev/stack/stack';
+import { ROOT_DIRECTORY, SAMPLE_PHOTO_DIRECTORY } from '../../dev/stack/stack';
 import { readData, type ApiClient } from '../../src/services/api/client';
 import type { Item, Photo } from '../../src/services/api/types';
 import { overrideResponses } from './responses';
@@ -14,6 +14,7 @@ export const JUMPER_PHOTOS = ['01-jumper-front.jpg', '02-jumper-back.jpg', '03-j
 export const JEANS_PHOTOS = ['04-jeans-front.jpg', '05-jeans-back.jpg', '06-jeans-label.jpg'];
 export const T_SHIRT_PHOTOS = ['07-t-shirt-front.jpg', '08-t-shirt-back.jpg', '09-t-shirt-label.jpg'];
 export const DRESS_PHOTOS = ['10-dress-front.jpg', '11-dress-back.jpg', '12-dress-label.jpg'];
+export const BLANK_PHOTOS = [path.join(ROOT_DIRECTORY, 'e2e/support/blank.png')];
 
 async function uploadPhoto(api: ApiClient, batchId: string, order: number, fileName: string) {
   const body = { file: new Blob([readFileSync(path.resolve(SAMPLE_PHOTO_DIRECTORY, fileName))]), batchId, order };

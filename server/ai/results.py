@@ -99,6 +99,11 @@ class ListingFacts:
     """A composition ("98% cotton, 2% elastane") or the seller's own words. Known fibre names are translated."""
     seller_note: str | None = None
 
+    @property
+    def describes_garment(self) -> bool:
+        """False when nothing is known about the garment, so that any text or price would be invented."""
+        return any((self.category, self.colour, self.brand, self.size, self.material))
+
 
 @dataclass(frozen=True)
 class ListingText:

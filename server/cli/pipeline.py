@@ -76,13 +76,15 @@ class ListingPipeline:
             size=_get_certain_value(readings.size),
             material=self._listing_ai.format_fibres(fibres, self._language) if fibres else None,
         )
-        text = self._listing_ai.write_text(facts, self._language, next(self._text_variants))
-        prices = self._listing_ai.suggest_prices(facts, CURRENCY)
+        text, prices = None, None
+        if facts.describes_garment:
+            text = self._listing_ai.write_text(facts, self._language, next(self._text_variants))
+            prices = self._listing_ai.suggest_prices(facts, CURRENCY)
         return ListingRecord(
             batch_name=batch_name,
-            title=text.title,
-            description=text.description,
-            hashtags=text.hashtags,
+            title=text.title if text else None,
+            description=text.description if text else None,
+            hashtags=text.hashtags if text else [],
             language=self._language,
             brand=facts.brand,
             size=facts.size,

@@ -26,8 +26,8 @@ class PhotoRecord(Record):
 
 class ListingRecord(Record):
     batch_name: str
-    title: str
-    description: str
+    title: str | None
+    description: str | None
     hashtags: list[str]
     language: str
     brand: str | None

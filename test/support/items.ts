@@ -1,5 +1,23 @@
 import type { Batch, Item, Photo, Schemas } from '../../src/services/api/types';
 
+/** The fields of an item in whose photos nothing was recognised. */
+export const UNRECOGNISED_FIELDS: Partial<Item> = {
+  brand: null,
+  size: null,
+  material: null,
+  colour: null,
+  pattern: null,
+  category: null,
+  title: '',
+  description: '',
+  hashtags: [],
+  priceQuick: null,
+  priceFair: null,
+  priceMax: null,
+  priceChosen: null,
+  priceBasis: null,
+};
+
 export function createPhoto(overrides: Partial<Photo> = {}): Photo {
   return {
     id: 'photo-1',

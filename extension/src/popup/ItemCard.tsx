@@ -12,13 +12,15 @@ interface ItemCardProps {
 }
 
 export function ItemCard({ item, photoUrl, children }: ItemCardProps): ReactElement {
-  const { formatPrice } = createFormatters(useTranslation().i18n.language);
+  const { t, i18n } = useTranslation();
+  const { formatPrice } = createFormatters(i18n.language);
+  const title = item.title || t('items.untitled');
   return (
-    <article id={item.id} className="card" aria-label={item.title}>
+    <article id={item.id} className="card" aria-label={title}>
       <div className="summary">
         <div className="thumbnail">{photoUrl && <img src={photoUrl} alt="" />}</div>
         <div className="facts">
-          <h3 dir="auto">{item.title}</h3>
+          <h3 dir="auto">{title}</h3>
           {item.priceChosen && (
             <p className="price">{formatPrice(parseDecimalAmount(item.priceChosen), item.currency)}</p>
           )}

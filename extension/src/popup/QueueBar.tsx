@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import type { PushStatesByItemId } from '../storage';
 import { sendCommand } from './sendCommand';
-import type { ItemEntry } from './useItems';
+import { isItemComplete, type ItemEntry } from './useItems';
 
 interface QueueBarProps {
   entries: ItemEntry[];
   statesByItemId: PushStatesByItemId;
 }
 
-/** Pushes every listed item, stops the waiting pushes, and links to a failure, which can be far down the list. */
+/** Pushes every complete item, stops the waiting pushes, and links to a failure, which can be far down the list. */
 export function QueueBar({ entries, statesByItemId }: QueueBarProps): ReactElement {
   const { t } = useTranslation();
   const runningCount = Object.values(statesByItemId).filter((state) => state?.status === 'running').length;
   const pushableEntries = entries.filter(
-    ({ item, foreignPush }) => !foreignPush && statesByItemId[item.id]?.status !== 'saved',
+    ({ item, foreignPush }) => isItemComplete(item) && !foreignPush && statesByItemId[item.id]?.status !== 'saved',
   );
   const failedEntries = entries.filter(({ item }) => statesByItemId[item.id]?.status === 'failed');
 

@@ -12,7 +12,7 @@ import { FailureNotice } from './FailureNotice';
 import { ForeignPushNotice } from './ForeignPushNotice';
 import { ItemCard } from './ItemCard';
 import { sendCommand } from './sendCommand';
-import type { ItemEntry } from './useItems';
+import { isItemComplete, type ItemEntry } from './useItems';
 
 function PushProgress({ step }: { step: PushStep }): ReactElement {
   const { t } = useTranslation();
@@ -54,6 +54,7 @@ interface ReadyItemCardProps extends ItemEntry {
 }
 
 export function ReadyItemCard({ item, foreignPush, state }: ReadyItemCardProps): ReactElement {
+  const { t } = useTranslation();
   const [cover] = item.photos;
   const variant = cover?.isStudioShown ? 'studioThumbnail' : 'thumbnail';
   const thumbnail = useQuery({
@@ -65,6 +66,7 @@ export function ReadyItemCard({ item, foreignPush, state }: ReadyItemCardProps):
   function renderControls(): ReactElement {
     if (state?.status === 'running') return <PushProgress step={state.step} />;
     if (foreignPush) return <ForeignPushNotice itemId={item.id} push={foreignPush} />;
+    if (!isItemComplete(item)) return <p className="notice warning">{t('items.incomplete')}</p>;
     return <PushActions item={item} failure={state?.failure} />;
   }
 

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import type { Item, Schemas } from '../../../src/services/api/types';
+import { MIN_TITLE_LENGTH } from '../../../src/services/marketplace/draftText';
 import { listItems } from '../api';
 import { setPushState } from '../pushStates';
 import { storedPushRecords, storedPushStates, type PushStatesByItemId } from '../storage';
@@ -12,6 +13,11 @@ export interface ItemEntry {
   item: Item;
   /** An unreported push that this browser has no record of, and so cannot reconcile. */
   foreignPush: Schemas['Push'] | null;
+}
+
+/** The server refuses to push an item without a title or a price, such as a photo of no garment. */
+export function isItemComplete({ title, priceChosen }: Item): boolean {
+  return title.length >= MIN_TITLE_LENGTH && priceChosen !== null;
 }
 
 /** The failure of an item that was since deleted or pushed in the app would keep the toolbar badge on. */

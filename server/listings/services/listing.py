@@ -17,14 +17,19 @@ def refresh_listing(item: Item) -> None:
 
 
 def refresh_text(item: Item) -> None:
+    facts = build_facts(item)
+    if not facts.describes_garment:
+        item.set_unless_edited(title="", description="", hashtags=[])
+        return
     # The id seeds the wording, so that the items of one batch read differently.
     variant = item.id.int % TEXT_SEED_COUNT + item.discarded_history_count + len(item.regeneration_history)
-    text = get_listing_ai().write_text(_build_facts(item), item.language, variant)
+    text = get_listing_ai().write_text(facts, item.language, variant)
     item.set_unless_edited(title=text.title, description=text.description, hashtags=text.hashtags)
 
 
 def refresh_prices(item: Item) -> None:
-    suggestion = get_listing_ai().suggest_prices(_build_facts(item), item.currency)
+    facts = build_facts(item)
+    suggestion = get_listing_ai().suggest_prices(facts, item.currency) if facts.describes_garment else None
     if suggestion is None:
         item.price_quick = item.price_fair = item.price_max = item.price_basis = None
     else:
@@ -43,7 +48,7 @@ def apply_price_choice(item: Item) -> None:
         item.price_chosen = getattr(item, f"price_{item.price_choice}")
 
 
-def _build_facts(item: Item) -> ListingFacts:
+def build_facts(item: Item) -> ListingFacts:
     return ListingFacts(
         condition=Condition(item.condition),
         department=Department(item.department) if item.department else None,

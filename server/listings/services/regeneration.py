@@ -6,13 +6,16 @@ from accounts.models import User
 from listings.limits import MAX_UNDO_COUNT
 from listings.models import Item
 from listings.services.item_state import change_item, check_editable, check_generated
-from listings.services.listing import TEXT_FIELDS, refresh_text
+from listings.services.listing import TEXT_FIELDS, build_facts, refresh_text
 
 
 def regenerate_text(user: User, item_id: UUID) -> Item:
     with change_item(user, item_id) as item:
         check_editable(item)
         check_generated(item)
+        if not build_facts(item).describes_garment:
+            # Empty text would replace what the seller has typed.
+            return item
         edited_text = {name: getattr(item, name) for name in item.edited_fields if name in TEXT_FIELDS}
         item.regeneration_history.append(edited_text)
         if len(item.regeneration_history) > MAX_UNDO_COUNT:

@@ -140,6 +140,16 @@ def test_heic_file_named_jpg_is_read(tmp_path, generate_listings):
     assert listing["fibres"] == {"wool": 100}
 
 
+def test_blank_photo_gets_no_text_and_no_prices(tmp_path, generate_listings):
+    expected = dict.fromkeys(["title", "description", "priceQuick", "priceFair", "priceMax"]) | {"hashtags": []}
+    directory = create_batch_directory(tmp_path / "batch", [])
+    Image.new("RGB", (600, 800), "white").save(directory / "blank.jpg")
+
+    [listing] = generate_listings(directory)
+
+    assert {key: listing[key] for key in expected} == expected
+
+
 def test_unreadable_file_is_named_and_left_out(tmp_path, generate_listings, capsys):
     directory = create_batch_directory(tmp_path / "batch", list_sample_photos("jumper-label"))
     (directory / "notes.jpg").write_text("not a photo")

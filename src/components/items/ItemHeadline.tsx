@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '../../services/api/types';
-import { isItemGenerated } from '../../store/items/itemState';
+import { hasGarmentFacts, isItemGenerated } from '../../store/items/itemState';
 import { AppText } from '../AppText';
 import { Column } from '../Layout';
 
@@ -14,7 +14,8 @@ interface Props {
 /** The title and the main facts of an item in a list. */
 export function ItemHeadline({ item, titleVariant }: Props): ReactElement {
   const { t } = useTranslation(['items', 'attributes', 'batches']);
-  const facts = isItemGenerated(item)
+  const hasListing = isItemGenerated(item) && hasGarmentFacts(item);
+  const facts = hasListing
     ? [item.size && t('size', { size: item.size }), t(`attributes:condition.${item.condition}`)]
         .filter(Boolean)
         .join(' · ')

@@ -11,6 +11,8 @@ const APPEARANCES: Record<ItemState, { tone: Tone; icon: IconName }> = {
   generating: { tone: 'primary', icon: 'sparkles-outline' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
   refusedEdits: { tone: 'warning', icon: 'create-outline' },
+  noGarment: { tone: 'warning', icon: 'help-circle-outline' },
+  missingTitle: { tone: 'warning', icon: 'create-outline' },
   invalidTitle: { tone: 'warning', icon: 'create-outline' },
   otherCurrency: { tone: 'warning', icon: 'pricetag-outline' },
   missingPrice: { tone: 'warning', icon: 'pricetag-outline' },

@@ -43,7 +43,10 @@ export function useItemMessage({ item, state, pushActivity }: ItemView): ItemMes
         title: t('messages.pushInterrupted'),
         message: errorMessage ?? t('messages.safeRetry'),
       };
+    case 'noGarment':
+      return { tone: 'warning', title: t('messages.noGarment'), message: t('messages.noGarmentHint') };
     case 'refusedEdits':
+    case 'missingTitle':
     case 'invalidTitle':
     case 'otherCurrency':
     case 'missingPrice':

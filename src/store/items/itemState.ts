@@ -18,6 +18,8 @@ export type ItemState =
   | 'generating'
   | 'failed'
   | 'refusedEdits'
+  | 'noGarment'
+  | 'missingTitle'
   | 'invalidTitle'
   | 'otherCurrency'
   | 'missingPrice'
@@ -47,6 +49,11 @@ export function isPushable(state: ItemState): boolean {
   return state === 'ready' || state === 'pushFailed' || state === 'pushInterrupted';
 }
 
+/** Without any of these facts, the server writes no text and suggests no price. */
+export function hasGarmentFacts({ category, colour, brand, size, material }: Item): boolean {
+  return [category, colour, brand, size, material].some(Boolean);
+}
+
 function getOpenPushState({ push }: Item, { shop, pushRecord }: ItemContext): ItemState {
   if (pushRecord && pushRecord.pushId === push?.id) {
     return pushRecord.shopId === shop?.id ? 'pushInterrupted' : 'pushUnconfirmed';
@@ -60,13 +67,16 @@ export function getItemState(item: Item, context: ItemContext): ItemState {
   if (item.status === 'pushing') return getOpenPushState(item, context);
   if (!isAwaitingPush(item)) return item.status;
 
+  const hasUnreadPhotos = context.hasQueuedPhotos || item.isReadingLabels;
   if (context.hasRefusedEdits) return 'refusedEdits';
+  if (item.title === '' && !hasGarmentFacts(item)) return hasUnreadPhotos ? 'preparingPhotos' : 'noGarment';
+  if (item.title === '') return 'missingTitle';
   if (findTitleError(item.title)) return 'invalidTitle';
   if (context.shop && context.shop.currency !== item.currency) return 'otherCurrency';
   if (item.priceChosen === null) return 'missingPrice';
 
   const isStudioPending = item.isStudioEnabled && item.photos.some(isStudioUnrendered);
-  if (context.hasQueuedPhotos || item.isReadingLabels || isStudioPending) return 'preparingPhotos';
+  if (hasUnreadPhotos || isStudioPending) return 'preparingPhotos';
   return item.status;
 }
 

@@ -13,7 +13,7 @@ import { sendAllEdits } from '../../../src/store/items/sendEdits';
 import { createErrorResponse, FREE_QUOTA } from '../../support/fakeServer';
 import { installFakeTimers, pressButton, pressRadio } from '../../support/interactions';
 import { createItemServices, createPushDraft, REFUSAL } from '../../support/itemRoutes';
-import { createBatch, createItem } from '../../support/items';
+import { createBatch, createItem, UNRECOGNISED_FIELDS } from '../../support/items';
 import { renderScreen } from '../../support/renderScreen';
 
 jest.mock('../../../src/services/api/events', () => ({ subscribeToEvents: jest.fn(() => jest.fn()) }));
@@ -105,6 +105,13 @@ test('names the empty fields that buyers filter by', async () => {
   expect(screen.getByText('Missing: Size')).toBeVisible();
 });
 
+test('says that no garment was recognised, and what to do', async () => {
+  await openBatch(UNRECOGNISED_FIELDS);
+
+  expect(screen.getByText('No garment recognised')).toBeVisible();
+  expect(screen.getByText(/^Add a photo of the whole garment/)).toBeVisible();
+});
+
 test('one tap sets the department of the items that have none', async () => {
   const { services, getItem } = await openBatch({ department: null }, { department: 'women' }, { department: null });
 
@@ -140,6 +147,15 @@ describe('Save all as drafts', () => {
     await pressButton('Save all as drafts');
 
     expect(await screen.findByText('4 of 4 saved as drafts')).toBeVisible();
+  });
+
+  test('leaves out an unrecognised item, which needs no free listing', async () => {
+    const { getItem } = await openBatch(UNRECOGNISED_FIELDS, {}, {}, {});
+
+    await pressButton('Save all as drafts');
+
+    await screen.findByText('3 of 4 saved as drafts');
+    expect(getItem('item-1').status).toBe('ready');
   });
 
   test('skips an incomplete item and continues after a refusal', async () => {

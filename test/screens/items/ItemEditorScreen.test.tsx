@@ -6,7 +6,7 @@ import type { Schemas } from '../../../src/services/api/types';
 import { createErrorResponse } from '../../support/fakeServer';
 import { pressButton, pressRadio, typeText } from '../../support/interactions';
 import { createFieldRefusal } from '../../support/itemRoutes';
-import { createPhoto } from '../../support/items';
+import { createPhoto, UNRECOGNISED_FIELDS } from '../../support/items';
 import { openEditor } from './support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -196,6 +196,32 @@ describe('prices', () => {
 
     await waitUntilSaved();
     expect(getItem()).toMatchObject({ currency: 'EUR', priceChoice: 'fair' });
+  });
+});
+
+describe('an unrecognised item', () => {
+  test('says why it is empty, and shows no title error', async () => {
+    await openEditor(UNRECOGNISED_FIELDS);
+
+    expect(screen.getByText('No garment recognised')).toBeVisible();
+    expect(screen.getByText(/^Choose a category to get suggested prices/)).toBeVisible();
+    expect(screen.queryByText('Write at least 5 characters.')).toBeNull();
+  });
+
+  test.each(['Save as draft', 'Regenerate'])('disables %s', async (name) => {
+    await openEditor(UNRECOGNISED_FIELDS);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  test('becomes a draft with a typed title and price', async () => {
+    await openEditor(UNRECOGNISED_FIELDS);
+    typeText('Title', 'Silk scarf');
+    typeText('Your own price', '6');
+
+    await pressButton('Save as draft');
+
+    expect(await screen.findByText('Saved as a draft on Loopstall')).toBeVisible();
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Item } from '../../../src/services/api/types';
 import { getItemState, hasRunningWork, type ItemContext, type ItemState } from '../../../src/store/items/itemState';
 import type { PushRecord } from '../../../src/store/items/pushRecordStore';
-import { createItem, createPhoto, createPush } from '../../support/items';
+import { createItem, createPhoto, createPush, UNRECOGNISED_FIELDS } from '../../support/items';
 
 const SHOP = { id: 'shop-1', name: 'second.rail', currency: 'EUR' };
 const CONTEXT: ItemContext = {
@@ -25,6 +25,11 @@ const PUSHING = { status: 'pushing', push: createPush() } as const;
 test.each<[string, ItemState, Partial<Item>, Partial<ItemContext>]>([
   ['a complete listing', 'ready', {}, {}],
   ['a refused edit', 'refusedEdits', {}, { hasRefusedEdits: true }],
+  ['no facts and no title', 'noGarment', UNRECOGNISED_FIELDS, {}],
+  ['no facts and an unread photo', 'preparingPhotos', { ...UNRECOGNISED_FIELDS, isReadingLabels: true }, {}],
+  ['only a typed title', 'missingPrice', { ...UNRECOGNISED_FIELDS, title: 'Silk scarf' }, {}],
+  ['only a typed title and price', 'ready', { ...UNRECOGNISED_FIELDS, title: 'Silk scarf', priceChosen: '6.00' }, {}],
+  ['a category and no title', 'missingTitle', { ...UNRECOGNISED_FIELDS, category: 'skirt' }, {}],
   ['a title in capitals', 'invalidTitle', { title: 'BLUE JEANS' }, {}],
   ["a currency other than the shop's", 'otherCurrency', { currency: 'GBP' }, {}],
   ['any currency without a shop', 'ready', { currency: 'GBP' }, { shop: null }],

@@ -11,6 +11,7 @@ import type { Item } from '../../../services/api/types';
 import { findTitleError, MAX_TITLE_LENGTH, MIN_TITLE_LENGTH } from '../../../services/marketplace/draftText';
 import { editItem } from '../../../store/items/editStore';
 import { rewriteText } from '../../../store/items/itemActions';
+import { hasGarmentFacts } from '../../../store/items/itemState';
 import { Button } from '../../Button';
 import { Row } from '../../Layout';
 import { FormCard } from './FormCard';
@@ -35,7 +36,7 @@ function RegenerationButtons({ item }: { item: Item }): ReactElement {
         label={t('listing.regenerate')}
         onPress={regeneration.mutate}
         isBusy={regeneration.isPending}
-        disabled={isDisabled}
+        disabled={isDisabled || !hasGarmentFacts(item)}
       />
       {item.canUndoRegeneration && (
         <Button
@@ -56,7 +57,8 @@ export function ListingCard({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('editor');
   const marketplace = useServices().config.marketplace.name;
   const languages = useAccount().data?.availableListingLanguages ?? [item.language];
-  const titleError = findTitleError(item.title);
+  const isTextEmpty = item.title === '' && item.description === '';
+  const titleError = isTextEmpty ? undefined : findTitleError(item.title);
 
   return (
     <FormCard icon="document-text-outline" title={t('listing.heading')}>

@@ -5,6 +5,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Item, Schemas } from '../../../services/api/types';
 import { editItem } from '../../../store/items/editStore';
+import { hasGarmentFacts } from '../../../store/items/itemState';
 import { useMarketplaceLinkStore } from '../../../store/marketplaceLinkStore';
 import { AppText } from '../../AppText';
 import { Column } from '../../Layout';
@@ -71,7 +72,7 @@ export function PriceFields({ item }: { item: Item }): ReactElement {
           <PriceBasisText item={item} basis={item.priceBasis} />
         </Column>
       ) : (
-        <Notice message={t('price.noData', { currency: item.currency })} />
+        <Notice message={t(hasGarmentFacts(item) ? 'price.noData' : 'price.noFacts', { currency: item.currency })} />
       )}
       <CustomPriceField item={item} />
     </>
