@@ -1,31 +1,60 @@
-"""Batches that hold two photos of some garments, so that the embedding has positive pairs."""
+"""The training batches."""
 
-from collections.abc import Iterator, Sequence
-from enum import StrEnum
-from itertools import cycle
+from collections.abc import Iterator
+from dataclasses import replace
+from enum import Enum, StrEnum, auto
 from typing import NamedTuple
 
+import cv2
 import numpy as np
 import torch
+from numpy.random import Generator
 from torch import Tensor
-from torch.utils.data import IterableDataset
 
 from ai.network.arrays import Size
+from training.network.synthesis.drawing import choose_one
 from training.network.synthesis.garments import GarmentSampler
-from training.network.synthesis.samples import Sample, render_close_up, render_empty_view, render_whole_view
+from training.network.synthesis.samples import (
+    Sample,
+    render_close_up,
+    render_empty_view,
+    render_fabric_view,
+    render_whole_view,
+)
 
 UNKNOWN_INDEX = -100
+NECK_CROP_HEIGHT = 128
+
+
+class BatchKind(Enum):
+    FIRST_PASS = auto()
+    SECOND_PASS = auto()
+    NECK = auto()
+    """The top of each whole view. Most mask errors are at the hanger, and this part costs a third of the time."""
 
 
 class BatchShape(NamedTuple):
+    kind: BatchKind
     size: Size
     garment_count: int
-    paired_count: int
-    """The number of garments that get a second photo."""
-    negative_count: int
+    paired_count: int = 0
+    """The number of garments that get a second photo, as positive pairs for the embedding."""
+    extra_count: int = 0
+    """The number of pictures that belong to none of the garments: no garment at all, or only a fabric."""
+
+
+BATCH_SHAPES = (
+    *[BatchShape(BatchKind.FIRST_PASS, (192, 256), garment_count=9, paired_count=6, extra_count=5)] * 3,
+    BatchShape(BatchKind.FIRST_PASS, (224, 224), garment_count=9, paired_count=6, extra_count=5),
+    *[BatchShape(BatchKind.SECOND_PASS, (288, 384), garment_count=7)] * 6,
+    BatchShape(BatchKind.SECOND_PASS, (320, 320), garment_count=7),
+    *[BatchShape(BatchKind.NECK, (288, 384), garment_count=12)] * 2,
+)
+"""Each step draws one. The sizes are those of the two passes of ai.network.inference."""
 
 
 class Batch(NamedTuple):
+    kind: BatchKind
     images: Tensor
     masks: Tensor
     garment_indexes: Tensor
@@ -39,8 +68,16 @@ def encode_classes(values: list[StrEnum | None]) -> Tensor:
     return torch.tensor([UNKNOWN_INDEX if value is None else list(type(value)).index(value) for value in values])
 
 
-def collate_samples(samples: list[Sample], garment_indexes: list[int]) -> Batch:
+def crop_neck(rng: Generator, sample: Sample) -> Sample:
+    _, garment_top, _, _ = cv2.boundingRect(sample.mask)
+    top = np.clip(garment_top - rng.integers(35, 65), 0, len(sample.mask) - NECK_CROP_HEIGHT)
+    rows = slice(top, top + NECK_CROP_HEIGHT)
+    return replace(sample, pixels=sample.pixels[rows], mask=sample.mask[rows])
+
+
+def collate_samples(kind: BatchKind, samples: list[Sample], garment_indexes: list[int]) -> Batch:
     return Batch(
+        kind=kind,
         images=torch.from_numpy(np.stack([sample.pixels for sample in samples])),
         masks=torch.from_numpy(np.stack([sample.mask for sample in samples])) / 255,
         garment_indexes=torch.tensor(garment_indexes),
@@ -51,24 +88,22 @@ def collate_samples(samples: list[Sample], garment_indexes: list[int]) -> Batch:
     )
 
 
-def sample_batch(sampler: GarmentSampler, shape: BatchShape) -> Batch:
-    rng, sources = sampler.rng, sampler.sources
-    garments = sampler.sample_garments(shape.garment_count)
+def sample_batch(rng: Generator, sampler: GarmentSampler, shape: BatchShape) -> Batch:
+    sources = sampler.sources
+    garments = sampler.sample_garments(rng, shape.garment_count)
     samples = [render_whole_view(rng, garment, shape.size, sources) for garment in garments]
     for garment in garments[: shape.paired_count]:
         render_view = render_whole_view if rng.random() < 0.1 else render_close_up
         samples.append(render_view(rng, garment, shape.size, sources))
-    samples += [render_empty_view(rng, shape.size, sources) for _ in range(shape.negative_count)]
+    for _ in range(shape.extra_count):
+        render_extra = render_fabric_view if rng.random() < 0.4 else render_empty_view
+        samples.append(render_extra(rng, shape.size, sources))
+    if shape.kind is BatchKind.NECK:
+        samples = [crop_neck(rng, sample) for sample in samples]
     garment_indexes = [*range(shape.garment_count), *range(shape.paired_count)]
-    return collate_samples(samples, garment_indexes + [UNKNOWN_INDEX] * shape.negative_count)
+    return collate_samples(shape.kind, samples, garment_indexes + [UNKNOWN_INDEX] * shape.extra_count)
 
 
-class BatchStream(IterableDataset):
-    """An endless stream of batches that cycles through `shapes`."""
-
-    def __init__(self, sampler: GarmentSampler, shapes: Sequence[BatchShape]) -> None:
-        self.sampler = sampler
-        self.shapes = shapes
-
-    def __iter__(self) -> Iterator[Batch]:
-        return (sample_batch(self.sampler, shape) for shape in cycle(self.shapes))
+def generate_batches(rng: Generator, sampler: GarmentSampler) -> Iterator[Batch]:
+    while True:
+        yield sample_batch(rng, sampler, choose_one(rng, BATCH_SHAPES))

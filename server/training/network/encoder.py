@@ -101,11 +101,11 @@ class Encoder(nn.Module):
         return feature_maps
 
     def freeze_slow_layers(self) -> None:
-        """Exclude strides 2 and 4 and the 5x5 kernels from training: their gradients are the slowest on a CPU."""
+        """Exclude strides 2 and 4 and the depthwise kernels from training: their gradients are the slowest on a CPU."""
         for stage in (self.stem, *self.stages[:2]):
-            stage.eval().requires_grad_(False)
+            stage.requires_grad_(False)
         for module in self.modules():
-            if isinstance(module, nn.Conv2d) and module.kernel_size == (5, 5):
+            if isinstance(module, nn.Conv2d) and module.groups > 1:
                 module.requires_grad_(False)
 
     def load_imagenet_parameters(self, path: Path) -> None:

@@ -1,4 +1,4 @@
-"""Export the mean of one or more checkpoints as the ONNX file that the workers load."""
+"""Export a checkpoint as the ONNX file that the workers load."""
 
 import argparse
 from pathlib import Path
@@ -9,15 +9,9 @@ from ai.network.inference import MODEL_PATH, SIDE_MULTIPLE
 from training.network.model import GarmentModel, Outputs
 
 
-def average_checkpoints(paths: list[Path]) -> dict[str, torch.Tensor]:
-    """Average checkpoints of consecutive runs, which evens out the last batches' influence on the classes."""
-    checkpoints = [torch.load(path) for path in paths]
-    return {name: torch.stack([each[name] for each in checkpoints]).float().mean(dim=0) for name in checkpoints[0]}
-
-
-def export_model(checkpoint_paths: list[Path], output_path: Path) -> None:
+def export_model(checkpoint_path: Path, output_path: Path) -> None:
     model = GarmentModel().eval()
-    model.load_state_dict(average_checkpoints(checkpoint_paths))
+    model.load_state_dict(torch.load(checkpoint_path, map_location="cpu"))
     example = torch.zeros((1, 8 * SIDE_MULTIPLE, 6 * SIDE_MULTIPLE, 3), dtype=torch.uint8)
     # The TorchScript exporter, unlike the default one, stores no stack traces with local paths in the file.
     torch.onnx.export(
@@ -33,10 +27,10 @@ def export_model(checkpoint_paths: list[Path], output_path: Path) -> None:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoints", type=Path, nargs="+")
+    parser.add_argument("checkpoint", type=Path)
     parser.add_argument("--output", type=Path, default=MODEL_PATH)
     arguments = parser.parse_args()
-    export_model(arguments.checkpoints, arguments.output)
+    export_model(arguments.checkpoint, arguments.output)
 
 
 if __name__ == "__main__":

@@ -5,21 +5,24 @@ from torch import Tensor
 from torch.nn import functional
 
 from ai.taxonomy import View
-from training.network.batches import UNKNOWN_INDEX, Batch
+from training.network.batches import UNKNOWN_INDEX, Batch, BatchKind
 from training.network.model import Outputs
 
 MASK_WEIGHT = 8
-EDGE_WEIGHT = 4
+EDGE_WEIGHT = 12
+NEIGHBOURHOOD_PIXELS = 16
 CLOSE_UP_WEIGHT = 0.25
 """A close-up shows little of the category and the colour, and its mask is never delivered."""
 EMBEDDING_TEMPERATURE = 0.1
+NECK_WEIGHT = 0.7
+"""A neck crop is mostly outline, so its loss is larger than that of a whole view."""
 
 
-def compute_mask_losses(logits: Tensor, masks: Tensor) -> Tensor:
-    """Return each sample's cross-entropy, weighted towards the outline, plus its soft IoU loss."""
-    targets = functional.avg_pool2d(masks, 2)
-    neighbourhood = functional.interpolate(functional.avg_pool2d(targets, 4)[None], scale_factor=4, mode="bilinear")[0]
-    weights = 1 + EDGE_WEIGHT * 4 * neighbourhood * (1 - neighbourhood)
+def compute_mask_losses(logits: Tensor, targets: Tensor) -> Tensor:
+    """Return each sample's soft IoU loss plus its cross-entropy, weighted towards outlines, straps and gaps."""
+    coarse = functional.avg_pool2d(targets[:, None], NEIGHBOURHOOD_PIXELS)
+    neighbourhood = functional.interpolate(coarse, scale_factor=NEIGHBOURHOOD_PIXELS, mode="bilinear")[:, 0]
+    weights = 1 + EDGE_WEIGHT * (neighbourhood - targets).abs()
     cross_entropy = functional.binary_cross_entropy_with_logits(logits, targets, weights, reduction="none")
     probabilities = logits.sigmoid()
     intersection = (probabilities * targets).mean((1, 2))
@@ -36,14 +39,17 @@ def compute_embedding_loss(embeddings: Tensor, garment_indexes: Tensor) -> Tenso
     is_self = torch.eye(len(embeddings), dtype=torch.bool)
     is_pair = (garment_indexes[:, None] == garment_indexes) & (garment_indexes != UNKNOWN_INDEX) & ~is_self
     similarities = (embeddings @ embeddings.T / EMBEDDING_TEMPERATURE).masked_fill(is_self, -torch.inf)
-    return -similarities.log_softmax(dim=1)[is_pair].sum() / is_pair.sum().clamp(min=1)
+    return -similarities.log_softmax(dim=1).where(is_pair, 0).sum() / is_pair.sum().clamp(min=1)
 
 
 def compute_losses(outputs: Outputs, batch: Batch) -> dict[str, Tensor]:
+    mask_losses = MASK_WEIGHT * compute_mask_losses(outputs.mask, batch.masks)
+    if batch.kind is BatchKind.NECK:
+        return {"mask": NECK_WEIGHT * mask_losses.mean()}
     weights = torch.where(batch.view == list(View).index(View.WHOLE), 1, CLOSE_UP_WEIGHT)
     has_garment = batch.view != UNKNOWN_INDEX
     return {
-        "mask": MASK_WEIGHT * (has_garment * weights * compute_mask_losses(outputs.mask, batch.masks)).mean(),
+        "mask": (has_garment * weights * mask_losses).mean(),
         "has_garment": compute_class_losses(outputs.has_garment, has_garment.long()).mean(),
         "view": 0.5 * compute_class_losses(outputs.view, batch.view).mean(),
         "category": (weights * compute_class_losses(outputs.category, batch.category)).mean(),

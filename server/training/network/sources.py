@@ -12,14 +12,6 @@ from ai.taxonomy import Category, Colour, Pattern
 LABELS_PATH = Path(__file__).with_name("garments.csv")
 VALIDATION_SENDER_MODULUS = 16
 """A contributor whose id is a multiple of this is held out, since one contributor's photos resemble each other."""
-FABRIC_DIRECTORY_NAMES = {
-    Pattern.PLAIN: "solid",
-    Pattern.STRIPED: "striped",
-    Pattern.CHECKED: "checkered",
-    Pattern.FLORAL: "floral",
-    Pattern.DOTTED: "dotted",
-    Pattern.PRINTED: "zig zag",
-}
 
 
 @dataclass(frozen=True)
@@ -34,6 +26,7 @@ class Garment:
     pixels: Array
     mask: Array
     attributes: Attributes
+    is_hanging: bool = False
     has_background: bool = True
 
 
@@ -42,17 +35,20 @@ class GarmentRecord:
     photo_path: Path
     mask_path: Path
     attributes: Attributes
+    is_hanging: bool
     is_for_children: bool
     is_validation: bool
 
     def load_garment(self) -> Garment:
-        return Garment(read_image(self.photo_path), read_image(self.mask_path, cv2.IMREAD_GRAYSCALE), self.attributes)
+        mask = read_image(self.mask_path, cv2.IMREAD_GRAYSCALE)
+        return Garment(read_image(self.photo_path), mask, self.attributes, self.is_hanging)
 
 
 @dataclass(frozen=True)
 class Sources:
     records: list[GarmentRecord]
-    fabric_paths: dict[Pattern, list[Path]]
+    background_paths: list[Path]
+    fabric_paths: list[Path]
     negative_paths: list[Path]
     font_paths: list[Path]
 
@@ -64,32 +60,32 @@ def read_image(path: Path, flags: int = cv2.IMREAD_COLOR_RGB) -> Array:
     return image
 
 
+def read_table(path: Path) -> dict[str, dict[str, str]]:
+    """Return the rows of a CSV file by their `image` column."""
+    with path.open() as file:
+        return {row["image"]: row for row in csv.DictReader(file)}
+
+
+def parse_attributes(row: dict[str, str]) -> Attributes:
+    return Attributes(
+        Category(row["category"]) if row["category"] else None,
+        Colour(row["colour"]) if row["colour"] else None,
+        Pattern(row["pattern"]) if row["pattern"] else None,
+    )
+
+
 def list_records(dataset_directory: Path, mask_directory: Path) -> list[GarmentRecord]:
-    """List the clothing dataset's photos that have a mask in `mask_directory`."""
-    with LABELS_PATH.open() as file:
-        attributes = {
-            row["image"]: Attributes(
-                Category(row["category"]) if row["category"] else None,
-                Colour(row["colour"]) if row["colour"] else None,
-                Pattern(row["pattern"]) if row["pattern"] else None,
-            )
-            for row in csv.DictReader(file)
-        }
-    with (dataset_directory / "images.csv").open() as file:
-        rows = {row["image"]: row for row in csv.DictReader(file)}
-    return [
+    """List the labelled photos of the clothing dataset that have a mask in `mask_directory`."""
+    dataset_rows = read_table(dataset_directory / "images.csv")
+    records = [
         GarmentRecord(
-            photo_path=dataset_directory / "images" / f"{mask_path.stem}.jpg",
-            mask_path=mask_path,
-            attributes=attributes.get(mask_path.stem, Attributes()),
-            is_for_children=rows[mask_path.stem]["kids"] == "True",
-            is_validation=int(rows[mask_path.stem]["sender_id"]) % VALIDATION_SENDER_MODULUS == 0,
+            photo_path=dataset_directory / "images" / f"{image_id}.jpg",
+            mask_path=mask_directory / f"{image_id}.png",
+            attributes=parse_attributes(row),
+            is_hanging=row["is_hanging"] == "1",
+            is_for_children=dataset_rows[image_id]["kids"] == "True",
+            is_validation=int(dataset_rows[image_id]["sender_id"]) % VALIDATION_SENDER_MODULUS == 0,
         )
-        for mask_path in sorted(mask_directory.glob("*.png"))
+        for image_id, row in read_table(LABELS_PATH).items()
     ]
-
-
-def list_fabrics(fabric_directory: Path) -> dict[Pattern, list[Path]]:
-    return {
-        pattern: sorted((fabric_directory / name).glob("*.png")) for pattern, name in FABRIC_DIRECTORY_NAMES.items()
-    }
+    return [record for record in records if record.mask_path.exists()]

@@ -63,10 +63,9 @@ def draw_border_band(rng: Generator, canvas: Array) -> None:
     draw_stroke(canvas, band[1:3], sample_furniture_colour(rng), rng.uniform(0, 0.03) * canvas.shape[1])
 
 
-def draw_fitting(rng: Generator, canvas: Array) -> None:
-    """Draw a small object, such as a handle, a hinge or a stand's leg."""
+def draw_fitting(rng: Generator, canvas: Array, start: Array) -> None:
+    """Draw a small object, such as a handle or a hinge."""
     size = get_size(canvas)
-    start = rng.uniform((0, 0), size)
     length, bend = rng.uniform((0.01, -0.12), (0.25, 0.12)) * size[0]
     points = start + np.array([(0, length), (rng.normal(0, 3), 0), (bend, 0)])[: rng.integers(2, 4)]
     colour = sample_furniture_colour(rng)
@@ -75,18 +74,35 @@ def draw_fitting(rng: Generator, canvas: Array) -> None:
     draw_stroke(canvas, points - thickness / 5, scale_colour(colour, 1.6), thickness / 4)
 
 
-def render_room(rng: Generator, size: Size, colour: Rgb | None = None) -> Array:
-    if colour is None:
-        colour = vary_colour(rng, choose_one(rng, WALL_COLOURS), 4) if rng.random() < 0.85 else sample_colour(rng)
+def draw_stand(rng: Generator, canvas: Array, hem: Array) -> None:
+    """Draw one or two poles that run down behind the middle of the garment's hem."""
+    width, height = get_size(canvas)
+    colour, thickness = sample_furniture_colour(rng), rng.uniform(0.008, 0.04) * width
+    half_distance = choose_one(rng, (0, rng.uniform(0.05, 0.2))) * width
+    top = hem[1] - choose_one(rng, (0.25, 1)) * height
+    for column in hem[0] + rng.normal(0, 0.03) * width + np.array([-half_distance, half_distance]):
+        pole = np.array([(column, top), (column, height)])
+        draw_stroke(canvas, pole, colour, thickness)
+        draw_stroke(canvas, pole - thickness / 5, scale_colour(colour, 1.5), thickness / 4)
+
+
+def render_sheet(rng: Generator, size: Size, colour: Rgb) -> Array:
+    """Render a creased bed sheet or a curtain."""
+    relief = np.abs(sample_noise(rng, size, int(rng.integers(3, 16)), int(rng.integers(2, 8))))
+    slopes = cv2.Sobel(cv2.blur(relief, (5, 5)), cv2.CV_32F, 1, 0)
+    return apply_shading(create_canvas(size, colour), 0.95 + rng.uniform(0.02, 0.1) * slopes / slopes.std())
+
+
+def render_room(rng: Generator, size: Size, colour: Rgb) -> Array:
     canvas = create_canvas(size, colour)
     if rng.random() < 0.7:
         choose_one(rng, (draw_door_panels, draw_door_panels, draw_tiles))(rng, canvas, colour)
     for _ in range(rng.integers(3)):
         draw_border_band(rng, canvas)
     for _ in range(rng.integers(4)):
-        draw_fitting(rng, canvas)
+        draw_fitting(rng, canvas, rng.uniform((0, 0), size))
     grain = sample_noise(rng, size, int(rng.integers(20, 120)), choose_one(rng, (3, 60))) * rng.uniform(0, 0.2) ** 2
-    canvas = apply_shading(canvas, 1 + grain + 0.04 * sample_noise(rng, size, 3, 3))
+    canvas = apply_shading(canvas, 1 + grain + rng.uniform(0.01, 0.09) * sample_noise(rng, size, 3, 3))
     return cv2.GaussianBlur(canvas, (0, 0), rng.uniform(0.4, 1.1))
 
 
@@ -97,5 +113,5 @@ def render_surface(rng: Generator, size: Size, donor: Garment) -> Array:
     margins = (pixels[:top], pixels[top + height :], pixels[:, :left], pixels[:, left + width :])
     margin = max(margins, key=lambda candidate: min(get_size(candidate)))
     if min(get_size(margin)) < MIN_MARGIN_PIXELS:
-        return render_room(rng, size)
+        return render_room(rng, size, sample_colour(rng))
     return tile_texture(rng, margin, size, rng.uniform(0.7, 1.6))

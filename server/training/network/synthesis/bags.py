@@ -61,7 +61,7 @@ def render_bag(rng: Generator, donor: Garment) -> Garment:
     """Render a bag with handles or a strap. Its creases come from the middle of the `donor` garment."""
     colour_name = choose_one(rng, (*LEATHER_COLOURS, *(choose_one(rng, list(SWATCHES)) for _ in range(3))))
     colour = sample_swatch(rng, colour_name)
-    half_width = rng.uniform(60, 160)
+    half_width = rng.uniform(45, 160)
     half_size = np.array([half_width, half_width * rng.uniform(0.55, 1.05)])
     centre = np.array([SIZE[0] / 2, SIZE[1] - 25 - half_size[1]])
     pixels, mask = create_canvas(SIZE, colour), create_mask(SIZE)
@@ -72,10 +72,10 @@ def render_bag(rng: Generator, donor: Garment) -> Garment:
 
     positions = np.linspace(-1, 1, 41)
     anchor_y = centre[1] - half_size[1] * rng.uniform(0.5, 0.85)
-    strap_height = (anchor_y - 20) * min(1, rng.uniform(0.4, 1.3))
-    strap_half_width, thickness = rng.uniform((0.35, 0.05), (0.9, 0.12)) * half_width
+    strap_height = (anchor_y - 20) * min(1, rng.uniform(0.2, 1.3))
+    strap_half_width, thickness = rng.uniform((0.35, 0.04), (0.95, 0.12)) * half_width + (0, 2)
     for _ in range(rng.integers(1, 3)):
-        rises = 1 - np.abs(positions) ** rng.uniform(1.1, 3)
+        rises = 1 - np.abs(positions) ** sample_log_uniform(rng, 1, 3)
         columns = centre[0] + positions * strap_half_width + rng.normal(0, 10) * rises
         strap = np.column_stack([columns, anchor_y - rises * strap_height * rng.uniform(0.92, 1)])
         draw_stroke(mask, strap, (255,), thickness)

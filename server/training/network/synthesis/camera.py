@@ -7,9 +7,22 @@ from numpy.random import Generator
 from ai.network.arrays import Array, Size, get_size
 from training.network.synthesis.drawing import apply_shading, choose_one, sample_log_uniform, sample_noise
 
-WARM_DIRECTION = np.array([1, 0, -1.2])
+WARM_DIRECTION = np.array([0.6, -0.4, -1.6])
 TINT_DIRECTION = np.array([-0.5, 1, -0.5])
 MID_GREY = 120
+LAMPLIGHT_RATE = 0.2
+
+
+def measure_scale(transform: Array) -> float:
+    return float(np.sqrt(abs(np.linalg.det(transform[:, :2]))))
+
+
+def warp_image(image: Array, transform: Array, size: Size) -> Array:
+    scale = measure_scale(transform)
+    if scale < 0.7:
+        # warpAffine does not filter, and fine stripes would alias.
+        image = cv2.GaussianBlur(image, (3, 3), 0.3 / scale)
+    return cv2.warpAffine(image, transform, size, borderMode=cv2.BORDER_REPLICATE)
 
 
 def build_transform(rng: Generator, centre: Array, scales: Array, angle: float, size: Size) -> Array:
@@ -67,6 +80,8 @@ def frame_upper_part(rng: Generator, mask: Array, size: Size) -> Array:
 
 def apply_lighting(rng: Generator, photo: Array, is_close_up: bool) -> Array:
     warmth, tint = rng.normal((0.012, 0), (0.045, 0.012))
+    if rng.random() < LAMPLIGHT_RATE:
+        warmth += rng.uniform(0.03, 0.13)
     gains = np.exp(rng.normal(-0.07, 0.16) + warmth * WARM_DIRECTION + tint * TINT_DIRECTION)
     if is_close_up:
         # Automatic exposure and white balance move a fabric that fills the frame towards grey.
@@ -79,9 +94,16 @@ def apply_lighting(rng: Generator, photo: Array, is_close_up: bool) -> Array:
     return cv2.LUT(photo, tone_curve.astype(np.uint8))
 
 
+def sharpen_image(image: Array, amount: float, kernel_size: int) -> Array:
+    return cv2.addWeighted(image, 1 + amount, cv2.blur(image, (kernel_size, kernel_size)), -amount, 0)
+
+
 def apply_sensor(rng: Generator, photo: Array) -> Array:
-    if rng.random() < 0.25:
+    if rng.random() < 0.18:
         photo = cv2.GaussianBlur(photo, (0, 0), rng.uniform(0.4, 1.3))
+    elif rng.random() < 0.6:
+        # A phone's photo that is reduced to this size is sharper than a warped one.
+        photo = sharpen_image(photo, rng.uniform(0, 0.9), 3)
     if rng.random() < 0.3:
         noise = rng.standard_normal(photo.shape[:2], dtype=np.float32)
         photo = apply_shading(photo, 1 + noise * rng.uniform(0, 0.03))

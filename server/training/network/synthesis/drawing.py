@@ -79,16 +79,17 @@ def trace_rectangle(left: float, top: float, width: float, height: float) -> Arr
     return np.array([(left, top), (right, top), (right, bottom), (left, bottom), (left, top)])
 
 
-def cast_shadow(rng: Generator, background: Array, mask: Array) -> Array:
-    """Darken `background` beside `mask`, from the hard shadow of a flash to the soft one of a window."""
-    size = get_size(mask)
-    offset = np.array([choose_one(rng, (-1, 1)) * rng.uniform(0.005, 0.04), rng.normal(0.012, 0.018)]) * max(size)
-    shadow = cv2.warpAffine(mask, np.column_stack([np.eye(2), offset]), size)
-    kernel_size = 2 * round(sample_log_uniform(rng, 0.002, 0.04) * max(size)) + 1
-    shadow = cv2.stackBlur(shadow, (kernel_size, kernel_size))
-    # A shadow is lit by the room's reflected light, which has another colour than the lamp's.
-    gains = sample_log_uniform(rng, 0.13, 0.75) * np.exp(rng.normal(0.05, 0.08) * np.array([1, 0, -1]))
-    return blend_images(background, cv2.transform(background, np.diag(gains)), shadow)
+def trace_ellipse(centre: Array, radii: Array) -> Array:
+    angles = np.linspace(0, 2 * np.pi, 40)
+    outline: Array = centre + radii * np.column_stack([np.cos(angles), np.sin(angles)])
+    return outline
+
+
+def crop_picture(rng: Generator, picture: Array, size: Size) -> Array:
+    width, height = get_size(picture)
+    left, right = rng.integers(width // 4, size=2)
+    top, bottom = rng.integers(height // 4, size=2)
+    return cv2.resize(picture[top : height - bottom, left : width - right], size)
 
 
 def tile_texture(rng: Generator, texture: Array, size: Size, scale: float) -> Array:

@@ -9,19 +9,13 @@ from PIL import ImageColor
 
 from ai.network.arrays import Array, get_size
 from ai.taxonomy import Colour, Pattern
-from training.network.sources import Garment, Sources, read_image
+from training.network.sources import Garment
 from training.network.synthesis.drawing import (
     Rgb,
     apply_shading,
     blend_images,
-    choose_one,
     create_canvas,
-    draw_polygon,
-    sample_colour,
-    sample_log_uniform,
     sample_noise,
-    tile_texture,
-    trace_rectangle,
     vary_colour,
 )
 
@@ -49,8 +43,6 @@ SWATCHES = {
     Colour.YELLOW: ("#f1d626", "#ece27c", "#d9cd2a"),
     Colour.MUSTARD: ("#cb9a22", "#b08827"),
 }
-NEUTRAL_COLOURS = ((230, 228, 222), (210, 200, 185), (20, 20, 22))
-FABRIC_PATTERNS = (Pattern.FLORAL, Pattern.FLORAL, Pattern.CHECKED, Pattern.DOTTED, Pattern.PRINTED, Pattern.PRINTED)
 
 
 def sample_swatch(rng: Generator, colour: Colour) -> Rgb:
@@ -72,39 +64,14 @@ def recolour_garment(rng: Generator, garment: Garment, colour: Colour) -> Garmen
     return replace_fabric(garment, fabric, colour, Pattern.PLAIN)
 
 
-def apply_pattern(rng: Generator, garment: Garment, sources: Sources) -> Garment:
-    size = get_size(garment.pixels)
-    pattern = choose_one(rng, FABRIC_PATTERNS)
-    if pattern is Pattern.PRINTED:
-        fabric = create_canvas(size, choose_one(rng, (*NEUTRAL_COLOURS, sample_colour(rng))))
-        cell_count = int(sample_log_uniform(rng, 12, 80))
-        for _ in range(rng.integers(1, 4)):
-            patches = (sample_noise(rng, size, cell_count, cell_count) - 0.5) * 2000
-            fabric = blend_images(fabric, create_canvas(size, sample_colour(rng)), patches.clip(0, 255))
-    else:
-        texture = read_image(choose_one(rng, sources.fabric_paths[pattern]))
-        side = int(sample_log_uniform(rng, 12, 50) if pattern is Pattern.DOTTED else sample_log_uniform(rng, 50, 200))
-        texture = cv2.resize(texture, (side, side), interpolation=cv2.INTER_AREA)
-        # The fabric photos are dark and blue, so each channel is stretched to its full range.
-        gains = rng.uniform(170, 255, 3) / np.quantile(texture, 0.98, axis=(0, 1))
-        fabric = tile_texture(rng, cv2.transform(texture, rng.permutation(np.diag(gains))), size, 1)
-    return replace_fabric(garment, fabric, None, pattern)
+def measure_background_colour(garment: Garment) -> Rgb:
+    return tuple(cv2.mean(garment.pixels, 255 - garment.mask)[:3])
 
 
-def add_panels(rng: Generator, garment: Garment) -> Garment:
-    """Give a garment sleeves, a yoke or bands in other colours, which a mask must not take for background."""
-    size = get_size(garment.pixels)
-    left, top, width, height = cv2.boundingRect(garment.mask)
-    fabric = create_canvas(size, choose_one(rng, (cv2.mean(garment.pixels, garment.mask)[:3], sample_colour(rng))))
-    for _ in range(rng.integers(1, 3)):
-        colour = vary_colour(rng, choose_one(rng, (*NEUTRAL_COLOURS, sample_colour(rng))))
-        band = trace_rectangle(0, rng.uniform(-0.2, 0.9), 1, rng.uniform(0.1, 0.4))
-        sleeve = np.array([(0, 0), (rng.uniform(0.2, 0.45), 0), (rng.uniform(-0.2, 0.25), 1), (0, 1)])
-        inset = trace_rectangle(*rng.uniform((0.2, 0, 0.05, 0.2), (0.45, 0.4, 0.3, 0.9)))
-        panel = choose_one(rng, (band, band, sleeve, inset))
-        for outline in (panel, panel * (-1, 1) + (1, 0)):
-            draw_polygon(fabric, outline * (width, height) + (left, top), colour)
-    return replace_fabric(garment, fabric, None, None)
+def match_background(rng: Generator, garment: Garment) -> Garment:
+    """Give a garment about the colour of its own background, so that only real shadows and seams outline it."""
+    colour = vary_colour(rng, measure_background_colour(garment))
+    return replace_fabric(garment, create_canvas(get_size(garment.pixels), colour), None, Pattern.PLAIN)
 
 
 def add_weave(rng: Generator, pixels: Array) -> Array:

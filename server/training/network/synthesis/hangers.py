@@ -1,4 +1,6 @@
-"""Hangers behind a garment. They are background, so the network learns to leave them out whole."""
+"""Hangs a garment up. The hanger is background, except for the thin parts that cover fabric."""
+
+from typing import NamedTuple
 
 import cv2
 import numpy as np
@@ -7,87 +9,87 @@ from numpy.random import Generator
 from ai.network.arrays import Array, get_size
 from ai.taxonomy import Category
 from training.network.sources import Garment
+from training.network.synthesis.camera import measure_scale
 from training.network.synthesis.drawing import (
     Rgb,
     apply_shading,
-    blend_images,
-    cast_shadow,
     choose_one,
     create_mask,
+    draw_polygon,
     draw_stroke,
     sample_colour,
     sample_noise,
     scale_colour,
+    trace_ellipse,
     vary_colour,
 )
+from training.network.synthesis.hanger_shapes import (
+    BLACK,
+    METAL,
+    WHITE,
+    Stroke,
+    find_shoulders,
+    trace_clip_hanger,
+    trace_shoulder_hanger,
+)
 
-Stroke = tuple[Array, Rgb, float]
-"""Points, colour and thickness, in the pixels of the garment's source photo."""
-
-BLACK, WOOD, DARK_WOOD, WHITE, METAL = (16, 15, 17), (205, 145, 75), (165, 85, 45), (228, 225, 220), (130, 125, 118)
+WOOD_COLOURS = ((205, 145, 75), (220, 180, 125), (165, 85, 45), (95, 50, 30))
 CATEGORIES_WITHOUT_HANGER = (Category.SHOES, Category.HAT, Category.BAG)
 CLIPPED_CATEGORIES = (Category.TROUSERS, Category.JEANS, Category.SHORTS, Category.SKIRT)
 
 
-def trace_hook(rng: Generator, base: Array, span: float, colour: Rgb) -> list[Stroke]:
-    radius = span * rng.uniform(0.04, 0.08)
-    angles = np.linspace(-0.5 * np.pi, 1.1 * np.pi, 12)
-    centre = base - (0, radius + span * rng.uniform(0.04, 0.14))
-    arc = centre + radius * np.column_stack([choose_one(rng, (-1, 1)) * np.cos(angles), -np.sin(angles)])
-    strokes = [(np.vstack([base, arc]), choose_one(rng, (colour, METAL)), span * rng.uniform(0.008, 0.03))]
-    if rng.random() < 0.5:
-        door_hook = centre - np.array([(0, radius), (0, span * rng.uniform(0.1, 0.6))])
-        strokes.append((door_hook, choose_one(rng, (BLACK, METAL, WHITE)), span * rng.uniform(0.02, 0.08)))
-    return strokes
+class Hanger(NamedTuple):
+    pixels: Array
+    mask: Array
+    front_mask: Array
+    """The part that is drawn over the garment."""
+    is_wide: bool
+    """The front part of a wide hanger is background. Removing a clip or a bar would cut into the garment."""
 
 
-def trace_hanger(rng: Generator, garment: Garment) -> list[Stroke]:
-    is_garment = garment.mask > 127
-    _, top, _, height = cv2.boundingRect(is_garment.astype(np.uint8))
-    shoulder_columns = np.flatnonzero(is_garment[top : top + height // 7 + 1].any(axis=0))
-    left, right = np.quantile(shoulder_columns, (0.12, 0.88), method="nearest")
-    left_top, right_top = is_garment[:, [left, right]].argmax(axis=0)
-    span = float(right - left)
-    colour = vary_colour(
-        rng, choose_one(rng, (BLACK, BLACK, BLACK, WOOD, WOOD, DARK_WOOD, WHITE, sample_colour(rng))), 3
-    )
-
-    if garment.attributes.category in CLIPPED_CATEGORIES:
-        bar_y = top - span * rng.uniform(0.0, 0.12)
-        overhang = span * rng.uniform(0.05, 0.35)
-        bar = np.array([(left - overhang, bar_y), (right + overhang, bar_y)])
-        clips = np.array([[(left, bar_y - 4), (left, left_top + 8)], [(right, bar_y - 4), (right, right_top + 8)]])
-        clip_thickness = span * rng.uniform(0.04, 0.1)
-        strokes = [(bar, colour, span * rng.uniform(0.01, 0.07)), *((clip, colour, clip_thickness) for clip in clips)]
-        return strokes + trace_hook(rng, bar.mean(axis=0), 1.4 * span, colour)
-
-    thickness = span * rng.uniform(0.025, 0.12)
-    apex = np.array([(left + right) / 2, top - span * rng.uniform(-0.02, 0.14)])
-    positions = np.linspace(-1, 1, 15)
-    drops = np.where(positions < 0, left_top, right_top) + thickness * rng.uniform(0, 1.5) - apex[1]
-    arms = apex + np.column_stack([positions * span / 2, drops * np.abs(positions) ** rng.uniform(0.7, 1.6)])
-    strokes = [(arms, colour, thickness)]
-    if rng.random() < 0.4:
-        # A wooden hanger widens into a block below the hook.
-        strokes.append((np.array([arms[5], apex - (0, 0.7 * thickness), arms[9]]), colour, 1.5 * thickness))
-    if rng.random() < 0.4:
-        strokes.append((arms[[0, -1]], colour, thickness / 2))
-    return strokes + trace_hook(rng, apex, span, colour)
+def sample_hanger_colour(rng: Generator, is_wide: bool) -> Rgb:
+    colours = (*WOOD_COLOURS, *WOOD_COLOURS[:2]) if is_wide else (BLACK, BLACK, BLACK, METAL)
+    return vary_colour(rng, choose_one(rng, (*colours, BLACK, WHITE, sample_colour(rng))), 3)
 
 
-def add_hanger(rng: Generator, background: Array, garment: Garment, transform: Array) -> Array:
-    """Draw a hanger on `background`. `transform` maps the garment's source photo onto `background`."""
-    scale = np.sqrt(abs(np.linalg.det(transform[:, :2])))
-    layer, mask = background.copy(), create_mask(get_size(background))
-    for source_points, colour, thickness in trace_hanger(rng, garment):
-        points = source_points @ transform[:, :2].T + transform[:, 2]
-        draw_stroke(mask, points, (255,), thickness * scale)
-        draw_stroke(layer, points, colour, thickness * scale + 2)
-        draw_stroke(layer, points, scale_colour(colour, rng.uniform(0.9, 1.25)), thickness * scale / 3)
-    if rng.random() < 0.2:
-        # Clear plastic shows only its edges.
-        mask = cv2.morphologyEx(mask, cv2.MORPH_GRADIENT, np.ones((2, 2), np.uint8))
-    if rng.random() < 0.6:
-        background = cast_shadow(rng, background, mask)
-    grain = sample_noise(rng, get_size(layer), 30, 70) * rng.uniform(0, 0.15)
-    return blend_images(background, apply_shading(cv2.blur(layer, (2, 2)), 1 + grain), mask)
+def draw_strokes(rng: Generator, hanger: Hanger, strokes: list[Stroke], transform: Array) -> None:
+    edge_gain, highlight = rng.uniform(0.6, 1), rng.uniform(0, 7) ** 2
+    for stroke in strokes:
+        points = cv2.transform(stroke.points[None], transform)[0]
+        thickness = stroke.thickness * measure_scale(transform)
+        draw_stroke(hanger.mask, points, (255,), thickness)
+        if stroke.is_in_front:
+            draw_stroke(hanger.front_mask, points, (255,), thickness)
+        draw_stroke(hanger.pixels, points, scale_colour(stroke.colour, edge_gain), thickness + 2)
+        draw_stroke(hanger.pixels, points, stroke.colour, 0.8 * thickness)
+        draw_stroke(hanger.pixels, points - thickness / 6, tuple(np.add(stroke.colour, highlight)), thickness / 5)
+
+
+def convert_to_clear_plastic(rng: Generator, mask: Array, background: Array) -> Array:
+    """Return `background` as seen through `mask`: plastic refracts at its edges and ribs, and is invisible between."""
+    edges = cv2.morphologyEx(mask, cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8)).astype(np.float32) / 255
+    glints = sample_noise(rng, get_size(mask), 60, 140)
+    return apply_shading(background, 1 + edges * rng.uniform(-0.5, 0.25) + glints * rng.uniform(0.05, 0.25))
+
+
+def render_hanger(rng: Generator, background: Array, garment: Garment, transform: Array) -> Hanger:
+    """`transform` maps the garment's source photo onto `background`."""
+    size = get_size(background)
+    shoulders = find_shoulders(garment.mask)
+    has_clips = garment.attributes.category in CLIPPED_CATEGORIES and rng.random() < 0.85
+    is_wide = not has_clips and rng.random() < 0.4
+    colour = sample_hanger_colour(rng, is_wide)
+    hanger = Hanger(background.copy(), create_mask(size), create_mask(size), is_wide)
+    if has_clips:
+        draw_strokes(rng, hanger, trace_clip_hanger(rng, shoulders, colour), transform)
+    else:
+        draw_strokes(rng, hanger, trace_shoulder_hanger(rng, shoulders, colour, is_wide), transform)
+    if not has_clips and rng.random() < 0.45:
+        # Through the neckline, the hanger shows in front of the garment's back panel.
+        radii = shoulders.span * rng.uniform((0.12, 0.05), (0.28, 0.25 if is_wide else 0.35))
+        draw_polygon(hanger.front_mask, cv2.transform(trace_ellipse(shoulders.neck, radii)[None], transform)[0], (255,))
+        np.minimum(hanger.front_mask, hanger.mask, out=hanger.front_mask)
+    if rng.random() < (0.3 if has_clips else 0.12):
+        return hanger._replace(pixels=convert_to_clear_plastic(rng, hanger.mask, background))
+    grain = sample_noise(rng, size, *rng.integers(15, 200, 2).tolist()) * rng.uniform(0, 0.15)
+    return hanger._replace(pixels=apply_shading(cv2.blur(hanger.pixels, (3, 3)), 1 + grain))

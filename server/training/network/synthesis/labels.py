@@ -14,7 +14,6 @@ from training.network.synthesis.drawing import (
     Rgb,
     apply_shading,
     blend_images,
-    cast_shadow,
     choose_one,
     create_canvas,
     create_mask,
@@ -25,6 +24,7 @@ from training.network.synthesis.drawing import (
     scale_colour,
     vary_colour,
 )
+from training.network.synthesis.shadows import cast_shadow
 
 LABEL_COLOURS = ((235, 233, 228), (235, 233, 228), (215, 205, 190), (25, 25, 28), (35, 45, 100))
 SKIN_COLOURS = ((228, 170, 145), (215, 145, 120), (190, 130, 95), (130, 85, 60))

@@ -3,10 +3,17 @@
 import cv2
 from numpy.random import Generator
 
-from ai.network.arrays import Array, Size, get_size
+from ai.network.arrays import Array, Size
 from training.network.sources import Sources, read_image
-from training.network.synthesis.backgrounds import render_room
-from training.network.synthesis.drawing import choose_one, create_canvas, draw_polygon, draw_stroke, sample_colour
+from training.network.synthesis.backgrounds import WALL_COLOURS, render_room
+from training.network.synthesis.drawing import (
+    choose_one,
+    create_canvas,
+    crop_picture,
+    draw_polygon,
+    draw_stroke,
+    sample_colour,
+)
 from training.network.synthesis.labels import render_text
 
 SCREEN_COLOURS = ((255, 255, 255), (242, 242, 246), (0, 0, 0), (28, 28, 32))
@@ -31,14 +38,6 @@ def render_screenshot(rng: Generator, size: Size, sources: Sources) -> Array:
     return cv2.resize(cv2.vconcat(rows), size, interpolation=cv2.INTER_AREA)
 
 
-def crop_picture(rng: Generator, size: Size, sources: Sources) -> Array:
-    picture = read_image(choose_one(rng, sources.negative_paths))
-    width, height = get_size(picture)
-    left, right = rng.integers(width // 4, size=2)
-    top, bottom = rng.integers(height // 4, size=2)
-    return cv2.resize(picture[top : height - bottom, left : width - right], size)
-
-
 def render_drawing(rng: Generator, size: Size) -> Array:
     """Render a few flat shapes, or none."""
     canvas = create_canvas(size, choose_one(rng, (choose_one(rng, SCREEN_COLOURS), sample_colour(rng))))
@@ -51,10 +50,10 @@ def render_drawing(rng: Generator, size: Size) -> Array:
 def render_negative(rng: Generator, size: Size, sources: Sources) -> Array:
     match rng.choice(["picture", "screenshot", "room", "drawing"], p=[0.74, 0.11, 0.08, 0.07]):
         case "picture":
-            return crop_picture(rng, size, sources)
+            return crop_picture(rng, read_image(choose_one(rng, sources.negative_paths)), size)
         case "screenshot":
             return render_screenshot(rng, size, sources)
         case "room":
-            return render_room(rng, size)
+            return render_room(rng, size, choose_one(rng, WALL_COLOURS))
         case _:
             return render_drawing(rng, size)

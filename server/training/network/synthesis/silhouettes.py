@@ -9,8 +9,9 @@ from numpy.random import Generator
 from ai.network.arrays import get_size
 from ai.taxonomy import Category, Colour, Pattern
 from training.network.sources import Attributes, Garment
-from training.network.synthesis.drawing import blend_images, create_canvas
+from training.network.synthesis.drawing import blend_images, choose_one, create_canvas, draw_polygon, trace_ellipse
 from training.network.synthesis.fabrics import replace_fabric
+from training.network.synthesis.hanger_shapes import find_shoulders
 
 GREY = (150, 150, 150)
 
@@ -33,6 +34,39 @@ def drape_garment(rng: Generator, garment: Garment) -> Garment:
     )
     mask[(columns < positions[:, :1]) | (columns > positions[:, -1:])] = 0
     return replace(garment, pixels=pixels, mask=cv2.blur(mask, (3, 3)), has_background=False)
+
+
+def lower_neckline(rng: Generator, garment: Garment) -> Garment:
+    """Cut a neckline through both panels, from a boat neck to one that leaves only straps."""
+    shoulders = find_shoulders(garment.mask)
+    radii = shoulders.span * np.array([rng.uniform(0.2, 0.42), rng.triangular(0.06, 0.1, 0.55)])
+    mask = garment.mask.copy()
+    draw_polygon(mask, trace_ellipse(shoulders.neck, radii), (0,))
+    return replace(garment, mask=mask, has_background=False)
+
+
+def open_sleeve_gaps(rng: Generator, garment: Garment) -> Garment:
+    """Cut the narrow, often enclosed gaps through which the wall shows between a hanging sleeve and the body."""
+    _, top, _, height = cv2.boundingRect(garment.mask)
+    is_garment = garment.mask > 127
+    mask = garment.mask.copy()
+    for side in choose_one(rng, ((-1,), (1,), (-1, 1))):
+        start = rng.uniform(0.3, 0.55)
+        rows = (top + height * np.linspace(start, start + rng.uniform(0.12, 0.4), 12)).astype(int)
+        margins = is_garment[rows, ::side].argmax(axis=1)
+        distances = np.polyval(np.polyfit(rows, margins, 1), rows) + height * rng.uniform(0.07, 0.13)
+        columns = distances if side == 1 else mask.shape[1] - distances
+        half_widths = np.sin(np.linspace(0, np.pi, 12)) * rng.uniform(0.6, 1, (2, 12)) * rng.uniform(0.5, 7)
+        left, right = (np.column_stack([columns + offsets, rows]) for offsets in (-half_widths[0], half_widths[1]))
+        draw_polygon(mask, np.vstack([left, right[::-1]]), (0,))
+    return replace(garment, mask=mask, has_background=False)
+
+
+def lengthen_garment(rng: Generator, garment: Garment) -> Garment:
+    """Give a skirt or a dress the proportions of a longer one, by narrowing its photo."""
+    width, height = get_size(garment.mask)
+    size = round(width * rng.uniform(0.5, 0.85)), height
+    return replace(garment, pixels=cv2.resize(garment.pixels, size), mask=cv2.resize(garment.mask, size))
 
 
 def compose_dress(rng: Generator, bodice: Garment, skirt: Garment) -> Garment:

@@ -1,0 +1,52 @@
+"""The shadows that make a pasted garment look as if it were in the scene."""
+
+import cv2
+import numpy as np
+from numpy.random import Generator
+
+from ai.network.arrays import Array, get_size
+from training.network.synthesis.drawing import apply_shading, blend_images, choose_one, sample_log_uniform, sample_noise
+
+
+def blur_mask(mask: Array, radius_ratio: float) -> Array:
+    kernel_size = 2 * round(radius_ratio * max(mask.shape)) + 1
+    return cv2.stackBlur(mask, (kernel_size, kernel_size))
+
+
+def draw_shadow(rng: Generator, background: Array, mask: Array, distance: float, blur: float, gain: float) -> Array:
+    """Darken `background` beside `mask`. `distance` and `blur` are shares of the photo's longer side."""
+    size = get_size(mask)
+    offset = np.array([choose_one(rng, (-1, 1)) * distance, rng.normal(0.012, 0.02)])
+    # A near light enlarges the shadow, and a hem hangs further from the wall than the shoulders do.
+    distortion = np.array([[rng.uniform(0, 0.08), rng.normal(0, 0.03)], [rng.normal(0, 0.02), rng.uniform(0, 0.04)]])
+    transform = np.column_stack([np.eye(2) + distortion, offset * max(size) - distortion @ size / 2])
+    shadow = blur_mask(cv2.warpAffine(mask, transform, size), blur)
+    # A shadow is lit by the room's reflected light, which has another colour than the lamp's.
+    gains = gain * np.exp(rng.normal(0.03, 0.1) * np.array([1, 0, -1]))
+    return blend_images(background, cv2.transform(background, np.diag(gains)), shadow)
+
+
+def cast_shadow(rng: Generator, background: Array, mask: Array) -> Array:
+    """Cast any shadow, from the hard one of a flash to the soft one of a window."""
+    distance, blur = sample_log_uniform(rng, 0.004, 0.07), sample_log_uniform(rng, 0.002, 0.045)
+    return draw_shadow(rng, background, mask, distance, blur, gain=sample_log_uniform(rng, 0.15, 0.8))
+
+
+def cast_matching_shadow(rng: Generator, background: Array, mask: Array, garment_pixels: Array) -> Array:
+    """Cast a wide, hard shadow about as bright as the garment, whose edge is then stronger than the true outline."""
+    gain = sum(cv2.mean(garment_pixels, mask)) / (sum(cv2.mean(background)) + 1) * rng.uniform(0.6, 1.25)
+    distance, blur = rng.uniform(0.015, 0.07), rng.uniform(0.002, 0.014)
+    return draw_shadow(rng, background, mask, distance, blur, gain=min(max(gain, 0.2), rng.uniform(0.45, 0.75)))
+
+
+def shade_sides(rng: Generator, pixels: Array, mask: Array) -> Array:
+    """Darken a garment towards parts of its outline, where hanging fabric turns away from the light."""
+    outline_proximity = 1 - blur_mask(mask, rng.uniform(0.01, 0.07)).astype(np.float32) / 255
+    depth = (0.5 + 0.5 * sample_noise(rng, get_size(mask), 3, 3)).clip(-0.3, 1.2)
+    return apply_shading(pixels, 1 - depth * outline_proximity)
+
+
+def add_photographer_shadow(rng: Generator, photo: Array) -> Array:
+    """Darken a region that crosses the garment's outline."""
+    shadow = ((sample_noise(rng, get_size(photo), 4, 4) - 0.4) * sample_log_uniform(rng, 1, 12)).clip(0, 1)
+    return apply_shading(photo, 1 - rng.uniform(0.15, 0.5) * shadow)
