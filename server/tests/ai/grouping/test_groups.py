@@ -77,6 +77,14 @@ def test_picture_without_a_garment_gets_its_own_uncertain_group():
     assert group_photos(photos) == [PhotoGroup([0, 2, 3], is_uncertain=False), PhotoGroup([1], is_uncertain=True)]
 
 
+def test_rejected_close_up_joins_the_garment_that_it_matches():
+    close_up = create_analysis(View.DETAIL, fabric_id=ord("a"), noise_seed=9, has_garment=False)
+    photos = create_batch("AAa BBb")
+    photos.insert(2, AnalysedPhoto(close_up, None))
+
+    assert [sorted(group.photo_indexes) for group in group_photos(photos)] == [[0, 1, 2, 3], [4, 5, 6]]
+
+
 def test_groups_beside_an_ambiguous_label_are_the_first_to_be_marked():
     photos = create_batch("AAa bBB CCc x DDd eEE")
     median_certainty = median(group.certainty for group in find_groups(photos, load_parameters()))
