@@ -6,19 +6,21 @@ from typing import TypeVar
 
 from ai.analysis import GarmentAnalysis, PhotoAnalysis
 from ai.results import Appearance
-from ai.taxonomy import View
+from ai.taxonomy import Colour, View
 
 Label = TypeVar("Label")
 
 # Only a photo that surely shows the whole garment shows its cut: the upper half of a dress looks like a blouse.
 WHOLE_PROBABILITY_EXPONENT = 4
-MIN_CATEGORY_WEIGHT = 0.005
+MIN_CATEGORY_WEIGHT = 0.1
 # A close-up shows the fabric, but the camera's automatic exposure turns black fabric grey in it.
-FABRIC_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.5, View.LABEL: 0.2}
+FABRIC_VIEW_WEIGHTS = {View.WHOLE: 1.0, View.DETAIL: 0.2, View.LABEL: 0.1}
+# Dim light and automatic white balance remove chroma, so these two are predicted too often.
+COLOUR_ODDS_FACTORS = {Colour.BLACK: 0.4, Colour.GREY: 0.4}
 # The pattern appears in the title, and leaving it out costs the seller nothing.
 MIN_PATTERN_PROBABILITY = 0.7
 # Above that of a white garment on a white sheet.
-MAX_OUTLINE_UNCERTAINTY = 0.35
+MAX_OUTLINE_UNCERTAINTY = 0.25
 
 
 def classify_appearance(analyses: Sequence[PhotoAnalysis]) -> Appearance:
@@ -28,7 +30,7 @@ def classify_appearance(analyses: Sequence[PhotoAnalysis]) -> Appearance:
     category_weights = [_weigh_cut_evidence(garment) for garment in garments]
     fabric_weights = [_weigh_fabric_evidence(garment) for garment in garments]
     category, _ = _select_label([garment.category_probabilities for garment in garments], category_weights)
-    colour, _ = _select_label([garment.colour_probabilities for garment in garments], fabric_weights)
+    colour, _ = _select_label([_score_colours(garment) for garment in garments], fabric_weights)
     pattern, probability = _select_label([garment.pattern_probabilities for garment in garments], fabric_weights)
     return Appearance(
         category=category if any(garment.view is View.WHOLE for garment in garments) else None,
@@ -51,6 +53,11 @@ def _weigh_cut_evidence(garment: GarmentAnalysis) -> float:
 
 def _weigh_fabric_evidence(garment: GarmentAnalysis) -> float:
     return sum(FABRIC_VIEW_WEIGHTS[view] * probability for view, probability in garment.view_probabilities.items())
+
+
+def _score_colours(garment: GarmentAnalysis) -> dict[Colour, float]:
+    probabilities = garment.colour_probabilities
+    return {colour: COLOUR_ODDS_FACTORS.get(colour, 1) * probability for colour, probability in probabilities.items()}
 
 
 def _select_label(distributions: Sequence[Mapping[Label, float]], weights: Sequence[float]) -> tuple[Label, float]:

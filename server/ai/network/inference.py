@@ -24,9 +24,9 @@ SIDE_MULTIPLE = 32
 FIRST_PASS_PIXEL_COUNT = 192 * 256
 SECOND_PASS_PIXEL_COUNT = 288 * 384
 MAX_ASPECT_RATIO = 3
-MIN_GARMENT_PROBABILITY = 0.4
-"""Below a half: rejecting a real garment loses its label, while accepting another picture costs one deletion."""
-WHOLE_VIEW_LOGIT_OFFSET = -2
+MIN_GARMENT_PROBABILITY = 0.05
+"""Far below a half: rejecting a real garment loses its label, while accepting another picture costs one deletion."""
+WHOLE_VIEW_LOGIT_OFFSET = -1.5
 """Real close-ups are sharper than the enlarged crops of training, and score too high as whole views."""
 DESCRIPTOR_NAMES = ("embedding", "features_stride_16")
 STORED_DECIMALS = 4

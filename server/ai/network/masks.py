@@ -9,8 +9,8 @@ from PIL import Image
 from ai.network.arrays import Array
 
 CONFIDENT_PROBABILITY = 0.8
-OUTLINE_KERNEL = np.ones((3, 3), np.uint8)
-"""Every outline is soft over about two mask pixels. Only wider regions count as uncertain."""
+OUTLINE_KERNEL = np.ones((5, 5), np.uint8)
+"""Every outline is soft over about four mask pixels. Only wider regions count as uncertain."""
 
 
 def encode_mask(probability: Array) -> bytes:

@@ -15,9 +15,9 @@ from ai.studio.matting import compute_opacity
 from ai.taxonomy import View
 
 MAX_DELTA_E = 5
-MAX_MASK_UNCERTAINTY = 0.075
+MAX_MASK_UNCERTAINTY = 0.045
 """Masks that miss a sleeve or a panel measure more than this."""
-MIN_WHOLE_VIEW_PROBABILITY = 0.05
+MIN_WHOLE_VIEW_PROBABILITY = 0.03
 """Below this a photo is clearly a close-up, and its mask is not computed."""
 MAX_SIDE_COVERAGE = 0.55
 """A garment that covers more of one side of the frame continues beyond it: the photo shows a part."""

@@ -18,6 +18,12 @@ def test_one_whole_view_outweighs_the_colour_of_several_close_ups():
     assert classify_appearance([label, label, label, whole_view]).colour is Colour.BLACK
 
 
+def test_plausible_hue_is_preferred_to_a_slightly_likelier_grey():
+    analysis = create_analysis(colour_probabilities={Colour.GREY: 0.6, Colour.LIGHT_BLUE: 0.4})
+
+    assert classify_appearance([analysis]).colour is Colour.LIGHT_BLUE
+
+
 def test_confident_whole_view_decides_the_category():
     front = create_analysis(category_probabilities=create_probabilities(Category.SHIRT, 0.9))
     back = create_analysis(category_probabilities=create_probabilities(Category.SWEATER, 0.4))
