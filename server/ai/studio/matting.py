@@ -27,6 +27,8 @@ PATTERN_VARIANCE_WEIGHT = 6
 PATTERN_KERNEL = np.ones((7, 7), np.uint8)
 NOISE_VARIANCE = 150
 """In squared sRGB levels. A contrast below this says little about the side of the outline."""
+SHADOW_GAINS = np.array([0.38, 0.31, 0.28], np.float32)
+"""By sRGB channel. A shadow indoors is warmer than the lit wall."""
 OPACITY_CURVE = np.interp(np.arange(256), (128, 184), (0, 255)).astype(np.uint8)
 """Centred above 127, which moves the outline inside the pixels that mix in the old background's colour."""
 
@@ -66,25 +68,33 @@ def estimate_local_colour(pixels: Array, is_sample: Array) -> tuple[Array, Array
     return colour, means[..., 3] - np.vecdot(colour, colour)
 
 
-def compute_colour_evidence(pixels: Array, distance: Array) -> Array:
-    """Return 1 for pixels of the nearby garment's colour, -1 for the nearby background's, and 0 where they are alike.
-
-    This is a local linear discriminant, fitted at a low resolution and evaluated at that of `pixels`.
-    """
-    small_pixels = cv2.resize(pixels, None, fx=COLOUR_MODEL_SCALE, fy=COLOUR_MODEL_SCALE).astype(np.float32)
-    small_distance = cv2.resize(distance, get_size(small_pixels), interpolation=cv2.INTER_NEAREST_EXACT)
-    inside_colour, inside_variance = estimate_local_colour(small_pixels, small_distance > SAMPLE_DISTANCE_PIXELS)
-    outside_colour, outside_variance = estimate_local_colour(small_pixels, small_distance < 0)
+def apply_discriminant(pixels: Array, inside_colour: Array, outside_colour: Array, variance: Array) -> Array:
+    """Evaluate at the resolution of `pixels` a local linear discriminant that is given at a lower one."""
     difference = inside_colour - outside_colour
     contrast = np.vecdot(difference, difference) + 1
-    # A print may have the background's colour at the outline, so any variance nearby weakens the evidence.
-    pattern_variance = PATTERN_VARIANCE_WEIGHT * cv2.dilate(inside_variance, PATTERN_KERNEL)
-    reliability = contrast / (contrast + pattern_variance + outside_variance + NOISE_VARIANCE)
     slopes = 2 * difference / contrast[..., None]
     offsets = -np.vecdot(slopes, inside_colour + outside_colour) / 2
     size = get_size(pixels)
     projection = cv2.transform(cv2.resize(slopes, size) * pixels, np.ones((1, 3))) + cv2.resize(offsets, size)
-    evidence: Array = projection.clip(-1, 1) * cv2.resize(reliability, size)
+    evidence: Array = projection.clip(-1, 1) * cv2.resize(contrast / (contrast + variance), size)
+    return evidence
+
+
+def compute_colour_evidence(pixels: Array, distance: Array) -> Array:
+    """Return 1 for the nearby garment's colour, -1 for the lit or shaded background's, and 0 where they are alike."""
+    small_pixels = cv2.resize(pixels, None, fx=COLOUR_MODEL_SCALE, fy=COLOUR_MODEL_SCALE).astype(np.float32)
+    small_distance = cv2.resize(distance, get_size(small_pixels), interpolation=cv2.INTER_NEAREST_EXACT)
+    inside_colour, inside_variance = estimate_local_colour(small_pixels, small_distance > SAMPLE_DISTANCE_PIXELS)
+    outside_colour, outside_variance = estimate_local_colour(small_pixels, small_distance < 0)
+    # A print may have the background's colour at the outline, so any variance nearby weakens the evidence.
+    variance = PATTERN_VARIANCE_WEIGHT * cv2.dilate(inside_variance, PATTERN_KERNEL) + NOISE_VARIANCE
+    # Fabric also darkens towards its edge, so a shadow is never assumed to be darker than the garment.
+    shadow_colour = outside_colour * SHADOW_GAINS + 1
+    shadow_colour *= np.maximum(1, inside_colour.sum(axis=2) / shadow_colour.sum(axis=2))[..., None]
+    evidence: Array = np.minimum(
+        apply_discriminant(pixels, inside_colour, outside_colour, variance + outside_variance),
+        apply_discriminant(pixels, inside_colour, shadow_colour, variance),
+    )
     return evidence
 
 

@@ -13,6 +13,15 @@ def test_oversized_mask_keeps_no_background():
     assert opacity[(pixels == GREEN).all(axis=2)].max() < 32
 
 
+def test_shadow_inside_an_oversized_mask_is_removed():
+    pixels = create_pixels(garment_colour=(15, 15, 25), background_colour=(220, 215, 210))
+    pixels[200:600, 144:150] = (85, 65, 55)
+
+    opacity = compute_opacity(Image.fromarray(pixels), create_probability(np.s_[200:600, 145:450]))
+
+    assert opacity[400, 144:149].max() == 0
+
+
 def test_garment_stays_opaque_up_to_its_outline():
     opacity = compute_opacity(Image.fromarray(create_pixels()), create_probability(GARMENT))
 
