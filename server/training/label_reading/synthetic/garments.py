@@ -49,34 +49,34 @@ def generate_garment(random: Random, has_rare_brand: bool) -> SyntheticGarment:
     name_rows, tagline_rows, brands = _print_name(random, brand.name)
     has_logo = random.random() < (brand.popularity - MIN_LOGO_POPULARITY) / 2
     printings = _photograph_print(random, name_rows) if has_logo else []
-    if not has_logo and _occurs(random, "slogan"):
+    if not has_logo and _draw_event(random, "slogan"):
         slogan_rows = [Row(row.cells, random.uniform(1, 3)) for row in choose_phrase(random, "slogans")]
         printings += _photograph_print(random, slogan_rows)
-    if _occurs(random, "background_text"):
+    if _draw_event(random, "background_text"):
         printings.append(Printing(choose_phrase(random, "backgrounds"), View.WHOLE, random.uniform(12, 40), 0))
-    if not _occurs(random, "brand_label"):
+    if not _draw_event(random, "brand_label"):
         name_rows, tagline_rows, brands = [], [], brands if has_logo else []
-    size_rows, sizes = generate_size(random) if _occurs(random, "size") else ([], [])
-    fibre_rows, fibres = generate_composition(random) if _occurs(random, "composition") else ([], {})
-    origin_rows = choose_phrase(random, "origins", random.uniform(0.7, 1.0)) if _occurs(random, "origin") else []
+    size_rows, sizes = generate_size(random) if _draw_event(random, "size") else ([], [])
+    fibre_rows, fibres = generate_composition(random) if _draw_event(random, "composition") else ([], {})
+    origin_rows = choose_phrase(random, "origins", random.uniform(0.7, 1.0)) if _draw_event(random, "origin") else []
     labels = [name_rows + tagline_rows + size_rows + origin_rows]
-    if _occurs(random, "any_row_order"):
+    if _draw_event(random, "any_row_order"):
         labels = [[row for part in random.sample([name_rows, tagline_rows, size_rows, origin_rows], 4) for row in part]]
-    elif _occurs(random, "separate_size_label"):
+    elif _draw_event(random, "separate_size_label"):
         labels = [name_rows + tagline_rows, size_rows + origin_rows]
-    if fibres or _occurs(random, "care_label"):
-        heading_rows = [Row(row.cells, 1.3) for row in name_rows] if _occurs(random, "brand_on_care_label") else []
+    if fibres or _draw_event(random, "care_label"):
+        heading_rows = [Row(row.cells, 1.3) for row in name_rows] if _draw_event(random, "brand_on_care_label") else []
         labels.append(heading_rows + fibre_rows + _generate_care(random, brands))
-    if name_rows and _occurs(random, "hang_tag"):
+    if name_rows and _draw_event(random, "hang_tag"):
         parts = [name_rows, *(choose_phrase(random, group, random.uniform(1, 1.5)) for group in HANG_TAG_GROUPS)]
         labels.append([row for part in random.sample(parts, len(parts) - 1) for row in part])
     printings += [_photograph_label(random, rows) for rows in labels if rows]
-    if name_rows and _occurs(random, "brand_in_whole_view"):
+    if name_rows and _draw_event(random, "brand_in_whole_view"):
         printings.append(Printing(name_rows, View.WHOLE, random.uniform(6, 14), random.gauss(0, 0.1)))
     return SyntheticGarment(printings, ExpectedValues(brands, sizes, fibres))
 
 
-def _occurs(random: Random, event: str) -> bool:
+def _draw_event(random: Random, event: str) -> bool:
     return random.random() < EVENT_PROBABILITIES[event]
 
 
@@ -106,7 +106,7 @@ def _print_name(random: Random, name: str) -> tuple[list[Row], list[Row], list[s
         second_height = height * random.choice((1, 1, random.uniform(0.5, 1.4)))
         name_rows = [Row([" ".join(words[:index])], height), Row([" ".join(words[index:])], second_height)]
     accepted_names = [name, " ".join(words[: find_name_end(words)]) or name]
-    if not _occurs(random, "tagline"):
+    if not _draw_event(random, "tagline"):
         return name_rows, [], accepted_names
     tagline_rows = choose_phrase(random, "taglines", height * random.uniform(0.35, 0.75))
     full_name = f"{name} {tagline_rows[0].cells[0]}"
@@ -117,7 +117,7 @@ def _print_name(random: Random, name: str) -> tuple[list[Row], list[Row], list[s
 def _generate_care(random: Random, brands: list[str]) -> list[Row]:
     groups = ["care"] * random.randint(1, 5) + ["origins"] * random.randint(0, 1) + ["codes"] * random.randint(0, 3)
     rows = [row for group in groups for row in choose_phrase(random, group)]
-    if brands and _occurs(random, "web_address"):
+    if brands and _draw_event(random, "web_address"):
         rows.append(Row([f"www.{normalize_key(brands[0])}.com"]))
     return rows
 
