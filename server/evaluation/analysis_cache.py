@@ -40,5 +40,6 @@ class AnalysisCache:
     def _analyse_photo(self, image: Image.Image, stale_entry: CacheEntry | None) -> PhotoAnalysis:
         # OCR has not run on a photo in which the previous network saw no garment.
         if stale_entry and stale_entry.analysis.garment.has_garment:
-            return combine_outputs(image, self._garment_network.analyse_garment(image), stale_entry.analysis.text_lines)
+            garment = self._garment_network.analyse_garment(image)
+            return combine_outputs(image, garment, stale_entry.analysis.text_lines if garment.has_garment else [])
         return self._photo_analyser.analyse_photo(image)
