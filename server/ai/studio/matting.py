@@ -3,25 +3,19 @@
 import cv2
 import numpy as np
 from PIL import Image
-from scipy.ndimage import binary_dilation, binary_fill_holes
 
 from ai.network.arrays import Array, Size, get_size
 
-MIN_CORE_PROBABILITY = 0.7
-"""A less probable region on the outside of a garment is usually its shadow or a piece of its hanger."""
-MIN_PART_AREA_RATIO = 0.1
-"""Relative to the garment's area. The second shoe of a pair is above this, and a door handle is below it."""
-MAX_PINHOLE_AREA_RATIO = 0.0005
 WORKING_SIDE_PIXELS = 1024
 """The outline is refined at this size. The distances below are in its pixels."""
-MAX_INWARD_SHIFT_PIXELS = 10
+MAX_INWARD_SHIFT_PIXELS = 9
 MAX_OUTWARD_SHIFT_PIXELS = 1.5
 """Small, because a dark garment's shadow and hanger have its colour."""
 SAMPLE_DISTANCE_PIXELS = 7
 """Pixels nearer than this to the network's outline may lie on either side of the true one."""
 NEIGHBOURHOOD_SIGMA_PIXELS = 6
 RAMP_RADIUS_PIXELS = 3
-OUTLINE_SIGMA_PIXELS = 1.8
+OUTLINE_SIGMA_PIXELS = 1.5
 COLOUR_MODEL_SCALE = 0.2
 PATTERN_VARIANCE_WEIGHT = 6
 PATTERN_KERNEL = np.ones((7, 7), np.uint8)
@@ -31,25 +25,6 @@ SHADOW_GAINS = np.array([0.38, 0.31, 0.28], np.float32)
 """By sRGB channel. A shadow indoors is warmer than the lit wall."""
 OPACITY_CURVE = np.interp(np.arange(256), (128, 184), (0, 255)).astype(np.uint8)
 """Centred above 127, which moves the outline inside the pixels that mix in the old background's colour."""
-
-
-def find_small_regions(is_member: Array, max_area: float) -> Array:
-    _, region_indexes, statistics, _ = cv2.connectedComponentsWithStats(is_member.astype(np.uint8))
-    is_small: Array = is_member & (statistics[:, cv2.CC_STAT_AREA] < max_area)[region_indexes.astype(int)]
-    return is_small
-
-
-def clean_mask(probability: Array) -> Array:
-    """Remove doubtful fringes and parts that are too small to belong to the garment, and fill its pinholes."""
-    is_garment = (probability > 0.5) & binary_dilation(binary_fill_holes(probability > MIN_CORE_PROBABILITY))
-    area = is_garment.sum()
-    is_speck = find_small_regions(is_garment, MIN_PART_AREA_RATIO * area)
-    is_pinhole = find_small_regions(~is_garment, MAX_PINHOLE_AREA_RATIO * area)
-    is_kept = (is_garment & ~is_speck | is_pinhole).astype(np.float32)
-    # The probability is retained only along the outline, where it gives the sub-pixel position.
-    smoothed = cv2.blur(is_kept, (3, 3))
-    cleaned: Array = probability.clip(smoothed - 0.25, smoothed + 0.25)
-    return cleaned
 
 
 def compute_outline_distance(probability: Array, size: Size) -> Array:
@@ -102,7 +77,7 @@ def compute_opacity(image: Image.Image, probability: Array) -> Array:
     """Return the garment's opacity, from 0 to 255, at the size of `image`."""
     scale = WORKING_SIDE_PIXELS / max(probability.shape)
     working_size = round(probability.shape[1] * scale), round(probability.shape[0] * scale)
-    distance = compute_outline_distance(clean_mask(probability), working_size)
+    distance = compute_outline_distance(probability, working_size)
     pixels = np.asarray(image.resize(working_size, Image.Resampling.NEAREST))
     shift = MAX_INWARD_SHIFT_PIXELS * compute_colour_evidence(pixels, distance)
     distance += np.minimum(shift, MAX_OUTWARD_SHIFT_PIXELS)

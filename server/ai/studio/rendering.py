@@ -11,7 +11,9 @@ from ai.network.masks import decode_mask
 from ai.results import StudioResult, StudioSkipReason
 from ai.studio.backdrop import render_backdrop
 from ai.studio.exposure import apply_gain, build_gain_table, choose_gain, measure_colour_difference
+from ai.studio.hangers import correct_hanging_point
 from ai.studio.matting import compute_opacity
+from ai.studio.regions import clean_mask, has_severed_part
 from ai.taxonomy import View
 
 MAX_DELTA_E = 5
@@ -50,12 +52,14 @@ def render_studio(image: Image.Image, analysis: PhotoAnalysis) -> StudioResult:
     if garment.view_probabilities[View.WHOLE] < MIN_WHOLE_VIEW_PROBABILITY:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=None)
 
-    opacity = compute_opacity(image, decode_mask(garment.mask_png))
+    probability = decode_mask(garment.mask_png)
+    opacity = compute_opacity(image, correct_hanging_point(clean_mask(probability), garment.category_probabilities))
     mask = Image.fromarray(opacity)
     is_garment = sample_grid(mask) == 255
     if garment.view is not View.WHOLE or is_cut_by_frame(is_garment):
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=mask)
-    if garment.mask_uncertainty > MAX_MASK_UNCERTAINTY or is_garment.mean() < MIN_GARMENT_AREA_RATIO:
+    is_doubtful = garment.mask_uncertainty > MAX_MASK_UNCERTAINTY or has_severed_part(probability)
+    if is_doubtful or is_garment.mean() < MIN_GARMENT_AREA_RATIO:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.SHAPE_GUARD, mask=mask)
 
     photo_samples = sample_grid(image)

@@ -8,7 +8,7 @@ from PIL import Image
 
 from ai.analysis import GarmentAnalysis, PhotoAnalysis
 from ai.network.masks import encode_mask
-from ai.taxonomy import View
+from ai.taxonomy import Category, View
 
 WIDTH, HEIGHT = 600, 800
 GARMENT = np.s_[200:600, 150:450]
@@ -27,14 +27,22 @@ def create_probability(*regions):
     probability = np.zeros((HEIGHT, WIDTH), np.float32)
     for region in regions:
         probability[region] = 1
-    return cv2.resize(probability, (144, 192), interpolation=cv2.INTER_AREA)
+    return cv2.resize(probability, (384, 512), interpolation=cv2.INTER_AREA)
+
+
+def enlarge_mask(probability):
+    return cv2.resize(probability, (WIDTH, HEIGHT)) > 0.5
+
+
+def create_category_probabilities(category):
+    return dict.fromkeys(Category, 0) | {category: 1}
 
 
 def create_analysis(view=View.WHOLE, view_probability=1.0, has_garment=True, mask_uncertainty=0.0, regions=(GARMENT,)):
     garment = GarmentAnalysis(
         has_garment=has_garment,
         view_probabilities=dict.fromkeys(View, (1 - view_probability) / 2) | {view: view_probability},
-        category_probabilities={},
+        category_probabilities=create_category_probabilities(Category.OTHER),
         colour_probabilities={},
         pattern_probabilities={},
         descriptors={},

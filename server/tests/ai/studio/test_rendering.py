@@ -9,6 +9,7 @@ from ai.taxonomy import View
 from tests.ai.studio.scenes import (
     BESIDE_GARMENT,
     CENTRE,
+    GARMENT,
     HEIGHT,
     RED,
     WIDTH,
@@ -80,6 +81,18 @@ def test_shape_guard_refuses_an_uncertain_mask():
 
 def test_shape_guard_refuses_an_empty_mask():
     assert render_studio(PHOTO, create_analysis(regions=())).skip_reason is StudioSkipReason.SHAPE_GUARD
+
+
+def test_shape_guard_refuses_a_mask_that_severs_a_heel():
+    heel = np.s_[615:700, 420:440]
+
+    assert render_studio(PHOTO, create_analysis(regions=(GARMENT, heel))).skip_reason is StudioSkipReason.SHAPE_GUARD
+
+
+def test_shape_guard_ignores_a_speck_far_from_the_garment():
+    door_hook = np.s_[0:50, 280:320]
+
+    assert render_studio(PHOTO, create_analysis(regions=(GARMENT, door_hook))).skip_reason is None
 
 
 def test_refused_whole_view_still_has_a_mask():

@@ -1,0 +1,33 @@
+import numpy as np
+
+from ai.studio.regions import clean_mask
+from tests.ai.studio.scenes import CENTRE, GARMENT, create_probability, enlarge_mask
+
+
+def test_small_separate_part_is_removed():
+    handle = np.s_[50:90, 500:540]
+
+    assert not enlarge_mask(clean_mask(create_probability(GARMENT, handle)))[handle].any()
+
+
+def test_second_part_of_a_pair_is_kept():
+    assert enlarge_mask(clean_mask(create_probability(GARMENT, np.s_[200:600, 480:590])))[400, 530]
+
+
+def test_pinhole_is_filled():
+    pinhole = np.s_[398:403, 298:303]
+    probability = create_probability(GARMENT) - create_probability(pinhole)
+
+    assert enlarge_mask(clean_mask(probability))[pinhole].all()
+
+
+def test_doubtful_region_beside_the_garment_is_removed():
+    probability = create_probability(GARMENT) + 0.6 * create_probability(np.s_[200:600, 450:520])
+
+    assert not enlarge_mask(clean_mask(probability))[400, 490]
+
+
+def test_doubtful_region_inside_the_garment_is_kept():
+    probability = create_probability(GARMENT) - 0.4 * create_probability(np.s_[300:500, 250:350])
+
+    assert enlarge_mask(clean_mask(probability))[CENTRE]
