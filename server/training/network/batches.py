@@ -1,8 +1,7 @@
 """The training batches."""
 
-from collections.abc import Iterator
 from dataclasses import replace
-from enum import Enum, StrEnum, auto
+from enum import StrEnum
 from typing import NamedTuple
 
 import cv2
@@ -11,9 +10,10 @@ import torch
 from numpy.random import Generator
 from torch import Tensor
 
-from ai.network.arrays import Size
+from training.network.stages import BatchKind, Stage
 from training.network.synthesis.drawing import choose_one
 from training.network.synthesis.garments import GarmentSampler
+from training.network.synthesis.lookalikes import create_lookalike
 from training.network.synthesis.samples import (
     Sample,
     render_close_up,
@@ -24,33 +24,6 @@ from training.network.synthesis.samples import (
 
 UNKNOWN_INDEX = -100
 NECK_CROP_HEIGHT = 128
-
-
-class BatchKind(Enum):
-    FIRST_PASS = auto()
-    SECOND_PASS = auto()
-    NECK = auto()
-    """The top of each whole view. Most mask errors are at the hanger, and this part costs a third of the time."""
-
-
-class BatchShape(NamedTuple):
-    kind: BatchKind
-    size: Size
-    garment_count: int
-    paired_count: int = 0
-    """The number of garments that get a second photo, as positive pairs for the embedding."""
-    extra_count: int = 0
-    """The number of pictures that belong to none of the garments: no garment at all, or only a fabric."""
-
-
-BATCH_SHAPES = (
-    *[BatchShape(BatchKind.FIRST_PASS, (192, 256), garment_count=9, paired_count=6, extra_count=5)] * 3,
-    BatchShape(BatchKind.FIRST_PASS, (224, 224), garment_count=9, paired_count=6, extra_count=5),
-    *[BatchShape(BatchKind.SECOND_PASS, (288, 384), garment_count=7)] * 6,
-    BatchShape(BatchKind.SECOND_PASS, (320, 320), garment_count=7),
-    *[BatchShape(BatchKind.NECK, (288, 384), garment_count=12)] * 2,
-)
-"""Each step draws one. The sizes are those of the two passes of ai.network.inference."""
 
 
 class Batch(NamedTuple):
@@ -88,9 +61,13 @@ def collate_samples(kind: BatchKind, samples: list[Sample], garment_indexes: lis
     )
 
 
-def sample_batch(rng: Generator, sampler: GarmentSampler, shape: BatchShape) -> Batch:
+def sample_batch(rng: Generator, sampler: GarmentSampler, stage: Stage) -> Batch:
     sources = sampler.sources
-    garments = sampler.sample_garments(rng, shape.garment_count)
+    shape = choose_one(rng, stage.shapes)
+    garments = [
+        create_lookalike(rng, garment) if rng.random() < stage.lookalike_rate else garment
+        for garment in sampler.sample_garments(rng, shape.garment_count)
+    ]
     samples = [render_whole_view(rng, garment, shape.size, sources) for garment in garments]
     for garment in garments[: shape.paired_count]:
         render_view = render_whole_view if rng.random() < 0.1 else render_close_up
@@ -102,8 +79,3 @@ def sample_batch(rng: Generator, sampler: GarmentSampler, shape: BatchShape) -> 
         samples = [crop_neck(rng, sample) for sample in samples]
     garment_indexes = [*range(shape.garment_count), *range(shape.paired_count)]
     return collate_samples(shape.kind, samples, garment_indexes + [UNKNOWN_INDEX] * shape.extra_count)
-
-
-def generate_batches(rng: Generator, sampler: GarmentSampler) -> Iterator[Batch]:
-    while True:
-        yield sample_batch(rng, sampler, choose_one(rng, BATCH_SHAPES))

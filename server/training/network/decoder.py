@@ -1,94 +1,98 @@
-"""The mask decoder: self-attention over the whole photo, then a U-Net path back to the input's resolution."""
+"""The mask decoders: a U-Net path from the context to a coarse mask, and from there to the input's resolution."""
 
-from itertools import pairwise
-
+import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from training.network.encoder import FINAL_CHANNELS, STAGE_CHANNELS, build_convolution
+from training.network.context import CONTEXT_CHANNELS, Residual
+from training.network.encoder import STAGE_CHANNELS
 
-CONTEXT_CHANNELS = 192
-HEAD_COUNT = 6
-LEVEL_CHANNELS = (16, 32, 64, 128, CONTEXT_CHANNELS)
-"""By stride: 2, 4, 8, 16 and 32."""
-
-
-def build_layer(input_channels: int, output_channels: int, kernel_size: int) -> nn.Sequential:
-    return nn.Sequential(build_convolution(input_channels, output_channels, kernel_size), nn.ReLU(inplace=True))
-
-
-class Residual(nn.Sequential):
-    def forward(self, features: Tensor) -> Tensor:
-        return features + super().forward(features)
-
-
-class SelfAttention(nn.Module):
-    """Unlike nn.MultiheadAttention, this exports to ONNX with a variable number of tokens."""
-
-    def __init__(self) -> None:
-        super().__init__()
-        self.input = nn.Linear(CONTEXT_CHANNELS, 3 * CONTEXT_CHANNELS)
-        self.output = nn.Linear(CONTEXT_CHANNELS, CONTEXT_CHANNELS)
-
-    def forward(self, tokens: Tensor) -> Tensor:
-        projections = self.input(tokens).reshape(tokens.shape[0], -1, 3, HEAD_COUNT, CONTEXT_CHANNELS // HEAD_COUNT)
-        queries, keys, values = projections.permute(2, 0, 3, 1, 4).unbind()
-        return self.output(functional.scaled_dot_product_attention(queries, keys, values).transpose(1, 2).flatten(2))
-
-
-def build_transformer_block() -> nn.Sequential:
-    channels = CONTEXT_CHANNELS
-    return nn.Sequential(
-        Residual(nn.LayerNorm(channels), SelfAttention()),
-        Residual(
-            nn.LayerNorm(channels), nn.Linear(channels, 3 * channels), nn.ReLU(), nn.Linear(3 * channels, channels)
-        ),
-    )
-
-
-class ContextTransformer(nn.Module):
-    """Relates distant regions: a pale patch is garment when the other sleeve has it too, and wall when the wall has."""
-
-    def __init__(self) -> None:
-        super().__init__()
-        channels = CONTEXT_CHANNELS
-        # The depthwise convolution encodes each token's position, at any input size.
-        self.embed = nn.Sequential(
-            build_convolution(FINAL_CHANNELS, channels),
-            Residual(nn.Conv2d(channels, channels, 5, padding=2, groups=channels)),
-        )
-        self.blocks = nn.Sequential(build_transformer_block(), build_transformer_block(), nn.LayerNorm(channels))
-
-    def forward(self, final_map: Tensor) -> Tensor:
-        features = self.embed(final_map)
-        return self.blocks(features.flatten(2).transpose(1, 2)).transpose(1, 2).reshape_as(features)
+COARSE_STRIDE = 8
+LEVEL_CHANNELS = (16, 32, 64, 112)
+"""By stride: 2, 4, 8 and 16."""
+DETAIL_CHANNELS = 16
+APPEARANCE_CHANNELS = 16
+KEY_GRID_SIZE = (20, 18)
 
 
 class DecoderLevel(nn.Module):
-    """Doubles the resolution, and adds the encoder's map of that resolution."""
+    """Doubles the resolution, and adds a map of that resolution."""
 
-    def __init__(self, coarser_channels: int, skip_channels: int, channels: int) -> None:
+    def __init__(self, coarser_channels: int, skip_channels: int, channels: int, last_kernel_size: int = 3) -> None:
         super().__init__()
-        self.enlarge = nn.Sequential(build_convolution(coarser_channels, channels), nn.Upsample(scale_factor=2))
-        self.skip = build_convolution(skip_channels, channels)
-        self.refine = Residual(build_layer(channels, channels, 3), build_convolution(channels, channels, 3))
+        self.enlarge = nn.Sequential(nn.Conv2d(coarser_channels, channels, 1), nn.Upsample(scale_factor=2))
+        self.skip = nn.Conv2d(skip_channels, channels, 1)
+        # The encoder's maps have a deviation of several units, and the decoder has no normalization.
+        nn.init.normal_(self.skip.weight, std=0.2 / skip_channels**0.5)
+        self.refine = Residual(
+            nn.Conv2d(channels, channels, 3, padding=1),
+            nn.LeakyReLU(0.1, inplace=True),
+            nn.Conv2d(channels, channels, last_kernel_size, padding=last_kernel_size // 2),
+        )
 
     def forward(self, coarser: Tensor, skip: Tensor) -> Tensor:
-        return self.refine((self.enlarge(coarser) + self.skip(skip)).relu()).relu()
+        return functional.leaky_relu(self.refine(self.enlarge(coarser) + self.skip(skip)), 0.1, inplace=True)
 
 
-class MaskDecoder(nn.Module):
+class CoarseDecoder(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        self.levels = nn.ModuleList(
-            DecoderLevel(coarser_channels, STAGE_CHANNELS[index], channels)
-            for index, (channels, coarser_channels) in enumerate(pairwise(LEVEL_CHANNELS))
+        self.stride_16 = DecoderLevel(CONTEXT_CHANNELS, STAGE_CHANNELS[3], LEVEL_CHANNELS[3])
+        self.stride_8 = DecoderLevel(LEVEL_CHANNELS[3], STAGE_CHANNELS[2], LEVEL_CHANNELS[2])
+        self.output = nn.Conv2d(LEVEL_CHANNELS[2], 1, 1)
+
+    def forward(self, context: Tensor, feature_maps: list[Tensor]) -> tuple[Tensor, Tensor]:
+        """Return features and the mask's logits, both at COARSE_STRIDE. `feature_maps` start at the stride 2."""
+        features = self.stride_8(self.stride_16(context, feature_maps[3]), feature_maps[2])
+        return features, self.output(features)
+
+
+def convert_to_tokens(features: Tensor) -> Tensor:
+    """Return the shape (batch, 1, pixel, channel) that attention with one head takes."""
+    return features.flatten(2).transpose(1, 2)[:, None].contiguous()
+
+
+class AppearanceAttention(nn.Module):
+    """Gives each pixel the coarse features of the pixels that look like it.
+
+    A heel is too thin for the coarse mask but resembles its boot, and a rim of shadow resembles the rest of the shadow.
+    """
+
+    def __init__(self, input_channels: int) -> None:
+        super().__init__()
+        self.embed = nn.Sequential(
+            nn.Conv2d(input_channels, 32, 1), nn.ReLU(inplace=True), nn.Conv2d(32, APPEARANCE_CHANNELS - 1, 1)
         )
+        self.colour = nn.Conv2d(3, APPEARANCE_CHANNELS - 1, 1)
+        nn.init.orthogonal_(self.colour.weight, gain=3)
+        self.value = nn.Conv2d(LEVEL_CHANNELS[2], APPEARANCE_CHANNELS, 1)
+
+    def forward(self, features: Tensor, log_colours: Tensor, coarse_features: Tensor) -> Tensor:
+        appearance = self.embed(features) + self.colour(log_colours)
+        samples = functional.interpolate(appearance, KEY_GRID_SIZE, mode="bilinear")
+        values = functional.interpolate(self.value(coarse_features), KEY_GRID_SIZE, mode="bilinear")
+        # With this last channel, the dot product is minus half the squared distance, plus a constant for each query.
+        queries = torch.cat([appearance, torch.ones_like(appearance[:, :1])], dim=1)
+        keys = torch.cat([samples, -(samples**2).sum(dim=1, keepdim=True) / 2], dim=1)
+        output = functional.scaled_dot_product_attention(*map(convert_to_tokens, (queries, keys, values)), scale=1.0)
+        return output[:, 0].transpose(1, 2).reshape_as(queries)
+
+
+class FineDecoder(nn.Module):
+    def __init__(self) -> None:
+        super().__init__()
+        self.detail_stride_2 = nn.Sequential(nn.Conv2d(3, DETAIL_CHANNELS, 4, stride=2, padding=1), nn.ReLU())
+        self.detail_stride_4 = nn.Sequential(nn.Conv2d(DETAIL_CHANNELS, DETAIL_CHANNELS, 2, stride=2), nn.ReLU())
+        skip_channels = STAGE_CHANNELS[1] + DETAIL_CHANNELS
+        self.attention = AppearanceAttention(skip_channels)
+        self.stride_4 = DecoderLevel(LEVEL_CHANNELS[2], skip_channels + APPEARANCE_CHANNELS, LEVEL_CHANNELS[1])
+        self.stride_2 = DecoderLevel(LEVEL_CHANNELS[1], DETAIL_CHANNELS, LEVEL_CHANNELS[0], last_kernel_size=1)
         self.output = nn.Sequential(nn.Conv2d(LEVEL_CHANNELS[0], 4, 1), nn.PixelShuffle(2))
 
-    def forward(self, context: Tensor, feature_maps: list[Tensor]) -> Tensor:
-        """Return the mask's logits. `context` has the stride 32, and `feature_maps` the strides 2, 4, 8 and 16."""
-        features = context
-        for level, feature_map in reversed(list(zip(self.levels, feature_maps, strict=True))):
-            features = level(features, feature_map)
-        return self.output(features)
+    def forward(self, coarse_features: Tensor, feature_maps: list[Tensor], log_colours: Tensor) -> Tensor:
+        """Return a correction to the coarse mask's logits, at the resolution of `log_colours`."""
+        detail = self.detail_stride_2(log_colours)
+        skip = torch.cat([feature_maps[1], self.detail_stride_4(detail)], dim=1)
+        similar = self.attention(skip, functional.avg_pool2d(log_colours, 4), coarse_features)
+        features = self.stride_4(coarse_features, torch.cat([skip, similar], dim=1))
+        return self.output(self.stride_2(features, detail))

@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 import torch
 from torch import Tensor, nn
+from torch.nn import functional
 
 
 class BlockShape(NamedTuple):
@@ -34,13 +35,29 @@ STAGE_CHANNELS = tuple(stage[-1].output_channels for stage in STAGES)
 FIRST_HARDSWISH_STAGE_INDEX = 3
 
 
-def build_convolution(
-    input_channels: int, output_channels: int, kernel_size: int = 1, stride: int = 1, groups: int = 1
-) -> nn.Sequential:
-    return nn.Sequential(
-        nn.Conv2d(input_channels, output_channels, kernel_size, stride, kernel_size // 2, groups=groups, bias=False),
-        nn.BatchNorm2d(output_channels),
-    )
+class NormalizedConvolution(nn.Module):
+    """A convolution and a batch normalization that keeps its ImageNet statistics.
+
+    A small batch's own statistics would remove its colours. Fixed ones can be folded into the kernel, which is faster.
+    """
+
+    def __init__(
+        self, input_channels: int, output_channels: int, kernel_size: int = 1, stride: int = 1, groups: int = 1
+    ) -> None:
+        super().__init__()
+        self.convolution = nn.Conv2d(
+            input_channels, output_channels, kernel_size, stride, kernel_size // 2, groups=groups, bias=False
+        )
+        self.normalization = nn.BatchNorm2d(output_channels)
+
+    def forward(self, features: Tensor) -> Tensor:
+        convolution, normalization = self.convolution, self.normalization
+        scale = normalization.weight / (normalization.running_var + normalization.eps).sqrt()
+        kernel = convolution.weight * scale[:, None, None, None]
+        bias = normalization.bias - normalization.running_mean * scale
+        return functional.conv2d(
+            features, kernel, bias, convolution.stride, convolution.padding, groups=convolution.groups
+        )
 
 
 class SqueezeExcitation(nn.Module):
@@ -61,13 +78,13 @@ class InvertedResidual(nn.Module):
         hidden_channels = shape.hidden_channels
         self.layers = nn.Sequential()
         if hidden_channels != input_channels:
-            self.layers.extend([build_convolution(input_channels, hidden_channels), activation])
+            self.layers.extend([NormalizedConvolution(input_channels, hidden_channels), activation])
         self.layers.append(
-            build_convolution(hidden_channels, hidden_channels, shape.kernel_size, stride, groups=hidden_channels)
+            NormalizedConvolution(hidden_channels, hidden_channels, shape.kernel_size, stride, groups=hidden_channels)
         )
         if shape.has_excitation:
             self.layers.append(SqueezeExcitation(hidden_channels))
-        self.layers.extend([activation, build_convolution(hidden_channels, shape.output_channels)])
+        self.layers.extend([activation, NormalizedConvolution(hidden_channels, shape.output_channels)])
         self.has_shortcut = stride == 1 and input_channels == shape.output_channels
 
     def forward(self, features: Tensor) -> Tensor:
@@ -78,7 +95,7 @@ class InvertedResidual(nn.Module):
 class Encoder(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        self.stem = nn.Sequential(build_convolution(3, STEM_CHANNELS, 3, stride=2), nn.Hardswish())
+        self.stem = nn.Sequential(NormalizedConvolution(3, STEM_CHANNELS, 3, stride=2), nn.Hardswish())
         self.stages = nn.ModuleList()
         channels = STEM_CHANNELS
         for stage_index, shapes in enumerate(STAGES):
@@ -89,7 +106,7 @@ class Encoder(nn.Module):
                 stage.append(InvertedResidual(channels, shape, stride, activation))
                 channels = shape.output_channels
             self.stages.append(stage)
-        self.stages.append(nn.Sequential(build_convolution(channels, FINAL_CHANNELS), nn.Hardswish()))
+        self.stages.append(nn.Sequential(NormalizedConvolution(channels, FINAL_CHANNELS), nn.Hardswish()))
 
     def forward(self, images: Tensor) -> list[Tensor]:
         """Return the maps at strides 2, 4, 8, 16 and 32, then the final map of FINAL_CHANNELS at stride 32."""
@@ -100,13 +117,10 @@ class Encoder(nn.Module):
             feature_maps.append(features)
         return feature_maps
 
-    def freeze_slow_layers(self) -> None:
-        """Exclude strides 2 and 4 and the depthwise kernels from training: their gradients are the slowest on a CPU."""
-        for stage in (self.stem, *self.stages[:2]):
-            stage.requires_grad_(False)
-        for module in self.modules():
-            if isinstance(module, nn.Conv2d) and module.groups > 1:
-                module.requires_grad_(False)
+    def list_slow_layers(self) -> list[nn.Module]:
+        """Return strides 2 and 4 and the depthwise convolutions: their gradients are the slowest on a CPU."""
+        layers = [module for module in self.modules() if isinstance(module, NormalizedConvolution)]
+        return [self.stem, *self.stages[:2], *(layer for layer in layers if layer.convolution.groups > 1)]
 
     def load_imagenet_parameters(self, path: Path) -> None:
         """Load a checkpoint that has the same layers in the same order under other names."""

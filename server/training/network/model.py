@@ -7,11 +7,15 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from ai.taxonomy import Category, Colour, Pattern, View
-from training.network.decoder import CONTEXT_CHANNELS, ContextTransformer, MaskDecoder, build_layer
+from training.network.context import CONTEXT_CHANNELS, ContextTransformer
+from training.network.decoder import COARSE_STRIDE, CoarseDecoder, FineDecoder
 from training.network.encoder import FINAL_CHANNELS, STAGE_CHANNELS, Encoder
 
 IMAGENET_MEAN = (123.7, 116.3, 103.5)
 IMAGENET_DEVIATION = (58.4, 57.1, 57.4)
+BLACK_LEVEL = 12
+"""Added to each sRGB level before its logarithm, so that sensor noise is not amplified without limit."""
+COLOUR_RATIO_SCALE = 5
 PROPORTION_SCALE = 30
 """Gives the one log aspect ratio an influence like that of the hundreds of features beside it."""
 COLOUR_CHANNELS = 48
@@ -23,6 +27,7 @@ class Outputs(NamedTuple):
     """The mask and the classes are logits. The field names are the ONNX output names."""
 
     mask: Tensor
+    coarse_mask: Tensor
     has_garment: Tensor
     view: Tensor
     category: Tensor
@@ -39,6 +44,13 @@ def build_head(input_size: int, output_size: int) -> nn.Sequential:
         nn.ReLU(),
         nn.Linear(HIDDEN_CHANNELS, output_size),
     )
+
+
+def convert_to_log_colours(images: Tensor) -> Tensor:
+    """Return the logarithms of lightness and two colour ratios, which keep the detail of dark fabric and shadow."""
+    red, green, blue = ((images.float() + BLACK_LEVEL) / 128).log().unbind(dim=3)
+    channels = [2 * green, COLOUR_RATIO_SCALE * (red - green), COLOUR_RATIO_SCALE * (blue - green)]
+    return torch.stack(channels, dim=3).permute(0, 3, 1, 2)
 
 
 def pool_features(features: Tensor, weights: Tensor) -> Tensor:
@@ -65,12 +77,15 @@ class GarmentModel(nn.Module):
         self.register_buffer("deviation", torch.tensor(IMAGENET_DEVIATION)[:, None, None])
         self.encoder = Encoder()
         self.context = ContextTransformer()
-        self.decoder = MaskDecoder()
+        self.coarse_decoder = CoarseDecoder()
+        self.fine_decoder = FineDecoder()
         # A learned colour histogram: the encoder's deep features are nearly invariant to colour.
         self.colour_bins = nn.Sequential(
             nn.AvgPool2d(1, stride=8),
-            build_layer(3, COLOUR_CHANNELS, 1),
-            build_layer(COLOUR_CHANNELS, COLOUR_CHANNELS, 1),
+            nn.Conv2d(6, COLOUR_CHANNELS, 1),
+            nn.ReLU(),
+            nn.Conv2d(COLOUR_CHANNELS, COLOUR_CHANNELS, 1),
+            nn.ReLU(),
         )
         appearance_size = sum(STAGE_CHANNELS[1:]) + 2 * COLOUR_CHANNELS
         summary_size = FINAL_CHANNELS + CONTEXT_CHANNELS
@@ -86,25 +101,30 @@ class GarmentModel(nn.Module):
     def normalize_images(self, images: Tensor) -> Tensor:
         return (images.permute(0, 3, 1, 2).float() - self.mean) / self.deviation
 
-    def forward(self, images: Tensor) -> Outputs:
+    def forward(self, images: Tensor, is_mask_refined: bool = True) -> Outputs:
         """`images` holds sRGB bytes with the shape (batch, height, width, 3). Both sides are multiples of 32."""
         normalized = self.normalize_images(images)
+        log_colours = convert_to_log_colours(images)
         *feature_maps, final_map = self.encoder(normalized)
         context = self.context(final_map)
-        mask = self.decoder(context, feature_maps[:-1]).float()
-
+        coarse_features, coarse_mask = self.coarse_decoder(context, feature_maps)
+        mask = functional.interpolate(coarse_mask, scale_factor=COARSE_STRIDE, mode="bilinear")
         probability = mask.detach().sigmoid()
+        if is_mask_refined:
+            mask = mask + self.fine_decoder(coarse_features, feature_maps, log_colours)
+
         weights = {stride: functional.avg_pool2d(probability, stride) for stride in (4, 8, 16, 32)}
         pooled = list(map(pool_features, feature_maps[1:], weights.values()))
         summary_map = torch.cat([final_map, context], dim=1)
         photo_summary = self.dropout(summary_map.mean((2, 3)))
         garment_summary = self.dropout(pool_features(summary_map, weights[32]))
-        colour_bins = self.colour_bins(normalized)
+        colour_bins = self.colour_bins(torch.cat([normalized, log_colours], dim=1))
         # The background's colours indicate the illuminant and the exposure.
         colours = [pool_features(colour_bins, weights[8]), pool_features(colour_bins, 1 - weights[8])]
         appearance = torch.cat([*pooled, *colours], dim=1)
         return Outputs(
             mask[:, 0],
+            coarse_mask[:, 0],
             self.has_garment(photo_summary),
             self.view(photo_summary),
             self.category(garment_summary) + self.category_layout(describe_layout(feature_maps[-1], weights[32])),

@@ -6,18 +6,23 @@ from collections.abc import Iterator
 from statistics import fmean
 
 import torch
+from pytorch_optimizer import SOAP
 from torch import distributed, nn
 
-from training.network.batches import Batch, BatchKind
+from training.network.batches import Batch
 from training.network.losses import compute_losses
 from training.network.model import GarmentModel
+from training.network.stages import BatchKind, select_stage
 
-LEARNING_RATE_RATIOS = {"encoder": 0.15, "decoder": 1}
-DEFAULT_LEARNING_RATE_RATIO = 0.4
+LEARNING_RATE_RATIOS = {"encoder": 0.085, "coarse_decoder": 0.6, "fine_decoder": 1}
+DEFAULT_LEARNING_RATE_RATIO = 0.35
 WARM_UP_STEP_COUNT = 20
+DECAY_SHARE = 0.8
+"""The learning rate falls linearly to 0 over this last share of the run."""
 ROUND_SECONDS = 6
 """Averaging gradients at every step would make all processes wait for the slowest batch."""
-FROZEN_NORMALIZATION_PROGRESS = 0.7
+SLOW_LAYER_INTERVAL = 4
+"""The slow layers are trained once in this many steps."""
 
 
 def average_across_processes(tensors: list[torch.Tensor]) -> None:
@@ -28,7 +33,7 @@ def average_across_processes(tensors: list[torch.Tensor]) -> None:
 
 
 class Trainer:
-    def __init__(self, model: GarmentModel, learning_rate: float, duration_seconds: float) -> None:
+    def __init__(self, model: GarmentModel, learning_rate: float, duration_seconds: float, progress: float) -> None:
         self.model = model
         self.duration_seconds = duration_seconds
         groups = [
@@ -38,12 +43,16 @@ class Trainer:
             }
             for name, child in model.named_children()
         ]
-        self.optimizer = torch.optim.AdamW(groups, weight_decay=0.05, betas=(0.9, 0.99), fused=True)
-        self.progress = 0.0
-        self.scheduler = torch.optim.lr_scheduler.LambdaLR(
-            self.optimizer, lambda step: min((step + 1) / WARM_UP_STEP_COUNT, 1 - self.progress)
+        self.optimizer = SOAP(
+            groups, betas=(0.9, 0.99), weight_decay=0.03, precondition_frequency=16, max_precondition_dim=200
         )
-        self.start_time = time.monotonic()
+        self.slow_layers = model.encoder.list_slow_layers()
+        self.step_count = 0
+        self.progress = progress
+        self.scheduler = torch.optim.lr_scheduler.LambdaLR(
+            self.optimizer, lambda step: min((step + 1) / WARM_UP_STEP_COUNT, 1, (1 - self.progress) / DECAY_SHARE)
+        )
+        self.start_time = time.monotonic() - progress * duration_seconds
 
     def run_round(self, batches: Iterator[Batch]) -> dict[str, float]:
         """Train for ROUND_SECONDS, average the model with the other processes' models, and return the mean losses."""
@@ -59,19 +68,14 @@ class Trainer:
         return {name: fmean(values) for name, values in losses.items()}
 
     def _run_step(self, batch: Batch) -> dict[str, torch.Tensor]:
-        self._configure_normalization(batch.kind)
-        losses = compute_losses(self.model(batch.images), batch)
+        for layer in self.slow_layers:
+            layer.requires_grad_(self.step_count % SLOW_LAYER_INTERVAL == 0)
+        outputs = self.model(batch.images, is_mask_refined=batch.kind is not BatchKind.FIRST_PASS)
+        losses = compute_losses(outputs, batch, select_stage(self.progress).category_weight)
         self.optimizer.zero_grad()
         torch.stack(list(losses.values())).sum().backward()
         nn.utils.clip_grad_norm_(self.model.parameters(), max_norm=5, foreach=True)
         self.optimizer.step()
         self.scheduler.step()
+        self.step_count += 1
         return losses
-
-    def _configure_normalization(self, kind: BatchKind) -> None:
-        """Batch statistics differ by kind. Store those of the second pass, and at the end train all kinds on them."""
-        for module in self.model.modules():
-            if isinstance(module, nn.BatchNorm2d):
-                module.momentum = 0.03 if kind is BatchKind.SECOND_PASS else 0
-                if self.progress > FROZEN_NORMALIZATION_PROGRESS:
-                    module.eval()

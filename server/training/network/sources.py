@@ -50,6 +50,8 @@ class Sources:
     background_paths: list[Path]
     fabric_paths: list[Path]
     negative_paths: list[Path]
+    bag_paths: list[Path]
+    shoe_paths: list[Path]
     font_paths: list[Path]
 
 

@@ -1,6 +1,7 @@
 """Train the garment network on the CPU. Start it with `torchrun --nproc-per-node CORES -m training.network.train`."""
 
 import argparse
+from itertools import count
 from pathlib import Path
 
 import cv2
@@ -9,10 +10,11 @@ import torch
 from torch import distributed
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
-from training.network.batches import generate_batches
+from training.network.batches import sample_batch
 from training.network.model import GarmentModel
 from training.network.optimization import Trainer
 from training.network.sources import Sources, list_records
+from training.network.stages import select_stage
 from training.network.synthesis.garments import GarmentSampler
 
 AVERAGE_DECAY = 0.92
@@ -23,16 +25,15 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--dataset-directory", type=Path, required=True, help="holds images.csv and images/")
     parser.add_argument("--mask-directory", type=Path, required=True, help="IMAGE_ID.png for each photo to train on")
-    parser.add_argument("--background-directory", type=Path, required=True, help="pictures of rooms and surfaces")
-    parser.add_argument("--fabric-directory", type=Path, required=True, help="close-ups of fabrics and flowers")
-    parser.add_argument("--negative-directory", type=Path, required=True, help="pictures without a garment")
+    parser.add_argument("--picture-directory", type=Path, required=True, help="as training.network.prepare writes it")
     parser.add_argument("--font-directory", type=Path, required=True, help="fonts for the rendered labels")
     start = parser.add_mutually_exclusive_group(required=True)
     start.add_argument("--imagenet-checkpoint", type=Path, help="MobileNetV3-Large parameters to start from")
-    start.add_argument("--checkpoint", type=Path, help="the output of an earlier run to continue from")
+    start.add_argument("--checkpoint", type=Path, help="the output of an interrupted run")
     parser.add_argument("--output", type=Path, required=True)
     parser.add_argument("--minutes", type=float, required=True)
-    parser.add_argument("--learning-rate", type=float, default=1.8e-3)
+    parser.add_argument("--progress", type=float, default=0, help="the share of --minutes that --checkpoint has had")
+    parser.add_argument("--learning-rate", type=float, default=6e-3)
     parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
 
@@ -41,9 +42,11 @@ def load_sources(arguments: argparse.Namespace) -> Sources:
     records = list_records(arguments.dataset_directory, arguments.mask_directory)
     return Sources(
         records=[record for record in records if not record.is_validation],
-        background_paths=sorted(arguments.background_directory.iterdir()),
-        fabric_paths=sorted(arguments.fabric_directory.iterdir()),
-        negative_paths=sorted(arguments.negative_directory.iterdir()),
+        background_paths=sorted(arguments.picture_directory.glob("background/*")),
+        fabric_paths=sorted(arguments.picture_directory.glob("fabric/*")),
+        negative_paths=sorted(arguments.picture_directory.glob("negative/*")),
+        bag_paths=sorted(arguments.picture_directory.glob("bag/*")),
+        shoe_paths=sorted(arguments.picture_directory.glob("shoe/*")),
         font_paths=sorted(arguments.font_directory.iterdir()),
     )
 
@@ -54,10 +57,6 @@ def load_model(arguments: argparse.Namespace) -> GarmentModel:
         model.load_state_dict(torch.load(arguments.checkpoint))
     else:
         model.encoder.load_imagenet_parameters(arguments.imagenet_checkpoint)
-    model.encoder.freeze_slow_layers()
-    # Normalizing by a small batch's own statistics would remove its colours and disturb the ImageNet features.
-    model.encoder.eval()
-    model.colour_bins.eval()
     model.to(memory_format=torch.channels_last)
     return model
 
@@ -66,15 +65,17 @@ def train_model(arguments: argparse.Namespace) -> None:
     torch.manual_seed(arguments.seed)
     model = load_model(arguments)
     rng = np.random.default_rng([arguments.seed, distributed.get_rank()])
-    batches = generate_batches(rng, GarmentSampler(load_sources(arguments)))
-    average = AveragedModel(model, multi_avg_fn=get_ema_multi_avg_fn(AVERAGE_DECAY), use_buffers=True)
-    trainer = Trainer(model, arguments.learning_rate, 60 * arguments.minutes)
+    sampler = GarmentSampler(load_sources(arguments))
+    average = AveragedModel(model, multi_avg_fn=get_ema_multi_avg_fn(AVERAGE_DECAY))
+    trainer = Trainer(model, arguments.learning_rate, 60 * arguments.minutes, arguments.progress)
+    batches = (sample_batch(rng, sampler, select_stage(trainer.progress)) for _ in count())
     while trainer.progress < 1:
         losses = trainer.run_round(batches)
         if distributed.get_rank() == 0:
             average.update_parameters(model)
             torch.save(average.module.state_dict(), arguments.output)
-            print(f"progress={trainer.progress:.0%}", *(f"{name}={loss:.3f}" for name, loss in losses.items()))
+            figures = [f"{name}={loss:.3f}" for name, loss in losses.items()]
+            print(f"progress={trainer.progress:.0%} step_count={trainer.step_count}", *figures)
 
 
 def main() -> None:

@@ -22,7 +22,17 @@ def sources(tmp_path_factory):
     record = GarmentRecord(
         photo_path, photo_path, attributes, is_hanging=False, is_for_children=False, is_validation=False
     )
-    return Sources([record], [photo_path], [photo_path], [photo_path], [font_path])
+    catalogue_path = directory / "catalogue.png"
+    cv2.imwrite(catalogue_path, 255 - cv2.imread(photo_path))
+    return Sources(
+        records=[record],
+        background_paths=[photo_path],
+        fabric_paths=[photo_path],
+        negative_paths=[photo_path],
+        bag_paths=[catalogue_path],
+        shoe_paths=[catalogue_path],
+        font_paths=[font_path],
+    )
 
 
 @pytest.fixture

@@ -18,6 +18,7 @@ from training.network.synthesis.drawing import (
     sample_log_uniform,
     sample_noise,
     scale_colour,
+    trace_ellipse,
     trace_rectangle,
 )
 from training.network.synthesis.fabrics import SWATCHES, add_weave, sample_swatch
@@ -57,30 +58,51 @@ def draw_fittings(rng: Generator, pixels: Array, centre: Array, half_size: Array
     draw_stroke(pixels, centre + clasp, metal_colour, rng.uniform(2, 7))
 
 
+def trace_strap(rng: Generator, centre: Array, half_size: Array) -> Array:
+    """Return an arch above the bag. A long one leaves the photo."""
+    positions = np.linspace(-1, 1, 41)
+    anchor_row = centre[1] - half_size[1] * rng.uniform(0.5, 0.8)
+    rises = 1 - np.abs(positions) ** sample_log_uniform(rng, 1, 3)
+    columns = centre[0] + positions * rng.uniform(0.35, 0.85) * half_size[0] + rng.normal(0, 10) * rises
+    return np.column_stack([columns, anchor_row - rises * anchor_row * rng.triangular(0.2, 0.9, 1.3)])
+
+
+def draw_strap(rng: Generator, pixels: Array, mask: Array, points: Array, colour: Rgb, bag_scale: float) -> None:
+    """Draw a band of the bag's `colour`, or a chain."""
+    thickness = 3 + rng.uniform(0.03, 0.11) * bag_scale
+    is_chain = rng.random() < 0.35
+    colour = choose_one(rng, METAL_COLOURS) if is_chain else colour
+    draw_stroke(mask, points, (255,), thickness)
+    draw_stroke(pixels, points, scale_colour(colour, 0.3 if is_chain else 0.6), thickness + 2)
+    if not is_chain:
+        draw_stroke(pixels, points, colour, thickness * 0.6)
+        return
+    lengths = np.linalg.norm(np.diff(points, axis=0, prepend=points[:1]), axis=1).cumsum()
+    for length in np.arange(0, lengths[-1], thickness):
+        link_centre = np.array([np.interp(length, lengths, coordinates) for coordinates in points.T])
+        link = trace_ellipse(link_centre, thickness * np.array([0.35, 0.55]))
+        draw_stroke(pixels, link, scale_colour(colour, rng.uniform(0.6, 1.35)), thickness / 5)
+
+
 def render_bag(rng: Generator, donor: Garment) -> Garment:
     """Render a bag with handles or a strap. Its creases come from the middle of the `donor` garment."""
     colour_name = choose_one(rng, (*LEATHER_COLOURS, *(choose_one(rng, list(SWATCHES)) for _ in range(3))))
     colour = sample_swatch(rng, colour_name)
     half_width = rng.uniform(45, 160)
     half_size = np.array([half_width, half_width * rng.uniform(0.55, 1.05)])
-    centre = np.array([SIZE[0] / 2, SIZE[1] - 25 - half_size[1]])
+    centre = np.array([SIZE[0] / 2, SIZE[1] - 25 - 1.3 * half_size[1]])
     pixels, mask = create_canvas(SIZE, colour), create_mask(SIZE)
     body = trace_body(rng, half_size)
     draw_polygon(mask, centre + body, (255,))
     draw_stroke(pixels, centre + body * rng.uniform(0.85, 0.98), scale_colour(colour, 0.7), 2)
     draw_fittings(rng, pixels, centre, half_size, colour)
 
-    positions = np.linspace(-1, 1, 41)
-    anchor_y = centre[1] - half_size[1] * rng.uniform(0.5, 0.85)
-    strap_height = (anchor_y - 20) * min(1, rng.uniform(0.2, 1.3))
-    strap_half_width, thickness = rng.uniform((0.35, 0.04), (0.95, 0.12)) * half_width + (0, 2)
     for _ in range(rng.integers(1, 3)):
-        rises = 1 - np.abs(positions) ** sample_log_uniform(rng, 1, 3)
-        columns = centre[0] + positions * strap_half_width + rng.normal(0, 10) * rises
-        strap = np.column_stack([columns, anchor_y - rises * strap_height * rng.uniform(0.92, 1)])
-        draw_stroke(mask, strap, (255,), thickness)
-        draw_stroke(pixels, strap, scale_colour(colour, 0.6), thickness + 2)
-        draw_stroke(pixels, strap, choose_one(rng, (colour, colour, colour, *METAL_COLOURS[:2])), thickness * 0.6)
+        draw_strap(rng, pixels, mask, trace_strap(rng, centre, half_size), colour, half_width)
+    if rng.random() < 0.25:
+        start = centre + half_size * rng.uniform(-1, 1, 2) * (0.95, 0.4)
+        tassel = np.array([start, start + half_size * (rng.normal(0, 0.1), rng.uniform(0.5, 1.6))])
+        draw_strap(rng, pixels, mask, tassel, colour, 0.6 * half_width)
 
     left, top, width, height = cv2.boundingRect(donor.mask)
     middle = donor.pixels[top + height // 4 : top + 3 * height // 4, left + width // 3 : left + 2 * width // 3]

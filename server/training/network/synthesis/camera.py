@@ -51,7 +51,7 @@ def frame_cutout(rng: Generator, mask: Array, size: Size) -> Array:
     extent = np.array((height, width) if is_sideways else (width, height))
     # A garment is narrower on a hanger than laid flat, as most of the dataset's are.
     proportions = np.array([rng.uniform(0.86, 1.08), 1])
-    scales = proportions * (size / (extent * proportions)).min() * rng.triangular(0.45, 0.92, 1.1)
+    scales = proportions * (size / (extent * proportions)).min() * rng.triangular(0.5, 0.9, 1.1)
     centre = np.array([left + width / 2, top + height / 2]) + rng.normal(0, 0.035, 2) * (width, height)
     return build_transform(rng, centre, scales, rng.normal(90 * is_sideways, 4), size)
 
@@ -91,7 +91,9 @@ def apply_lighting(rng: Generator, photo: Array, is_close_up: bool) -> Array:
     photo = cv2.transform(photo, np.diag(gains) @ (saturation * np.eye(3) + (1 - saturation) / 3))
     photo = apply_shading(photo, 1 + sample_noise(rng, get_size(photo), 3, 3) * rng.uniform(0, 0.13))
     tone_curve = 255 * np.linspace(0, 1, 256) ** sample_log_uniform(rng, 0.85, 1.25)
-    return cv2.LUT(photo, tone_curve.astype(np.uint8))
+    # A phone's processing adds contrast, which flattens the blacks.
+    tone_curve -= rng.triangular(-6, 0, 16) * np.sin(np.linspace(0, 2 * np.pi, 256))
+    return cv2.LUT(photo, tone_curve.clip(0, 255).astype(np.uint8))
 
 
 def sharpen_image(image: Array, amount: float, kernel_size: int) -> Array:

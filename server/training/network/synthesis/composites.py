@@ -19,13 +19,13 @@ from training.network.synthesis.drawing import blend_images, choose_one, crop_pi
 from training.network.synthesis.hangers import CATEGORIES_WITHOUT_HANGER, render_hanger
 from training.network.synthesis.shadows import cast_matching_shadow, cast_shadow, shade_sides
 
-MIN_BACKGROUND_LEVEL = 50
+MIN_BACKGROUND_LEVEL = 65
 """On a darker background, a black garment has no visible outline to learn."""
-FRINGE_KERNEL = np.ones((3, 3), np.uint8)
+FRINGE_KERNEL = cv2.getStructuringElement(cv2.MORPH_CROSS, (3, 3))
 
 
 def sample_background_colour(rng: Generator, garment: Garment) -> Array:
-    match rng.choice(["wall", "garment", "any"], p=[0.57, 0.33, 0.1]):
+    match rng.choice(["wall", "garment", "any"], p=[0.68, 0.24, 0.08]):
         case "wall":
             return np.array(choose_one(rng, WALL_COLOURS))
         case "garment":
@@ -39,7 +39,7 @@ def sample_background_colour(rng: Generator, garment: Garment) -> Array:
 
 def render_background(rng: Generator, garment: Garment, size: Size, sources: Sources) -> Array:
     colour = vary_colour(rng, sample_background_colour(rng, garment), 4)
-    match rng.choice(["room", "sheet", "surface", "picture"], p=[0.62, 0.1, 0.12, 0.16]):
+    match rng.choice(["room", "sheet", "surface", "picture"], p=[0.54, 0.1, 0.12, 0.24]):
         case "room":
             return render_room(rng, size, colour)
         case "sheet":
@@ -69,15 +69,17 @@ def add_clutter(rng: Generator, background: Array, mask: Array, sources: Sources
     left, top, width, height = cv2.boundingRect(mask)
     if rng.random() < 0.12:
         draw_stand(rng, background, np.array([left + width / 2, top + height]))
-    if rng.random() < 0.2:
-        draw_fitting(rng, background, np.array([left + choose_one(rng, (0, width)), top + rng.random() * height]))
+    if rng.random() < 0.35:
+        row = int(top + rng.uniform(0.3, 1) * height)
+        column = choose_one(rng, (mask[row].argmax(), mask.shape[1] - mask[row, ::-1].argmax()))
+        draw_fitting(rng, background, np.array([column, row]))
     if rng.random() < 0.06:
         return add_neighbour(rng, background, choose_one(rng, sources.records).load_garment())
     return background
 
 
 def cast_shadows(rng: Generator, background: Array, mask: Array, garment_pixels: Array) -> Array:
-    if rng.random() < 0.35:
+    if rng.random() < 0.42:
         return cast_matching_shadow(rng, background, mask, garment_pixels)
     for _ in range(choose_one(rng, (0, 1, 1, 1, 1, 1, 2, 2))):
         background = cast_shadow(rng, background, mask)
@@ -89,6 +91,9 @@ def render_composite(
 ) -> tuple[Array, Array]:
     """Return the scene and the garment's mask. `transform` maps the garment's source photo onto the scene."""
     pixels, mask = warp_cutout(garment, transform, size)
+    if rng.random() < 0.4:
+        # A camera that exposes for a bright wall leaves the garment dark.
+        pixels = cv2.convertScaleAbs(pixels, alpha=rng.uniform(0.55, 1))
     if rng.random() < 0.35:
         pixels = shade_sides(rng, pixels, mask)
     background = add_clutter(rng, render_background(rng, garment, size, sources), mask, sources)
@@ -97,5 +102,4 @@ def render_composite(
     hanger = render_hanger(rng, background, garment, transform)
     background = cast_shadows(rng, background, np.maximum(mask, hanger.mask), pixels)
     scene = blend_images(background, hanger.pixels, hanger.mask)
-    visible_mask = cv2.subtract(mask, hanger.front_mask)
-    return blend_images(scene, pixels, visible_mask), visible_mask if hanger.is_wide else mask
+    return blend_images(scene, pixels, cv2.subtract(mask, hanger.front_mask)), mask

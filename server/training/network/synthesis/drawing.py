@@ -52,6 +52,12 @@ def create_mask(size: Size) -> Array:
     return np.zeros(size[::-1], np.uint8)
 
 
+def create_coordinates(image: Array) -> tuple[Array, Array]:
+    """Return the row and the column of each pixel."""
+    coordinates: Array = np.indices(image.shape[:2], dtype=np.float32)
+    return coordinates[0], coordinates[1]
+
+
 def apply_shading(image: Array, gains: Array) -> Array:
     return cv2.multiply(image, cv2.merge([gains.astype(np.float32)] * 3), dtype=cv2.CV_8U)
 

@@ -8,6 +8,7 @@ from numpy.random import Generator
 from ai.taxonomy import Category, Colour, Pattern
 from training.network.sources import Garment, GarmentRecord, Sources
 from training.network.synthesis.bags import render_bag
+from training.network.synthesis.catalogue import sample_catalogue_bag, sample_catalogue_shoes
 from training.network.synthesis.drawing import choose_one
 from training.network.synthesis.fabrics import SWATCHES, match_background, recolour_garment
 from training.network.synthesis.hangers import CATEGORIES_WITHOUT_HANGER
@@ -20,14 +21,15 @@ from training.network.synthesis.silhouettes import (
     open_sleeve_gaps,
 )
 
-BAG_RATE = 0.04
+BAG_RATE = 0.055
+CATALOGUE_SHOE_RATE = 0.025
 COMPOSED_DRESS_RATE = 0.04
 SLEEVED_CATEGORIES = {Category.LONG_SLEEVE_TOP, Category.SWEATER, Category.SHIRT, Category.HOODIE, Category.JACKET}
 COLLARLESS_CATEGORIES = {Category.LONG_SLEEVE_TOP, Category.SWEATER, Category.BLOUSE, Category.TOP, Category.DRESS}
 SHAPE_VARIATIONS = (
     (drape_garment, set(Category) - set(CATEGORIES_WITHOUT_HANGER), 0.3),
     (lower_neckline, COLLARLESS_CATEGORIES, 0.15),
-    (open_sleeve_gaps, SLEEVED_CATEGORIES, 0.08),
+    (open_sleeve_gaps, SLEEVED_CATEGORIES, 0.12),
     (lengthen_garment, {Category.SKIRT, Category.DRESS}, 0.15),
 )
 """Each variation, the categories that it suits, and its rate."""
@@ -82,7 +84,9 @@ class GarmentSampler:
 
     def vary_garment(self, rng: Generator, garment: Garment, new_colour: Colour) -> Garment:
         if rng.random() < BAG_RATE:
-            return render_bag(rng, garment)
+            return render_bag(rng, garment) if rng.random() < 0.65 else sample_catalogue_bag(rng, self.sources)
+        if rng.random() < CATALOGUE_SHOE_RATE:
+            return sample_catalogue_shoes(rng, self.sources)
         if rng.random() < COMPOSED_DRESS_RATE:
             bodice, skirt = (choose_one(rng, records).load_garment() for records in (self.bodices, self.skirts))
             return self.vary_fabric(rng, vary_shape(rng, compose_dress(rng, bodice, skirt)), new_colour)

@@ -73,7 +73,7 @@ def trace_clip_hanger(rng: Generator, shoulders: Shoulders, colour: Rgb) -> list
         arms = np.array([bar[0], bar.mean(axis=0) - (0, span * rng.uniform(0.1, 0.3)), bar[1]])
         strokes.append(Stroke(arms, colour, span * rng.uniform(0.02, 0.1)))
     clip_colour = choose_one(rng, (colour, colour, METAL, BLACK))
-    above, below, thickness = span * rng.uniform((0, 0, 0.04), (0.08, 0.05, 0.12))
+    above, below, thickness = span * rng.uniform((0, 0, 0.04), (0.08, 0.09, 0.12))
     for hinge, grip in zip(hinges, grips, strict=True):
         clip = np.array([hinge, grip]) + np.array([(0, -above), (0, below)])
         strokes.append(Stroke(clip, clip_colour, thickness, is_in_front=True))
@@ -93,7 +93,7 @@ def trace_arms(rng: Generator, shoulders: Shoulders, apex: Array, thickness: flo
         rows = gaussian_filter1d(rows, 0.7)
     elif rng.random() < 0.5:
         # The ends show beside a sleeveless garment.
-        columns += positions * shoulders.span * rng.uniform(0, 0.25)
+        columns += positions * shoulders.span * rng.uniform(0.05, 0.4)
     return np.column_stack([columns, rows])
 
 

@@ -1,4 +1,4 @@
-"""Hangs a garment up. The hanger is background, except for the thin parts that cover fabric."""
+"""Hangs a garment up. The hanger is background, except where it covers fabric: removing that would cut the garment."""
 
 from typing import NamedTuple
 
@@ -43,8 +43,6 @@ class Hanger(NamedTuple):
     mask: Array
     front_mask: Array
     """The part that is drawn over the garment."""
-    is_wide: bool
-    """The front part of a wide hanger is background. Removing a clip or a bar would cut into the garment."""
 
 
 def sample_hanger_colour(rng: Generator, is_wide: bool) -> Rgb:
@@ -67,9 +65,11 @@ def draw_strokes(rng: Generator, hanger: Hanger, strokes: list[Stroke], transfor
 
 def convert_to_clear_plastic(rng: Generator, mask: Array, background: Array) -> Array:
     """Return `background` as seen through `mask`: plastic refracts at its edges and ribs, and is invisible between."""
-    edges = cv2.morphologyEx(mask, cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8)).astype(np.float32) / 255
+    depth = cv2.distanceTransform(mask, cv2.DIST_L2, 3)
+    ribs = np.cos((depth - 1) * rng.uniform(0.8, 2.2)) * np.exp(-depth / rng.uniform(3, 12))
     glints = sample_noise(rng, get_size(mask), 60, 140)
-    return apply_shading(background, 1 + edges * rng.uniform(-0.5, 0.25) + glints * rng.uniform(0.05, 0.25))
+    tinted = cv2.transform(background, np.diag(1 - rng.uniform(0, 0.14) * np.array([0.3, 0.45, 1])))
+    return apply_shading(tinted, 1 + ribs * rng.uniform(-0.65, 0.2) + glints * rng.uniform(0.03, 0.2))
 
 
 def render_hanger(rng: Generator, background: Array, garment: Garment, transform: Array) -> Hanger:
@@ -79,7 +79,7 @@ def render_hanger(rng: Generator, background: Array, garment: Garment, transform
     has_clips = garment.attributes.category in CLIPPED_CATEGORIES and rng.random() < 0.85
     is_wide = not has_clips and rng.random() < 0.4
     colour = sample_hanger_colour(rng, is_wide)
-    hanger = Hanger(background.copy(), create_mask(size), create_mask(size), is_wide)
+    hanger = Hanger(background.copy(), create_mask(size), create_mask(size))
     if has_clips:
         draw_strokes(rng, hanger, trace_clip_hanger(rng, shoulders, colour), transform)
     else:
@@ -89,7 +89,7 @@ def render_hanger(rng: Generator, background: Array, garment: Garment, transform
         radii = shoulders.span * rng.uniform((0.12, 0.05), (0.28, 0.25 if is_wide else 0.35))
         draw_polygon(hanger.front_mask, cv2.transform(trace_ellipse(shoulders.neck, radii)[None], transform)[0], (255,))
         np.minimum(hanger.front_mask, hanger.mask, out=hanger.front_mask)
-    if rng.random() < (0.3 if has_clips else 0.12):
+    if rng.random() < (0.35 if has_clips else 0.22):
         return hanger._replace(pixels=convert_to_clear_plastic(rng, hanger.mask, background))
     grain = sample_noise(rng, size, *rng.integers(15, 200, 2).tolist()) * rng.uniform(0, 0.15)
     return hanger._replace(pixels=apply_shading(cv2.blur(hanger.pixels, (3, 3)), 1 + grain))

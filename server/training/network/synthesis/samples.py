@@ -10,12 +10,12 @@ from ai.taxonomy import View
 from training.network.sources import Attributes, Garment, Sources, read_image
 from training.network.synthesis import camera
 from training.network.synthesis.backgrounds import render_sheet
-from training.network.synthesis.composites import render_composite
+from training.network.synthesis.composites import cast_shadows, render_composite, warp_cutout
 from training.network.synthesis.drawing import blend_images, choose_one, create_mask, crop_picture
 from training.network.synthesis.fabrics import add_weave
 from training.network.synthesis.labels import add_fingers, add_label
 from training.network.synthesis.negatives import render_negative
-from training.network.synthesis.shadows import add_photographer_shadow, cast_shadow
+from training.network.synthesis.shadows import add_photographer_shadow
 
 
 @dataclass(frozen=True)
@@ -37,8 +37,9 @@ def render_whole_view(rng: Generator, garment: Garment, size: Size, sources: Sou
         is_stretched = size[0] >= size[1]
         transform = camera.frame_photo(rng, garment.mask, size, is_stretched)
         pixels, mask = warp_photo(garment, transform, size)
-        if rng.random() < 0.25:
-            pixels = blend_images(cast_shadow(rng, pixels, mask), pixels, mask)
+        if rng.random() < 0.3:
+            _, cutout_mask = warp_cutout(garment, transform, size)
+            pixels = blend_images(cast_shadows(rng, pixels, mask, pixels), pixels, cutout_mask)
         if is_stretched:
             # Length separates a dress from a blouse, so a stretched photo has no category.
             attributes = replace(attributes, category=None)

@@ -5,12 +5,28 @@ import numpy as np
 from numpy.random import Generator
 
 from ai.network.arrays import Array, get_size
-from training.network.synthesis.drawing import apply_shading, blend_images, choose_one, sample_log_uniform, sample_noise
+from training.network.synthesis.drawing import (
+    apply_shading,
+    blend_images,
+    choose_one,
+    create_coordinates,
+    sample_log_uniform,
+    sample_noise,
+)
+
+REFLECTED_LIGHT_DIRECTION = np.array([-1.2, 0.3, 0.7])
 
 
 def blur_mask(mask: Array, radius_ratio: float) -> Array:
     kernel_size = 2 * round(radius_ratio * max(mask.shape)) + 1
     return cv2.stackBlur(mask, (kernel_size, kernel_size))
+
+
+def ripple_mask(rng: Generator, mask: Array, amplitude_ratio: float) -> Array:
+    """Shift parts of `mask` sideways: folds hang at different distances from the wall that their shadow falls on."""
+    rows, columns = create_coordinates(mask)
+    columns += sample_noise(rng, get_size(mask), 4, int(rng.integers(4, 12))) * amplitude_ratio * max(mask.shape)
+    return cv2.remap(mask, columns, rows, cv2.INTER_LINEAR)
 
 
 def draw_shadow(rng: Generator, background: Array, mask: Array, distance: float, blur: float, gain: float) -> Array:
@@ -20,10 +36,16 @@ def draw_shadow(rng: Generator, background: Array, mask: Array, distance: float,
     # A near light enlarges the shadow, and a hem hangs further from the wall than the shoulders do.
     distortion = np.array([[rng.uniform(0, 0.08), rng.normal(0, 0.03)], [rng.normal(0, 0.02), rng.uniform(0, 0.04)]])
     transform = np.column_stack([np.eye(2) + distortion, offset * max(size) - distortion @ size / 2])
-    shadow = blur_mask(cv2.warpAffine(mask, transform, size), blur)
-    # A shadow is lit by the room's reflected light, which has another colour than the lamp's.
-    gains = gain * np.exp(rng.normal(0.03, 0.1) * np.array([1, 0, -1]))
-    return blend_images(background, cv2.transform(background, np.diag(gains)), shadow)
+    shadow = cv2.warpAffine(mask, transform, size)
+    if rng.random() < 0.6:
+        shadow = ripple_mask(rng, shadow, 0.25 * distance)
+    # A shadow is lit by the room's reflected light. The deeper it is, the more of that light's colour it has.
+    gains = gain ** (1 + rng.normal(0.06, 0.11) * REFLECTED_LIGHT_DIRECTION)
+    shaded = cv2.transform(background, np.diag(gains))
+    if rng.random() < 0.6:
+        # The garment also blocks the reflected light, so its shadow deepens towards it.
+        shaded = apply_shading(shaded, 1 - rng.uniform(0, 1.2) / 255 * blur_mask(mask, rng.uniform(0.008, 0.04)))
+    return blend_images(background, shaded, blur_mask(shadow, blur))
 
 
 def cast_shadow(rng: Generator, background: Array, mask: Array) -> Array:
@@ -35,8 +57,10 @@ def cast_shadow(rng: Generator, background: Array, mask: Array) -> Array:
 def cast_matching_shadow(rng: Generator, background: Array, mask: Array, garment_pixels: Array) -> Array:
     """Cast a wide, hard shadow about as bright as the garment, whose edge is then stronger than the true outline."""
     gain = sum(cv2.mean(garment_pixels, mask)) / (sum(cv2.mean(background)) + 1) * rng.uniform(0.6, 1.25)
-    distance, blur = rng.uniform(0.015, 0.07), rng.uniform(0.002, 0.014)
-    return draw_shadow(rng, background, mask, distance, blur, gain=min(max(gain, 0.2), rng.uniform(0.45, 0.75)))
+    distance, blur = rng.uniform(0.01, 0.065), rng.uniform(0.002, 0.011)
+    return draw_shadow(
+        rng, background, mask, distance, blur, gain=min(max(gain, rng.uniform(0.14, 0.3)), rng.uniform(0.45, 0.75))
+    )
 
 
 def shade_sides(rng: Generator, pixels: Array, mask: Array) -> Array:
