@@ -31,6 +31,13 @@ def test_confident_whole_view_decides_the_category():
     assert classify_appearance([back, front]).category is Category.SHIRT
 
 
+def test_category_that_one_whole_view_rules_out_loses_to_one_that_both_allow():
+    front = create_analysis(category_probabilities={Category.JACKET: 0.7, Category.HOODIE: 0.3, Category.SWEATER: 0})
+    back = create_analysis(category_probabilities={Category.JACKET: 0, Category.HOODIE: 0.3, Category.SWEATER: 0.7})
+
+    assert classify_appearance([front, back]).category is Category.HOODIE
+
+
 @pytest.mark.parametrize("view", list(View))
 def test_picture_without_a_clear_outline_or_text_gives_empty_fields(view):
     assert classify_appearance([create_analysis(view, mask_uncertainty=0.5)]) == Appearance()
