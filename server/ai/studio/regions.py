@@ -6,11 +6,13 @@ from scipy.ndimage import binary_dilation, binary_fill_holes
 
 from ai.network.arrays import Array
 
-MIN_CORE_PROBABILITY = 0.7
+SMOOTHING_SIGMA_PIXELS = 3
+MIN_CORE_PROBABILITY = 0.6
 """A less probable region on the outside of a garment is usually its shadow or a piece of its hanger."""
 MIN_PART_AREA_RATIO = 0.1
 """Relative to the garment's area. The second shoe of a pair is above this, and a door handle is below it."""
-MAX_PINHOLE_AREA_RATIO = 0.0005
+MAX_PINHOLE_AREA_RATIO = 0.002
+"""A false hole looks like damage, which is worse than a sliver of wall in a true one."""
 MIN_SEVERED_AREA_RATIO = 0.002
 """About a third of a stiletto heel."""
 SEVERED_GAP_KERNEL = np.ones((61, 61), np.uint8)
@@ -21,6 +23,15 @@ def find_small_regions(is_member: Array, max_area: float) -> Array:
     _, region_indexes, statistics, _ = cv2.connectedComponentsWithStats(is_member.astype(np.uint8))
     is_small: Array = is_member & (statistics[:, cv2.CC_STAT_AREA] < max_area)[region_indexes.astype(int)]
     return is_small
+
+
+def smooth_doubtful_pixels(probability: Array) -> Array:
+    """Blur the mask where it is near 0.5. A doubtful outline is ragged, and a certain chain has to stay."""
+    doubt = 4 * probability * (1 - probability)
+    smoothed: Array = probability + doubt * (
+        cv2.GaussianBlur(probability, (0, 0), SMOOTHING_SIGMA_PIXELS) - probability
+    )
+    return smoothed
 
 
 def threshold_mask(probability: Array) -> Array:

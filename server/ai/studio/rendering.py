@@ -13,11 +13,11 @@ from ai.studio.backdrop import render_backdrop
 from ai.studio.exposure import apply_gain, build_gain_table, choose_gain, measure_colour_difference
 from ai.studio.hangers import correct_hanging_point
 from ai.studio.matting import compute_opacity
-from ai.studio.regions import clean_mask, has_severed_part
+from ai.studio.regions import clean_mask, has_severed_part, smooth_doubtful_pixels
 from ai.taxonomy import View
 
 MAX_DELTA_E = 5
-MAX_MASK_UNCERTAINTY = 0.045
+MAX_MASK_UNCERTAINTY = 0.032
 """Masks that miss a sleeve or a panel measure more than this."""
 MIN_WHOLE_VIEW_PROBABILITY = 0.03
 """Below this a photo is clearly a close-up, and its mask is not computed."""
@@ -52,7 +52,7 @@ def render_studio(image: Image.Image, analysis: PhotoAnalysis) -> StudioResult:
     if garment.view_probabilities[View.WHOLE] < MIN_WHOLE_VIEW_PROBABILITY:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=None)
 
-    probability = decode_mask(garment.mask_png)
+    probability = smooth_doubtful_pixels(decode_mask(garment.mask_png))
     opacity = compute_opacity(image, correct_hanging_point(clean_mask(probability), garment.category_probabilities))
     mask = Image.fromarray(opacity)
     is_garment = sample_grid(mask) == 255

@@ -1,6 +1,6 @@
 import numpy as np
 
-from ai.studio.regions import clean_mask
+from ai.studio.regions import clean_mask, smooth_doubtful_pixels
 from tests.ai.studio.scenes import CENTRE, GARMENT, create_probability, enlarge_mask
 
 
@@ -31,3 +31,16 @@ def test_doubtful_region_inside_the_garment_is_kept():
     probability = create_probability(GARMENT) - 0.4 * create_probability(np.s_[300:500, 250:350])
 
     assert enlarge_mask(clean_mask(probability))[CENTRE]
+
+
+def test_smoothing_closes_a_doubtful_slit():
+    slit = np.s_[450:600, 297:303]
+    probability = create_probability(GARMENT) - 0.6 * create_probability(slit)
+
+    assert enlarge_mask(smooth_doubtful_pixels(probability))[450:590, 300].all()
+
+
+def test_smoothing_keeps_a_certain_chain():
+    probability = create_probability(GARMENT, np.s_[50:200, 297:303])
+
+    assert enlarge_mask(smooth_doubtful_pixels(probability))[55:200, 300].all()
