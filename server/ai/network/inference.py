@@ -22,7 +22,7 @@ MODEL_PATH = Path(__file__).with_name("garment.onnx")
 SIDE_MULTIPLE = 32
 """The encoder's largest stride."""
 FIRST_PASS_PIXEL_COUNT = 192 * 256
-SECOND_PASS_PIXEL_COUNT = 288 * 384
+SECOND_PASS_PIXEL_COUNT = 384 * 512
 MAX_ASPECT_RATIO = 3
 MIN_GARMENT_PROBABILITY = 0.05
 """Far below a half: rejecting a real garment loses its label, while accepting another picture costs one deletion."""
