@@ -14,9 +14,8 @@ MIN_PART_AREA_RATIO = 0.1
 MAX_PINHOLE_AREA_RATIO = 0.002
 """A false hole looks like damage, which is worse than a sliver of wall in a true one."""
 MIN_SEVERED_AREA_RATIO = 0.002
-"""About a third of a stiletto heel."""
 SEVERED_GAP_KERNEL = np.ones((61, 61), np.uint8)
-"""Reaches 30 mask pixels, which is across the clasp of a strap."""
+"""A part within 30 mask pixels of the garment counts as beside it."""
 
 
 def find_small_regions(is_member: Array, max_area: float) -> Array:

@@ -18,7 +18,7 @@ from ai.taxonomy import View
 
 MAX_DELTA_E = 5
 MAX_MASK_UNCERTAINTY = 0.032
-"""Masks that miss a sleeve or a panel measure more than this."""
+"""Most masks that miss a sleeve or a panel measure more than this."""
 MIN_WHOLE_VIEW_PROBABILITY = 0.03
 """Below this a photo is clearly a close-up, and its mask is not computed."""
 MAX_SIDE_COVERAGE = 0.55
