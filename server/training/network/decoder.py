@@ -10,6 +10,8 @@ from training.network.encoder import STAGE_CHANNELS
 COARSE_STRIDE = 8
 LEVEL_CHANNELS = (16, 32, 64, 112)
 """By stride: 2, 4, 8 and 16."""
+MASK_CHANNELS = 2
+"""The garment and its hanger."""
 DETAIL_CHANNELS = 16
 APPEARANCE_CHANNELS = 16
 KEY_GRID_SIZE = (20, 18)
@@ -39,10 +41,10 @@ class CoarseDecoder(nn.Module):
         super().__init__()
         self.stride_16 = DecoderLevel(CONTEXT_CHANNELS, STAGE_CHANNELS[3], LEVEL_CHANNELS[3])
         self.stride_8 = DecoderLevel(LEVEL_CHANNELS[3], STAGE_CHANNELS[2], LEVEL_CHANNELS[2])
-        self.output = nn.Conv2d(LEVEL_CHANNELS[2], 1, 1)
+        self.output = nn.Conv2d(LEVEL_CHANNELS[2], MASK_CHANNELS, 1)
 
     def forward(self, context: Tensor, feature_maps: list[Tensor]) -> tuple[Tensor, Tensor]:
-        """Return features and the mask's logits, both at COARSE_STRIDE. `feature_maps` start at the stride 2."""
+        """Return features and the masks' logits, both at COARSE_STRIDE. `feature_maps` start at the stride 2."""
         features = self.stride_8(self.stride_16(context, feature_maps[3]), feature_maps[2])
         return features, self.output(features)
 
@@ -87,10 +89,10 @@ class FineDecoder(nn.Module):
         self.attention = AppearanceAttention(skip_channels)
         self.stride_4 = DecoderLevel(LEVEL_CHANNELS[2], skip_channels + APPEARANCE_CHANNELS, LEVEL_CHANNELS[1])
         self.stride_2 = DecoderLevel(LEVEL_CHANNELS[1], DETAIL_CHANNELS, LEVEL_CHANNELS[0], last_kernel_size=1)
-        self.output = nn.Sequential(nn.Conv2d(LEVEL_CHANNELS[0], 4, 1), nn.PixelShuffle(2))
+        self.output = nn.Sequential(nn.Conv2d(LEVEL_CHANNELS[0], 4 * MASK_CHANNELS, 1), nn.PixelShuffle(2))
 
     def forward(self, coarse_features: Tensor, feature_maps: list[Tensor], log_colours: Tensor) -> Tensor:
-        """Return a correction to the coarse mask's logits, at the resolution of `log_colours`."""
+        """Return a correction to the coarse masks' logits, at the resolution of `log_colours`."""
         detail = self.detail_stride_2(log_colours)
         skip = torch.cat([feature_maps[1], self.detail_stride_4(detail)], dim=1)
         similar = self.attention(skip, functional.avg_pool2d(log_colours, 4), coarse_features)

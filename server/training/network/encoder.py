@@ -52,12 +52,21 @@ class NormalizedConvolution(nn.Module):
 
     def forward(self, features: Tensor) -> Tensor:
         convolution, normalization = self.convolution, self.normalization
-        scale = normalization.weight / (normalization.running_var + normalization.eps).sqrt()
+        scale = self.compute_scale()
         kernel = convolution.weight * scale[:, None, None, None]
         bias = normalization.bias - normalization.running_mean * scale
         return functional.conv2d(
             features, kernel, bias, convolution.stride, convolution.padding, groups=convolution.groups
         )
+
+    def compute_scale(self) -> Tensor:
+        return self.normalization.weight / (self.normalization.running_var + self.normalization.eps).sqrt()
+
+    def load_folded_parameters(self, kernel: Tensor, bias: Tensor) -> None:
+        """Set the parameters from which `forward` computes `kernel` and `bias`."""
+        scale = self.compute_scale()
+        self.convolution.weight.copy_(kernel / scale[:, None, None, None])
+        self.normalization.bias.copy_(bias + self.normalization.running_mean * scale)
 
 
 class SqueezeExcitation(nn.Module):

@@ -14,6 +14,9 @@ MASK_WEIGHT = 12
 AUXILIARY_WEIGHT = 0.3
 """Of the coarse mask, in a batch that also trains the fine one."""
 EDGE_WEIGHT = 12
+HANGER_WEIGHT = 10
+OVERLAP_WEIGHT = 4
+"""Of a hanger's few pixels in front of fabric."""
 NEIGHBOURHOOD_PIXELS = 16
 CLOSE_UP_WEIGHT = 0.25
 """A close-up shows little of the category and the colour, and its mask is never delivered."""
@@ -42,6 +45,12 @@ def compute_coarse_losses(logits: Tensor, targets: Tensor) -> Tensor:
     return compute_mask_losses(logits, functional.avg_pool2d(targets, COARSE_STRIDE), torch.ones_like(logits))
 
 
+def compute_hanger_losses(logits: Tensor, batch: Batch) -> Tensor:
+    targets = batch.hanger_masks.clamp(min=0)
+    weights = (batch.hanger_masks >= 0) * (1 + OVERLAP_WEIGHT * targets * batch.masks)
+    return functional.binary_cross_entropy_with_logits(logits, targets, weights, reduction="none").mean((1, 2))
+
+
 def compute_class_losses(logits: Tensor, targets: Tensor) -> Tensor:
     return functional.cross_entropy(logits, targets, ignore_index=UNKNOWN_INDEX, reduction="none", label_smoothing=0.03)
 
@@ -58,6 +67,7 @@ def compute_losses(outputs: Outputs, batch: Batch, category_weight: float) -> di
     mask_losses = MASK_WEIGHT * compute_coarse_losses(outputs.coarse_mask, batch.masks)
     if batch.kind is not BatchKind.FIRST_PASS:
         mask_losses = AUXILIARY_WEIGHT * mask_losses + MASK_WEIGHT * compute_fine_losses(outputs.mask, batch.masks)
+        mask_losses += HANGER_WEIGHT * compute_hanger_losses(outputs.hanger_mask, batch)
     if batch.kind is BatchKind.NECK:
         return {"mask": NECK_WEIGHT * mask_losses.mean()}
     weights = torch.where(batch.view == list(View).index(View.WHOLE), 1, CLOSE_UP_WEIGHT)

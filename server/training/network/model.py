@@ -24,9 +24,10 @@ EMBEDDING_SIZE = 96
 
 
 class Outputs(NamedTuple):
-    """The mask and the classes are logits. The field names are the ONNX output names."""
+    """The masks and the classes are logits. The field names are the ONNX output names."""
 
     mask: Tensor
+    hanger_mask: Tensor
     coarse_mask: Tensor
     has_garment: Tensor
     view: Tensor
@@ -107,11 +108,11 @@ class GarmentModel(nn.Module):
         log_colours = convert_to_log_colours(images)
         *feature_maps, final_map = self.encoder(normalized)
         context = self.context(final_map)
-        coarse_features, coarse_mask = self.coarse_decoder(context, feature_maps)
-        mask = functional.interpolate(coarse_mask, scale_factor=COARSE_STRIDE, mode="bilinear")
-        probability = mask.detach().sigmoid()
+        coarse_features, coarse_masks = self.coarse_decoder(context, feature_maps)
+        masks = functional.interpolate(coarse_masks, scale_factor=COARSE_STRIDE, mode="bilinear")
+        probability = masks[:, :1].detach().sigmoid()
         if is_mask_refined:
-            mask = mask + self.fine_decoder(coarse_features, feature_maps, log_colours)
+            masks = masks + self.fine_decoder(coarse_features, feature_maps, log_colours)
 
         weights = {stride: functional.avg_pool2d(probability, stride) for stride in (4, 8, 16, 32)}
         pooled = list(map(pool_features, feature_maps[1:], weights.values()))
@@ -123,8 +124,9 @@ class GarmentModel(nn.Module):
         colours = [pool_features(colour_bins, weights[8]), pool_features(colour_bins, 1 - weights[8])]
         appearance = torch.cat([*pooled, *colours], dim=1)
         return Outputs(
-            mask[:, 0],
-            coarse_mask[:, 0],
+            masks[:, 0],
+            masks[:, 1],
+            coarse_masks[:, 0],
             self.has_garment(photo_summary),
             self.view(photo_summary),
             self.category(garment_summary) + self.category_layout(describe_layout(feature_maps[-1], weights[32])),

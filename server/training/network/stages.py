@@ -22,6 +22,8 @@ class BatchShape(NamedTuple):
     """The number of garments that get a second photo, as positive pairs for the embedding."""
     extra_count: int = 0
     """The number of pictures that belong to none of the garments: no garment at all, or only a fabric."""
+    hardest_count: int | None = None
+    """When set, only this many samples are trained on: those with the worst masks."""
 
 
 class Stage(NamedTuple):
@@ -50,9 +52,11 @@ MEDIUM_SHAPES = (
 )
 LARGE_SHAPES = (
     BatchShape(BatchKind.SECOND_PASS, (192, 256), garment_count=8, paired_count=4, extra_count=1),
-    BatchShape(BatchKind.SECOND_PASS, (288, 384), garment_count=7),
-    *[BatchShape(BatchKind.SECOND_PASS, (384, 512), garment_count=5)] * 5,
-    BatchShape(BatchKind.SECOND_PASS, (448, 448), garment_count=5),
+    *[BatchShape(BatchKind.SECOND_PASS, (384, 512), garment_count=5)] * 2,
+    BatchShape(BatchKind.SECOND_PASS, (192, 256), garment_count=24, hardest_count=10),
+    *[BatchShape(BatchKind.SECOND_PASS, (288, 384), garment_count=18, hardest_count=6)] * 3,
+    *[BatchShape(BatchKind.SECOND_PASS, (384, 512), garment_count=15, hardest_count=5)] * 3,
+    BatchShape(BatchKind.SECOND_PASS, (448, 448), garment_count=12, hardest_count=4),
     *[BatchShape(BatchKind.NECK, (384, 512), garment_count=12)] * 3,
 )
 # Small pictures give more samples a minute. The last stage has the sizes of the passes of ai.network.inference.

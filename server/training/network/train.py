@@ -7,14 +7,17 @@ from pathlib import Path
 import cv2
 import numpy as np
 import torch
+from numpy.random import Generator
 from torch import distributed
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
-from training.network.batches import sample_batch
+from training.network.batches import Batch, sample_batch
+from training.network.mining import select_hardest_samples
 from training.network.model import GarmentModel
 from training.network.optimization import Trainer
 from training.network.sources import Sources, list_records
 from training.network.stages import select_stage
+from training.network.synthesis.drawing import choose_one
 from training.network.synthesis.garments import GarmentSampler
 
 AVERAGE_DECAY = 0.92
@@ -61,6 +64,13 @@ def load_model(arguments: argparse.Namespace) -> GarmentModel:
     return model
 
 
+def create_batch(rng: Generator, sampler: GarmentSampler, trainer: Trainer) -> Batch:
+    stage = select_stage(trainer.progress)
+    shape = choose_one(rng, stage.shapes)
+    batch = sample_batch(rng, sampler, shape, stage.lookalike_rate)
+    return select_hardest_samples(trainer.model, batch, shape.hardest_count) if shape.hardest_count else batch
+
+
 def train_model(arguments: argparse.Namespace) -> None:
     torch.manual_seed(arguments.seed)
     model = load_model(arguments)
@@ -68,7 +78,7 @@ def train_model(arguments: argparse.Namespace) -> None:
     sampler = GarmentSampler(load_sources(arguments))
     average = AveragedModel(model, multi_avg_fn=get_ema_multi_avg_fn(AVERAGE_DECAY))
     trainer = Trainer(model, arguments.learning_rate, 60 * arguments.minutes, arguments.progress)
-    batches = (sample_batch(rng, sampler, select_stage(trainer.progress)) for _ in count())
+    batches = (create_batch(rng, sampler, trainer) for _ in count())
     while trainer.progress < 1:
         losses = trainer.run_round(batches)
         if distributed.get_rank() == 0:

@@ -18,7 +18,7 @@ def test_new_pattern_leaves_the_background_unchanged(rng, garment):
 
 
 def test_garment_with_panels_has_no_colour_label(rng, garment):
-    assert add_panels(rng, garment).attributes.colour is None
+    assert add_panels(rng, garment, donor=garment).attributes.colour is None
 
 
 def test_bag_and_its_straps_are_one_region(rng, garment):

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import cv2
 
 from ai.network.masks import measure_iou
@@ -13,6 +15,10 @@ def test_whole_view_has_the_attributes_of_its_garment(rng, garment, sources):
     sample = render_whole_view(rng, garment, SIZE, sources)
 
     assert (sample.view, sample.attributes) == (View.WHOLE, garment.attributes)
+
+
+def test_photo_with_a_real_hanger_has_no_hanger_mask(rng, garment, sources):
+    assert render_whole_view(rng, replace(garment, is_hanging=True), SIZE, sources).hanger_mask is None
 
 
 def test_framed_photo_shows_nearly_all_of_the_garment(rng, garment):
@@ -39,6 +45,6 @@ def test_empty_view_has_an_empty_mask(rng, sources):
 def test_hanger_is_never_labelled_as_garment(rng, garment, sources):
     transform = camera.frame_cutout(rng, garment.mask, SIZE)
 
-    _, mask = render_composite(rng, garment, transform, SIZE, sources)
+    mask = render_composite(rng, garment, transform, SIZE, sources).garment_mask
 
     assert (mask <= cv2.warpAffine(garment.mask, transform, SIZE)).all()

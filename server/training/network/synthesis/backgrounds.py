@@ -21,7 +21,7 @@ from training.network.synthesis.drawing import (
     vary_colour,
 )
 
-WALL_COLOURS = ((232, 230, 226), (205, 205, 205), (215, 200, 180), (165, 160, 155), (215, 170, 115))
+WALL_COLOURS = ((232, 230, 226), (205, 205, 205), (215, 200, 180), (165, 160, 155), (215, 170, 115), (190, 170, 168))
 FURNITURE_COLOURS = ((95, 48, 28), (150, 100, 55), (25, 22, 22), (70, 60, 55), (170, 145, 85), (150, 150, 150))
 MIN_MARGIN_PIXELS = 40
 
@@ -103,7 +103,8 @@ def render_room(rng: Generator, size: Size, colour: Rgb) -> Array:
         draw_fitting(rng, canvas, rng.uniform((0, 0), size))
     grain = sample_noise(rng, size, int(rng.integers(20, 120)), choose_one(rng, (3, 60))) * rng.uniform(0, 0.2) ** 2
     canvas = apply_shading(canvas, 1 + grain + rng.uniform(0.01, 0.09) * sample_noise(rng, size, 3, 3))
-    return cv2.GaussianBlur(canvas, (0, 0), rng.uniform(0.4, 1.1))
+    plaster = sample_noise(rng, size, size[0] // 2, size[1] // 2) * rng.uniform(0, 0.18) ** 2
+    return apply_shading(cv2.GaussianBlur(canvas, (0, 0), rng.uniform(0.4, 1.1)), 1 + plaster)
 
 
 def render_surface(rng: Generator, size: Size, donor: Garment) -> Array:

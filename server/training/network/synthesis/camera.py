@@ -51,8 +51,12 @@ def frame_cutout(rng: Generator, mask: Array, size: Size) -> Array:
     extent = np.array((height, width) if is_sideways else (width, height))
     # A garment is narrower on a hanger than laid flat, as most of the dataset's are.
     proportions = np.array([rng.uniform(0.86, 1.08), 1])
-    scales = proportions * (size / (extent * proportions)).min() * rng.triangular(0.5, 0.9, 1.1)
+    scales = proportions * (size / (extent * proportions)).min() * rng.triangular(0.5, 0.9, 1.17)
     centre = np.array([left + width / 2, top + height / 2]) + rng.normal(0, 0.035, 2) * (width, height)
+    if not is_sideways and rng.random() < 0.25:
+        # A sleeve that the frame cuts must not be taken for a door frame or a neighbouring garment.
+        margin = (size[0] / scales[0] - width) / 2
+        centre[0] = left + width / 2 + choose_one(rng, (-1, 1)) * (margin + rng.uniform(0, 0.1) * width)
     return build_transform(rng, centre, scales, rng.normal(90 * is_sideways, 4), size)
 
 
@@ -101,6 +105,9 @@ def sharpen_image(image: Array, amount: float, kernel_size: int) -> Array:
 
 
 def apply_sensor(rng: Generator, photo: Array) -> Array:
+    if rng.random() < 0.35:
+        # A phone's tone mapping raises the local contrast, which gives a shadow a dark rim and a bright halo.
+        photo = sharpen_image(photo, rng.uniform(0, 0.5), round(rng.uniform(0.015, 0.08) * len(photo)))
     if rng.random() < 0.18:
         photo = cv2.GaussianBlur(photo, (0, 0), rng.uniform(0.4, 1.3))
     elif rng.random() < 0.6:

@@ -1,5 +1,7 @@
 """A garment in a new scene."""
 
+from typing import NamedTuple
+
 import cv2
 import numpy as np
 from numpy.random import Generator
@@ -15,13 +17,27 @@ from training.network.synthesis.backgrounds import (
     render_sheet,
     render_surface,
 )
-from training.network.synthesis.drawing import blend_images, choose_one, crop_picture, sample_colour, vary_colour
-from training.network.synthesis.hangers import CATEGORIES_WITHOUT_HANGER, render_hanger
-from training.network.synthesis.shadows import cast_matching_shadow, cast_shadow, shade_sides
+from training.network.synthesis.drawing import (
+    blend_images,
+    choose_one,
+    create_mask,
+    crop_picture,
+    sample_colour,
+    vary_colour,
+)
+from training.network.synthesis.hangers import CATEGORIES_WITHOUT_HANGER, draw_hanger, render_hanger
+from training.network.synthesis.patterns import add_side_stripes
+from training.network.synthesis.shadows import cast_lamp_shadows, cast_shadow, shade_sides
 
 MIN_BACKGROUND_LEVEL = 65
 """On a darker background, a black garment has no visible outline to learn."""
 FRINGE_KERNEL = cv2.getStructuringElement(cv2.MORPH_CROSS, (3, 3))
+
+
+class Composite(NamedTuple):
+    pixels: Array
+    garment_mask: Array
+    hanger_mask: Array
 
 
 def sample_background_colour(rng: Generator, garment: Garment) -> Array:
@@ -72,24 +88,22 @@ def add_clutter(rng: Generator, background: Array, mask: Array, sources: Sources
     if rng.random() < 0.35:
         row = int(top + rng.uniform(0.3, 1) * height)
         column = choose_one(rng, (mask[row].argmax(), mask.shape[1] - mask[row, ::-1].argmax()))
-        draw_fitting(rng, background, np.array([column, row]))
+        draw_fitting(rng, background, np.array([column + rng.normal(0, 0.06) * width, row]))
     if rng.random() < 0.06:
         return add_neighbour(rng, background, choose_one(rng, sources.records).load_garment())
     return background
 
 
 def cast_shadows(rng: Generator, background: Array, mask: Array, garment_pixels: Array) -> Array:
-    if rng.random() < 0.42:
-        return cast_matching_shadow(rng, background, mask, garment_pixels)
+    if rng.random() < 0.45:
+        return cast_lamp_shadows(rng, background, mask, garment_pixels)
     for _ in range(choose_one(rng, (0, 1, 1, 1, 1, 1, 2, 2))):
         background = cast_shadow(rng, background, mask)
     return background
 
 
-def render_composite(
-    rng: Generator, garment: Garment, transform: Array, size: Size, sources: Sources
-) -> tuple[Array, Array]:
-    """Return the scene and the garment's mask. `transform` maps the garment's source photo onto the scene."""
+def render_composite(rng: Generator, garment: Garment, transform: Array, size: Size, sources: Sources) -> Composite:
+    """`transform` maps the garment's source photo onto the scene."""
     pixels, mask = warp_cutout(garment, transform, size)
     if rng.random() < 0.4:
         # A camera that exposes for a bright wall leaves the garment dark.
@@ -97,9 +111,14 @@ def render_composite(
     if rng.random() < 0.35:
         pixels = shade_sides(rng, pixels, mask)
     background = add_clutter(rng, render_background(rng, garment, size, sources), mask, sources)
+    if rng.random() < 0.1:
+        pixels = add_side_stripes(rng, pixels, mask, cv2.mean(background)[:3])
+    # The outline must not always be sharper than the edge of its shadow.
+    opacity = cv2.GaussianBlur(mask, (3, 3), rng.uniform(0.2, 1))
     if garment.attributes.category in CATEGORIES_WITHOUT_HANGER or rng.random() < 0.15:
-        return blend_images(cast_shadows(rng, background, mask, pixels), pixels, mask), mask
+        scene = blend_images(cast_shadows(rng, background, mask, pixels), pixels, opacity)
+        return Composite(scene, mask, create_mask(size))
     hanger = render_hanger(rng, background, garment, transform)
     background = cast_shadows(rng, background, np.maximum(mask, hanger.mask), pixels)
-    scene = blend_images(background, hanger.pixels, hanger.mask)
-    return blend_images(scene, pixels, cv2.subtract(mask, hanger.front_mask)), mask
+    scene, hanger_mask = draw_hanger(rng, blend_images(background, pixels, opacity), hanger, opacity)
+    return Composite(scene, mask, hanger_mask)

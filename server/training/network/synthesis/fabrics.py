@@ -50,12 +50,18 @@ def sample_swatch(rng: Generator, colour: Colour) -> Rgb:
     return vary_colour(rng, rng.dirichlet([0.6] * len(swatches)) @ swatches, 1.5)
 
 
+def measure_shading(pixels: Array, mask: Array) -> Array:
+    """Return each pixel's lightness relative to the mean inside `mask`."""
+    lightness = cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY).astype(np.float32)
+    # The offset keeps the noise of a dark garment from being amplified.
+    shading: Array = (lightness + 30) / (cv2.mean(lightness, mask)[0] + 30)
+    return shading.clip(0, 1.35)
+
+
 def replace_fabric(garment: Garment, fabric: Array, colour: Colour | None, pattern: Pattern | None) -> Garment:
     """Cover a plain garment with `fabric`, keeping the shading of its folds and seams."""
-    lightness = cv2.cvtColor(garment.pixels, cv2.COLOR_RGB2GRAY).astype(np.float32)
-    # The offset keeps the noise of a dark garment from being amplified.
-    shading = (lightness + 30) / (cv2.mean(lightness, garment.mask)[0] + 30)
-    pixels = blend_images(garment.pixels, apply_shading(fabric, shading.clip(0, 1.35)), garment.mask)
+    shading = measure_shading(garment.pixels, garment.mask)
+    pixels = blend_images(garment.pixels, apply_shading(fabric, shading), garment.mask)
     return replace(garment, pixels=pixels, attributes=replace(garment.attributes, colour=colour, pattern=pattern))
 
 

@@ -85,31 +85,61 @@ def trace_arms(rng: Generator, shoulders: Shoulders, apex: Array, thickness: flo
     end_rows = np.where(positions < 0, shoulders.left[1], shoulders.right[1]) + thickness * rng.uniform(0.3, 1.5)
     rows = apex[1] + (end_rows - apex[1]) * np.abs(positions) ** rng.uniform(0.6, 1.8)
     columns = apex[0] + positions * shoulders.span / 2
-    if rng.random() < 0.55:
+    if rng.random() < 0.65:
         # The fabric rests on the arms, which emerge only at the neck.
         fabric_rows = shoulders.top_rows.take(columns.astype(int), mode="clip") + thickness
         is_covered = np.abs(positions) > rng.uniform(0.2, 0.7)
         rows = np.where(is_covered, np.maximum(rows, np.minimum(fabric_rows, end_rows + thickness)), rows)
         rows = gaussian_filter1d(rows, 0.7)
-    elif rng.random() < 0.5:
+    if rng.random() < 0.4:
         # The ends show beside a sleeveless garment.
         columns += positions * shoulders.span * rng.uniform(0.05, 0.4)
     return np.column_stack([columns, rows])
 
 
+def trace_arch(rng: Generator, arms: Array, span: float) -> Array:
+    """Replace the middle of `arms` with the arch of a flocked hanger."""
+    index = choose_one(rng, (3, 4, 4, 5))
+    left, right = arms[index], arms[-1 - index]
+    angles = np.linspace(0, np.pi, 17)[:, None]
+    rise = np.array([0, span * rng.uniform(0.08, 0.22)]) * np.sin(angles) ** rng.uniform(1.3, 2.2)
+    return np.vstack([arms[:index], left + (right - left) * (1 - np.cos(angles)) / 2 - rise, arms[-index:]])
+
+
+def trace_lower_bar(ends: Array, radius: float) -> Array:
+    """Join the `ends` of the arms with a bar that curves round below each of them."""
+    angles = np.linspace(0.3, np.pi, 7)
+    bend = radius * np.column_stack([np.sin(angles), 1 - np.cos(angles)])
+    return np.vstack([ends[0], ends[0] + bend * (-1, 1), ends[1] + bend[::-1], ends[1]])
+
+
 def trace_shoulder_hanger(rng: Generator, shoulders: Shoulders, colour: Rgb, is_wide: bool) -> list[Stroke]:
     span = shoulders.span
-    thickness = span * (rng.uniform(0.06, 0.14) if is_wide else rng.uniform(0.012, 0.06))
-    apex = shoulders.neck - span * np.array([rng.normal(0, 0.02), rng.triangular(-0.04, 0.03, 0.22)])
+    thickness = span * (rng.uniform(0.06, 0.14) if is_wide else rng.uniform(0.012, 0.075))
+    is_arched = not is_wide and rng.random() < 0.5
+    rise = rng.uniform(-0.06, 0.04) if is_arched else rng.triangular(-0.16, 0.06, 0.26)
+    apex = shoulders.neck - span * np.array([rng.normal(0, 0.02), rise])
     arms = trace_arms(rng, shoulders, apex, thickness)
-    strokes = [*trace_hook(rng, apex - (0, thickness / 2), span, colour), Stroke(arms, colour, thickness)]
+    frame = trace_arch(rng, arms, span) if is_arched else arms
+    strokes = trace_hook(rng, frame[len(frame) // 2] - (0, thickness / 2), span, colour)
+    strokes.append(Stroke(frame, colour, thickness))
     if is_wide and rng.random() < 0.75:
         # A wooden hanger widens into a block below the hook.
         block = np.array([arms[5], apex - (0, rng.uniform(0.3, 1) * thickness), arms[9], arms[7]])
         strokes.append(Stroke(block, colour, rng.uniform(1.1, 1.6) * thickness))
-    if not is_wide and rng.random() < 0.3:
+    if not is_wide and rng.random() < 0.2:
         strokes.append(Stroke(arms[[5, 9]], colour, thickness))
-    if rng.random() < 0.6:
-        bar = arms[[0, 0, -1, -1]] + span * rng.uniform(0.02, 0.12) * np.array([(0, 0), (0, 1), (0, 1), (0, 0)])
-        strokes.append(Stroke(bar, colour, min(thickness, 0.04 * span)))
+    if rng.random() < 0.7:
+        bar = trace_lower_bar(arms[[0, -1]], span * rng.uniform(0.02, 0.1))
+        strokes.append(Stroke(bar, colour, min(thickness, 0.055 * span)))
     return strokes
+
+
+def trace_valet_stand(rng: Generator, shoulders: Shoulders, colour: Rgb) -> list[Stroke]:
+    """Trace the tall loop, without a hook, that rises from the collar of a garment on a stand."""
+    radius, height = shoulders.span * rng.uniform((0.09, 0.02), (0.22, 0.3))
+    angles = np.linspace(0, np.pi, 13)
+    bend = radius * np.column_stack([np.cos(angles), -np.sin(angles)]) - (0, height)
+    base = np.array([rng.uniform(1, 1.4) * radius, 0.25 * shoulders.span])
+    loop = shoulders.neck + np.vstack([base, bend, base * (-1, 1)])
+    return [Stroke(loop, colour, shoulders.span * rng.uniform(0.025, 0.07))]

@@ -25,6 +25,8 @@ class Sample:
     view: View | None
     """None for a picture without a garment."""
     attributes: Attributes
+    hanger_mask: Array | None = None
+    """None when the picture may show a real hanger, for which there is no label."""
 
 
 def warp_photo(garment: Garment, transform: Array, size: Size) -> tuple[Array, Array]:
@@ -32,25 +34,27 @@ def warp_photo(garment: Garment, transform: Array, size: Size) -> tuple[Array, A
 
 
 def render_whole_view(rng: Generator, garment: Garment, size: Size, sources: Sources) -> Sample:
-    attributes = garment.attributes
+    attributes, hanger_mask = garment.attributes, None
     if garment.has_background and rng.random() < (0.75 if garment.is_hanging else 0.4):
         is_stretched = size[0] >= size[1]
         transform = camera.frame_photo(rng, garment.mask, size, is_stretched)
         pixels, mask = warp_photo(garment, transform, size)
-        if rng.random() < 0.3:
+        if rng.random() < 0.4:
             _, cutout_mask = warp_cutout(garment, transform, size)
             pixels = blend_images(cast_shadows(rng, pixels, mask, pixels), pixels, cutout_mask)
         if is_stretched:
             # Length separates a dress from a blouse, so a stretched photo has no category.
             attributes = replace(attributes, category=None)
     else:
-        pixels, mask = render_composite(rng, garment, camera.frame_cutout(rng, garment.mask, size), size, sources)
+        transform = camera.frame_cutout(rng, garment.mask, size)
+        pixels, mask, rendered_hanger_mask = render_composite(rng, garment, transform, size, sources)
+        hanger_mask = None if garment.is_hanging else rendered_hanger_mask
     if rng.random() < 0.2:
         pixels = blend_images(pixels, add_weave(rng, pixels), mask)
     if rng.random() < 0.12:
         pixels = add_photographer_shadow(rng, pixels)
     pixels = camera.apply_sensor(rng, camera.apply_lighting(rng, pixels, is_close_up=False))
-    return Sample(pixels, mask, View.WHOLE, attributes)
+    return Sample(pixels, mask, View.WHOLE, attributes, hanger_mask)
 
 
 def finish_close_up(rng: Generator, pixels: Array, mask: Array, attributes: Attributes, sources: Sources) -> Sample:
@@ -73,7 +77,7 @@ def render_close_up(rng: Generator, garment: Garment, size: Size, sources: Sourc
     if garment.has_background and rng.random() < 0.5:
         pixels, mask = warp_photo(garment, transform, size)
     else:
-        pixels, mask = render_composite(rng, garment, transform, size, sources)
+        pixels, mask, _ = render_composite(rng, garment, transform, size, sources)
     # An unsharp mask restores some of the edge contrast that the enlargement removed.
     pixels = camera.sharpen_image(pixels, rng.uniform(0, 1.5), 5)
     return finish_close_up(rng, pixels, mask, garment.attributes, sources)

@@ -52,7 +52,7 @@ def open_sleeve_gaps(rng: Generator, garment: Garment) -> Garment:
     mask = garment.mask.copy()
     for side in choose_one(rng, ((-1,), (1,), (-1, 1))):
         start = rng.uniform(0.3, 0.55)
-        rows = (top + height * np.linspace(start, start + rng.uniform(0.12, 0.4), 12)).astype(int)
+        rows = (top + height * np.linspace(start, start + rng.uniform(0.04, 0.4), 12)).astype(int)
         margins = is_garment[rows, ::side].argmax(axis=1)
         distances = np.polyval(np.polyfit(rows, margins, 1), rows) + height * rng.uniform(0.07, 0.13)
         columns = distances if side == 1 else mask.shape[1] - distances
