@@ -30,6 +30,8 @@ class GarmentAnalysis(StoredModel):
     """Named appearance vectors that grouping compares, such as the embedding and the colour histogram."""
     mask_png: bytes
     """The garment probability as a greyscale PNG at the network's resolution, covering the whole photo."""
+    hanger_mask_png: bytes | None = None
+    """The same for the hanger, in a whole view."""
     mask_uncertainty: float
     """The share of the garment's area on which two passes disagree or are unsure. 1 when only one pass ran."""
 

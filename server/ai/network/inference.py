@@ -11,7 +11,7 @@ from PIL import Image
 from scipy.special import expit, softmax
 
 from ai.analysis import GarmentAnalysis
-from ai.network.arrays import Array, Size, get_size
+from ai.network.arrays import Array, Size
 from ai.network.masks import encode_mask, measure_uncertainty
 from ai.onnx_sessions import create_session
 from ai.taxonomy import Category, Colour, Pattern, View
@@ -26,8 +26,9 @@ SECOND_PASS_PIXEL_COUNT = 384 * 512
 MAX_ASPECT_RATIO = 3
 MIN_GARMENT_PROBABILITY = 0.05
 """Far below a half: rejecting a real garment loses its label, while accepting another picture costs one deletion."""
-WHOLE_VIEW_LOGIT_OFFSET = -1.5
+WHOLE_VIEW_LOGIT_OFFSET = -2.3
 """Real close-ups are sharper than the enlarged crops of training, and score too high as whole views."""
+MASK_NAMES = ("mask", "hanger_mask")
 DESCRIPTOR_NAMES = ("embedding", "features_stride_16")
 STORED_DECIMALS = 4
 
@@ -61,9 +62,10 @@ class GarmentNetwork:
         outputs = self._run_model(small_image)
         outputs["view"][list(View).index(View.WHOLE)] += WHOLE_VIEW_LOGIT_OFFSET
         has_garment = softmax(outputs["has_garment"])[1] >= MIN_GARMENT_PROBABILITY
-        mask_uncertainty = 1.0
+        mask_uncertainty, hanger_mask_png = 1.0, None
         if has_garment and list(View)[outputs["view"].argmax()] is View.WHOLE:
             outputs, mask_uncertainty = self._refine_whole_view(large_image, outputs)
+            hanger_mask_png = encode_mask(expit(outputs["hanger_mask"]))
         return GarmentAnalysis(
             has_garment=bool(has_garment),
             view_probabilities=compute_probabilities(View, outputs["view"]),
@@ -72,6 +74,7 @@ class GarmentNetwork:
             pattern_probabilities=compute_probabilities(Pattern, outputs["pattern"]),
             descriptors={name: round_values(outputs[name]) for name in DESCRIPTOR_NAMES},
             mask_png=encode_mask(expit(outputs["mask"])),
+            hanger_mask_png=hanger_mask_png,
             mask_uncertainty=round(mask_uncertainty, STORED_DECIMALS),
         )
 
@@ -82,9 +85,11 @@ class GarmentNetwork:
     def _refine_whole_view(self, large_image: Image.Image, first: dict[str, Array]) -> tuple[dict[str, Array], float]:
         """Average the `first` pass with a larger, mirrored one. Return the outputs and the mask's uncertainty."""
         second = self._run_model(large_image.transpose(Image.Transpose.FLIP_LEFT_RIGHT))
-        second_mask = np.fliplr(second["mask"])
-        first_mask = cv2.resize(first["mask"], get_size(second_mask), interpolation=cv2.INTER_CUBIC)
-        averages = {name: (first[name] + second[name]) / 2 for name in ("category", "colour", "pattern")}
+        first = first | {
+            name: cv2.resize(first[name], large_image.size, interpolation=cv2.INTER_CUBIC) for name in MASK_NAMES
+        }
+        second |= {name: np.fliplr(second[name]) for name in MASK_NAMES}
+        classes = {name: (first[name] + second[name]) / 2 for name in ("category", "colour", "pattern")}
         # The larger pass locates the outline better, so it has twice the weight.
-        averages["mask"] = (first_mask + 2 * second_mask) / 3
-        return first | averages, measure_uncertainty([expit(first_mask), expit(second_mask)])
+        masks = {name: (first[name] + 2 * second[name]) / 3 for name in MASK_NAMES}
+        return first | classes | masks, measure_uncertainty([expit(first["mask"]), expit(second["mask"])])

@@ -64,6 +64,11 @@ def test_mask_covers_the_garment_and_not_the_background():
     assert (probability[height // 2, width // 2], probability[2, 2]) == pytest.approx((1, 0), abs=0.05)
 
 
+@pytest.mark.parametrize(("name", "expected"), [("dress", True), ("t-shirt", False)])
+def test_hanger_is_found_only_on_a_hanging_garment(name, expected):
+    assert (decode_mask(analyse_sample(f"{name}-front").hanger_mask_png).max() > 0.5) == expected
+
+
 @pytest.mark.parametrize("colour", ["white", "black", "grey", "red"])
 def test_blank_photo_has_no_garment(colour):
     assert not get_network().analyse_garment(Image.new("RGB", (900, 1200), colour)).has_garment
@@ -81,6 +86,12 @@ def test_screenshot_has_no_garment():
 @pytest.mark.parametrize("size", [(1, 1), (2048, 2), (3, 2048)])
 def test_photo_of_extreme_size_is_analysed(size):
     assert not get_network().analyse_garment(Image.new("RGB", size, "white")).has_garment
+
+
+def test_analysis_that_was_stored_without_a_hanger_mask_opens():
+    stored = analyse_sample("jumper-front").model_dump_json(exclude={"hanger_mask_png"})
+
+    assert GarmentAnalysis.model_validate_json(stored).hanger_mask_png is None
 
 
 def test_analysis_survives_storage_as_json():
