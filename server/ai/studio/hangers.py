@@ -1,63 +1,57 @@
-"""Corrects the top of a mask, where the item hangs, by what is known of its category."""
+"""Removes a hanger completely, or keeps it whole: the garment's mask alone leaves pieces of it in the collar."""
 
 import cv2
 import numpy as np
-from scipy.ndimage import binary_dilation
 
 from ai.network.arrays import Array
-from ai.taxonomy import Category
+from ai.studio.colour_model import refine_by_colour
+from ai.studio.regions import find_seeded_regions
 
-STRAPLESS_CATEGORIES = {
-    Category.T_SHIRT,
-    Category.LONG_SLEEVE_TOP,
-    Category.SHIRT,
-    Category.POLO,
-    Category.SWEATER,
-    Category.HOODIE,
-    Category.BLAZER,
-    Category.JACKET,
-    Category.COAT,
-    Category.SKIRT,
-    Category.TROUSERS,
-    Category.JEANS,
-    Category.SHORTS,
-}
-MIN_CATEGORY_PROBABILITY = 0.6
-SHOULDER_HEIGHT_RATIO = 0.25
-MIN_SHOULDER_PROBABILITY = 0.8
-"""A higher value cuts notches where clips cover a waistband."""
-MAX_TOP_EDGE_COVERAGE = 0.15
-"""A garment that covers more of the photo's top edge continues beyond it, and its thin parts there are fabric."""
-WIRE_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (11, 11))
-"""Wider than a hanger's arm, in mask pixels."""
-HOOK_KERNEL = np.ones((1, 25), np.uint8)
-HOOK_ROW_COUNT = 8
+MIN_HANGER_PIXEL_COUNT = 50
+MIN_COLOUR_DISTINCTNESS = 14
+"""A clear hanger, or one of the garment's colour, is below this, and its outline is unreliable."""
+MAX_HOOK_THICKNESS_RATIO = 0.35
+MARGIN_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (7, 7))
+NOTCH_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (15, 15))
+MAX_NOTCH_AREA_RATIO = 0.0012
+"""Larger notches look like cuts in the garment."""
+REMOVAL_GAIN = 1.5
+"""Also removes the pixels that mix the hanger's colour with the fabric's."""
 
 
-def remove_hanger(probability: Array) -> Array:
-    """Remove what is thin or doubtful above the shoulders or the waist."""
-    if probability[0].mean() > MAX_TOP_EDGE_COVERAGE:
+def remove_hook(is_hanger: Array) -> Array:
+    thickness = 2 * cv2.distanceTransform(np.pad(is_hanger, 1).astype(np.uint8), cv2.DIST_L2, 3).max()
+    diameter = 2 * max(2, round(MAX_HOOK_THICKNESS_RATIO * thickness / 2)) + 1
+    kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (diameter, diameter))
+    is_thick: Array = cv2.morphologyEx(is_hanger.astype(np.uint8), cv2.MORPH_OPEN, kernel) > 0
+    return is_thick
+
+
+def find_hanger_body(is_hanger: Array, is_garment: Array) -> Array:
+    """Return the parts that cross the garment's outline, unlike a bar in its neckline, and its axis, unlike a clip."""
+    garment_mask = is_garment.astype(np.uint8)
+    is_outline = cv2.dilate(garment_mask, MARGIN_KERNEL) > garment_mask
+    left, _, width, _ = cv2.boundingRect(garment_mask)
+    is_axis = np.arange(is_garment.shape[1]) == left + width // 2
+    return find_seeded_regions(find_seeded_regions(remove_hook(is_hanger), is_outline), is_axis)
+
+
+def measure_notch_area(is_body: Array, is_garment: Array) -> int:
+    """Return the area of the fabric that the hanger hides, which is partly missing from the garment's mask."""
+    is_fabric = cv2.morphologyEx(is_garment.astype(np.uint8), cv2.MORPH_CLOSE, NOTCH_KERNEL) > 0
+    return int((is_body & is_fabric).sum())
+
+
+def resolve_hanger(pixels: Array, probability: Array, hanger_probability: Array) -> Array:
+    """Return the garment's `probability` without the hanger, or with all of it but the hook."""
+    if (hanger_probability > 0.5).sum() < MIN_HANGER_PIXEL_COUNT:
         return probability
-    _, top, _, height = cv2.boundingRect((probability > 0.5).astype(np.uint8))
-    is_fabric = cv2.morphologyEx((probability > MIN_SHOULDER_PROBABILITY).astype(np.uint8), cv2.MORPH_OPEN, WIRE_KERNEL)
-    is_kept = binary_dilation(np.maximum.accumulate(is_fabric), iterations=2)
-    is_kept[top + round(SHOULDER_HEIGHT_RATIO * height) :] = True
-    trimmed: Array = np.minimum(probability, cv2.blur(is_kept.astype(np.float32), (3, 3)))
-    return trimmed
-
-
-def join_strap(probability: Array) -> Array:
-    """Keep the piece of a hook that covers the top of a strap, which would otherwise look broken."""
-    _, top, _, _ = cv2.boundingRect((probability > 0.5).astype(np.uint8))
-    rows = slice(top, top + HOOK_ROW_COUNT)
-    joined = probability.copy()
-    joined[rows] = cv2.morphologyEx(probability[rows], cv2.MORPH_CLOSE, HOOK_KERNEL)
-    return joined
-
-
-def correct_hanging_point(probability: Array, category_probabilities: dict[Category, float]) -> Array:
-    if category_probabilities[Category.BAG] >= MIN_CATEGORY_PROBABILITY:
-        return join_strap(probability)
-    if sum(category_probabilities[category] for category in STRAPLESS_CATEGORIES) >= MIN_CATEGORY_PROBABILITY:
-        return remove_hanger(probability)
-    return probability
+    hanger_probability, distinctness = refine_by_colour(pixels, hanger_probability)
+    is_garment = probability > 0.5
+    is_body = find_hanger_body(hanger_probability > 0.5, is_garment)
+    if distinctness < MIN_COLOUR_DISTINCTNESS or not is_body.any():
+        return probability
+    body = cv2.GaussianBlur(hanger_probability * cv2.dilate(is_body.astype(np.uint8), MARGIN_KERNEL), (3, 3), 0)
+    is_kept = measure_notch_area(is_body, is_garment) > MAX_NOTCH_AREA_RATIO * is_garment.sum()
+    resolved: Array = probability + body if is_kept else np.minimum(probability, 1 - REMOVAL_GAIN * body)
+    return resolved.clip(0, 1)

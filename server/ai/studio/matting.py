@@ -8,7 +8,8 @@ from ai.network.arrays import Array, Size, get_size
 
 WORKING_SIDE_PIXELS = 1024
 """The outline is refined at this size. The distances below are in its pixels."""
-MAX_INWARD_SHIFT_PIXELS = 9
+MAX_INWARD_SHIFT_PIXELS = 4
+"""A larger shift cuts into prints and trims of the background's colour."""
 MAX_OUTWARD_SHIFT_PIXELS = 1.5
 """Small, because a dark garment's shadow and hanger have its colour."""
 SAMPLE_DISTANCE_PIXELS = 7

@@ -2,17 +2,18 @@
 
 import cv2
 import numpy as np
-from scipy.ndimage import binary_dilation, binary_fill_holes
 
 from ai.network.arrays import Array
 
-SMOOTHING_SIGMA_PIXELS = 3
-MIN_CORE_PROBABILITY = 0.6
-"""A less probable region on the outside of a garment is usually its shadow or a piece of its hanger."""
+SMOOTHING_SIGMA_PIXELS = 1.6
+SMOOTHING_GAIN = 3
+DOUBT_KERNEL = np.ones((4, 4), np.uint8)
+"""Wider than the soft band along a certain outline."""
 MIN_PART_AREA_RATIO = 0.1
 """Relative to the garment's area. The second shoe of a pair is above this, and a door handle is below it."""
-MAX_PINHOLE_AREA_RATIO = 0.002
-"""A false hole looks like damage, which is worse than a sliver of wall in a true one."""
+MAX_PINHOLE_AREA_RATIO = 0.0002
+MAX_GAP_PROBABILITY = 0.12
+"""A hole with no pixel below this is filled: a false one looks like damage, which is worse than wall in a true one."""
 MIN_SEVERED_AREA_RATIO = 0.002
 SEVERED_GAP_KERNEL = np.ones((61, 61), np.uint8)
 """A part within 30 mask pixels of the garment counts as beside it."""
@@ -24,36 +25,38 @@ def find_small_regions(is_member: Array, max_area: float) -> Array:
     return is_small
 
 
+def find_seeded_regions(is_member: Array, is_seed: Array) -> Array:
+    """Return the connected regions of `is_member` that contain a pixel of `is_seed`."""
+    _, region_indexes = cv2.connectedComponents(is_member.astype(np.uint8))
+    return np.isin(region_indexes, region_indexes[is_member & is_seed])
+
+
 def smooth_doubtful_pixels(probability: Array) -> Array:
-    """Blur the mask where it is near 0.5. A doubtful outline is ragged, and a certain chain has to stay."""
-    doubt = 4 * probability * (1 - probability)
-    smoothed: Array = probability + doubt * (
-        cv2.GaussianBlur(probability, (0, 0), SMOOTHING_SIGMA_PIXELS) - probability
-    )
+    """Blur the mask where a wide area is near 0.5. Such an outline is ragged, and a chain or a slit has to stay."""
+    doubt = cv2.morphologyEx(4 * probability * (1 - probability), cv2.MORPH_OPEN, DOUBT_KERNEL)
+    weights = np.minimum(1, SMOOTHING_GAIN * cv2.GaussianBlur(doubt, (0, 0), SMOOTHING_SIGMA_PIXELS))
+    blurred = cv2.GaussianBlur(probability, (0, 0), SMOOTHING_SIGMA_PIXELS)
+    smoothed: Array = probability + weights * (blurred - probability)
     return smoothed
-
-
-def threshold_mask(probability: Array) -> Array:
-    is_garment: Array = (probability > 0.5) & binary_dilation(binary_fill_holes(probability > MIN_CORE_PROBABILITY))
-    return is_garment
 
 
 def has_severed_part(probability: Array) -> bool:
     """Return whether `clean_mask` removes a part right beside the garment, which may be its heel or its strap."""
-    is_garment = threshold_mask(probability)
+    is_garment = probability > 0.5
     is_speck = find_small_regions(is_garment, MIN_PART_AREA_RATIO * is_garment.sum())
     is_near = cv2.dilate((is_garment & ~is_speck).astype(np.uint8), SEVERED_GAP_KERNEL) > 0
     return bool((is_speck & is_near).sum() > MIN_SEVERED_AREA_RATIO * is_garment.sum())
 
 
 def clean_mask(probability: Array) -> Array:
-    """Remove doubtful fringes and parts that are too small to belong to the garment, and fill its pinholes."""
-    is_garment = threshold_mask(probability)
+    """Remove parts that are too small to belong to the garment, and fill its tiny or doubtful holes."""
+    is_garment = probability > 0.5
     area = is_garment.sum()
     is_speck = find_small_regions(is_garment, MIN_PART_AREA_RATIO * area)
     is_pinhole = find_small_regions(~is_garment, MAX_PINHOLE_AREA_RATIO * area)
+    is_pinhole |= ~is_garment & ~find_seeded_regions(~is_garment, probability < MAX_GAP_PROBABILITY)
     is_kept = (is_garment & ~is_speck | is_pinhole).astype(np.float32)
     # The probability is retained only along the outline, where it gives the sub-pixel position.
     smoothed = cv2.blur(is_kept, (3, 3))
-    cleaned: Array = probability.clip(smoothed - 0.25, smoothed + 0.25)
+    cleaned: Array = probability.clip(smoothed - 0.4, smoothed + 0.4)
     return cleaned

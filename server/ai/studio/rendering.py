@@ -5,19 +5,21 @@ from io import BytesIO
 import numpy as np
 from PIL import Image
 
-from ai.analysis import PhotoAnalysis
-from ai.network.arrays import Array
+from ai.analysis import GarmentAnalysis, PhotoAnalysis
+from ai.network.arrays import Array, get_size
 from ai.network.masks import decode_mask
 from ai.results import StudioResult, StudioSkipReason
 from ai.studio.backdrop import render_backdrop
 from ai.studio.exposure import apply_gain, build_gain_table, choose_gain, measure_colour_difference
-from ai.studio.hangers import correct_hanging_point
+from ai.studio.gaps import open_gaps
+from ai.studio.hangers import resolve_hanger
 from ai.studio.matting import compute_opacity
 from ai.studio.regions import clean_mask, has_severed_part, smooth_doubtful_pixels
-from ai.taxonomy import View
+from ai.studio.straps import join_strap
+from ai.taxonomy import Category, View
 
 MAX_DELTA_E = 5
-MAX_MASK_UNCERTAINTY = 0.032
+MAX_MASK_UNCERTAINTY = 0.035
 """Most masks that miss a sleeve or a panel measure more than this."""
 MIN_WHOLE_VIEW_PROBABILITY = 0.03
 """Below this a photo is clearly a close-up, and its mask is not computed."""
@@ -25,6 +27,7 @@ MAX_SIDE_COVERAGE = 0.55
 """A garment that covers more of one side of the frame continues beyond it: the photo shows a part."""
 SAMPLE_GRID_SIZE = (64, 64)
 MIN_GARMENT_AREA_RATIO = 0.02
+MIN_BAG_PROBABILITY = 0.6
 JPEG_QUALITY = 92
 
 
@@ -45,6 +48,16 @@ def compose_jpeg(image: Image.Image, mask: Image.Image, backdrop: Array) -> byte
     return buffer.getvalue()
 
 
+def refine_mask(image: Image.Image, probability: Array, garment: GarmentAnalysis) -> Array:
+    if garment.category_probabilities[Category.BAG] >= MIN_BAG_PROBABILITY:
+        return join_strap(clean_mask(probability))
+    pixels = np.asarray(image.resize(get_size(probability), Image.Resampling.BOX, reducing_gap=1))
+    probability = clean_mask(open_gaps(pixels, probability))
+    if garment.hanger_mask_png is None:
+        return probability
+    return clean_mask(resolve_hanger(pixels, probability, decode_mask(garment.hanger_mask_png)))
+
+
 def render_studio(image: Image.Image, analysis: PhotoAnalysis) -> StudioResult:
     garment = analysis.garment
     if not garment.has_garment:
@@ -53,7 +66,7 @@ def render_studio(image: Image.Image, analysis: PhotoAnalysis) -> StudioResult:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=None)
 
     probability = smooth_doubtful_pixels(decode_mask(garment.mask_png))
-    opacity = compute_opacity(image, correct_hanging_point(clean_mask(probability), garment.category_probabilities))
+    opacity = compute_opacity(image, refine_mask(image, probability, garment))
     mask = Image.fromarray(opacity)
     is_garment = sample_grid(mask) == 255
     if garment.view is not View.WHOLE or is_cut_by_frame(is_garment):

@@ -15,27 +15,27 @@ def test_second_part_of_a_pair_is_kept():
 
 
 def test_pinhole_is_filled():
-    pinhole = np.s_[398:403, 298:303]
+    pinhole = np.s_[398:402, 298:302]
     probability = create_probability(GARMENT) - create_probability(pinhole)
 
     assert enlarge_mask(clean_mask(probability))[pinhole].all()
 
 
-def test_doubtful_region_beside_the_garment_is_removed():
-    probability = create_probability(GARMENT) + 0.6 * create_probability(np.s_[200:600, 450:520])
+def test_narrow_certain_gap_stays_open():
+    probability = create_probability(GARMENT) - create_probability(np.s_[380:420, 297:303])
 
-    assert not enlarge_mask(clean_mask(probability))[400, 490]
+    assert not enlarge_mask(clean_mask(smooth_doubtful_pixels(probability)))[CENTRE]
 
 
-def test_doubtful_region_inside_the_garment_is_kept():
-    probability = create_probability(GARMENT) - 0.4 * create_probability(np.s_[300:500, 250:350])
+def test_doubtful_hole_is_filled():
+    probability = create_probability(GARMENT) - 0.7 * create_probability(np.s_[300:500, 250:350])
 
     assert enlarge_mask(clean_mask(probability))[CENTRE]
 
 
 def test_smoothing_closes_a_doubtful_slit():
     slit = np.s_[450:600, 297:303]
-    probability = create_probability(GARMENT) - 0.6 * create_probability(slit)
+    probability = create_probability(GARMENT) - 0.55 * create_probability(slit)
 
     assert enlarge_mask(smooth_doubtful_pixels(probability))[450:590, 300].all()
 

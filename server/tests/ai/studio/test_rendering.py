@@ -5,7 +5,7 @@ from PIL import Image
 from ai.results import StudioSkipReason
 from ai.studio import rendering
 from ai.studio.rendering import render_studio
-from ai.taxonomy import View
+from ai.taxonomy import Category, View
 from tests.ai.studio.scenes import (
     BESIDE_GARMENT,
     CENTRE,
@@ -13,6 +13,7 @@ from tests.ai.studio.scenes import (
     HEIGHT,
     RED,
     WIDTH,
+    WOOD,
     create_analysis,
     create_pixels,
     decode_result,
@@ -48,6 +49,25 @@ def test_backdrop_contrasts_with_a_neutral_garment(level):
     pixels = render_pixels(garment_colour=(level, level, level))
 
     assert abs(pixels[CENTRE] - pixels[BESIDE_GARMENT]).min() >= 25
+
+
+def test_piece_of_hanger_in_the_collar_is_removed():
+    hanger = np.s_[120:206, 290:310]
+    pixels = create_pixels()
+    pixels[hanger] = WOOD
+
+    result = render_studio(Image.fromarray(pixels), create_analysis(hanger=hanger))
+
+    assert np.asarray(result.mask)[203, 300] == 0
+
+
+@pytest.mark.parametrize(("category", "expected"), [(Category.BAG, 255), (Category.TOP, 0)])
+def test_only_the_strap_of_a_bag_is_joined_across_its_hook(category, expected):
+    strap_halves = (np.s_[60:200, 280:290], np.s_[60:200, 310:320])
+
+    result = render_studio(PHOTO, create_analysis(regions=(GARMENT, *strap_halves), category=category))
+
+    assert np.asarray(result.mask)[66, 300] == expected
 
 
 @pytest.mark.parametrize("view", [View.LABEL, View.DETAIL])
