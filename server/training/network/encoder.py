@@ -33,6 +33,7 @@ STAGES = (
 )
 STAGE_CHANNELS = tuple(stage[-1].output_channels for stage in STAGES)
 FIRST_HARDSWISH_STAGE_INDEX = 3
+SLOW_LAYER_INTERVAL = 4
 
 
 class NormalizedConvolution(nn.Module):
@@ -126,10 +127,11 @@ class Encoder(nn.Module):
             feature_maps.append(features)
         return feature_maps
 
-    def list_slow_layers(self) -> list[nn.Module]:
-        """Return strides 2 and 4 and the depthwise convolutions: their gradients are the slowest on a CPU."""
+    def schedule_slow_layers(self, step_count: int) -> None:
+        """Freeze strides 2 and 4 and the depthwise convolutions in most steps: their gradients are slow on a CPU."""
         layers = [module for module in self.modules() if isinstance(module, NormalizedConvolution)]
-        return [self.stem, *self.stages[:2], *(layer for layer in layers if layer.convolution.groups > 1)]
+        for layer in (self.stem, *self.stages[:2], *(layer for layer in layers if layer.convolution.groups > 1)):
+            layer.requires_grad_(step_count % SLOW_LAYER_INTERVAL == 0)
 
     def load_imagenet_parameters(self, path: Path) -> None:
         """Load a checkpoint that has the same layers in the same order under other names."""
