@@ -29,6 +29,7 @@ MIN_GARMENT_PROBABILITY = 0.05
 WHOLE_VIEW_LOGIT_OFFSET = -2.3
 """Real close-ups are sharper than the enlarged crops of training, and score too high as whole views."""
 MASK_NAMES = ("mask", "hanger_mask")
+CLASS_NAMES = ("category", "cutout_category", "colour", "pattern")
 DESCRIPTOR_NAMES = ("embedding", "features_stride_16")
 STORED_DECIMALS = 4
 
@@ -89,7 +90,8 @@ class GarmentNetwork:
             name: cv2.resize(first[name], large_image.size, interpolation=cv2.INTER_CUBIC) for name in MASK_NAMES
         }
         second |= {name: np.fliplr(second[name]) for name in MASK_NAMES}
-        classes = {name: (first[name] + second[name]) / 2 for name in ("category", "colour", "pattern")}
+        classes = {name: (first[name] + second[name]) / 2 for name in CLASS_NAMES}
+        classes["category"] = (classes["category"] + classes["cutout_category"]) / 2
         # The larger pass locates the outline better, so it has twice the weight.
         masks = {name: (first[name] + 2 * second[name]) / 3 for name in MASK_NAMES}
         return first | classes | masks, measure_uncertainty([expit(first["mask"]), expit(second["mask"])])

@@ -1,4 +1,4 @@
-"""Convert an exported network back into a checkpoint, so that training can continue from the committed file."""
+"""Convert an exported network back into checkpoints, so that training can continue from the committed file."""
 
 import argparse
 from pathlib import Path
@@ -8,8 +8,8 @@ import torch
 from torch import Tensor, nn
 
 from ai.network.inference import MODEL_PATH
-from training.network.encoder import NormalizedConvolution
-from training.network.model import GarmentModel
+from training.network.encoder import Encoder, NormalizedConvolution
+from training.network.export import HALF_PRECISION_SUFFIX, ExportedModel
 
 
 def list_node_constants(graph: onnx.GraphProto, scope: str, operator: str) -> list[list[Tensor]]:
@@ -21,32 +21,43 @@ def list_node_constants(graph: onnx.GraphProto, scope: str, operator: str) -> li
 
 
 def read_initializers(graph: onnx.GraphProto) -> dict[str, Tensor]:
-    return {tensor.name: torch.tensor(onnx.numpy_helper.to_array(tensor)) for tensor in graph.initializer}
+    return {
+        tensor.name.removesuffix(HALF_PRECISION_SUFFIX): torch.tensor(onnx.numpy_helper.to_array(tensor)).float()
+        for tensor in graph.initializer
+    }
+
+
+def restore_encoder(encoder: Encoder, constants: list[list[Tensor]], imagenet_checkpoint_path: Path) -> None:
+    encoder.load_imagenet_parameters(imagenet_checkpoint_path)
+    convolutions = [module for module in encoder.modules() if isinstance(module, NormalizedConvolution)]
+    for convolution, (kernel, bias) in zip(convolutions, constants, strict=True):
+        convolution.load_folded_parameters(kernel, bias)
 
 
 @torch.no_grad()
-def restore_model(network_path: Path, imagenet_checkpoint_path: Path) -> GarmentModel:
+def restore_model(network_path: Path, imagenet_checkpoint_path: Path) -> ExportedModel:
     graph = onnx.load(network_path).graph
-    model = GarmentModel()
-    model.encoder.load_imagenet_parameters(imagenet_checkpoint_path)
-    model.load_state_dict(read_initializers(graph), strict=False)
+    model = ExportedModel()
     # The exporter renames the parameters that it folds or transposes, so these are matched by their order.
-    convolutions = [module for module in model.encoder.modules() if isinstance(module, NormalizedConvolution)]
-    for convolution, (kernel, bias) in zip(convolutions, list_node_constants(graph, "encoder", "Conv"), strict=True):
-        convolution.load_folded_parameters(kernel, bias)
-    linear_layers = [module for module in model.context.modules() if isinstance(module, nn.Linear)]
-    for layer, (weight,) in zip(linear_layers, list_node_constants(graph, "context", "MatMul"), strict=True):
+    for name, encoder in (("garment", model.garment.encoder), ("cutout", model.cutout.encoder)):
+        restore_encoder(encoder, list_node_constants(graph, f"{name}/encoder", "Conv"), imagenet_checkpoint_path)
+    linear_layers = [module for module in model.garment.context.modules() if isinstance(module, nn.Linear)]
+    for layer, (weight,) in zip(linear_layers, list_node_constants(graph, "garment/context", "MatMul"), strict=True):
         layer.weight.copy_(weight.T)
+    model.load_state_dict(read_initializers(graph), strict=False)
     return model
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("checkpoint", type=Path, help="to write")
+    parser.add_argument("cutout_checkpoint", type=Path, help="to write")
     parser.add_argument("--network", type=Path, default=MODEL_PATH)
     parser.add_argument("--imagenet-checkpoint", type=Path, required=True, help="has the normalization statistics")
-    parser.add_argument("--output", type=Path, required=True)
     arguments = parser.parse_args()
-    torch.save(restore_model(arguments.network, arguments.imagenet_checkpoint).state_dict(), arguments.output)
+    model = restore_model(arguments.network, arguments.imagenet_checkpoint)
+    torch.save(model.garment.state_dict(), arguments.checkpoint)
+    torch.save(model.cutout.state_dict(), arguments.cutout_checkpoint)
 
 
 if __name__ == "__main__":

@@ -40,6 +40,13 @@ def widen_legs(rng: Generator, garment: Garment) -> Garment:
     return remap_garment(garment, axis_column + (columns - axis_column) / scales, rows)
 
 
+def vary_jeans(rng: Generator, garment: Garment) -> Garment:
+    """Jeans are as often wide as trousers are. Otherwise the width alone would tell the two apart."""
+    if rng.random() < 0.75:
+        garment = desaturate_denim(rng, garment)
+    return widen_legs(rng, garment) if rng.random() < 0.8 else garment
+
+
 def shorten_dress(rng: Generator, garment: Garment) -> Garment:
     _, top, width, height = cv2.boundingRect(garment.mask)
     if height < MIN_LENGTH_RATIO * width:
@@ -54,7 +61,7 @@ def narrow_top(rng: Generator, garment: Garment) -> Garment:
 
 
 VARIATIONS = {
-    Category.JEANS: desaturate_denim,
+    Category.JEANS: vary_jeans,
     Category.TROUSERS: widen_legs,
     Category.DRESS: shorten_dress,
     Category.SKIRT: lengthen_garment,
