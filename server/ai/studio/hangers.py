@@ -13,10 +13,13 @@ MIN_COLOUR_DISTINCTNESS = 14
 MAX_HOOK_THICKNESS_RATIO = 0.35
 MARGIN_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (7, 7))
 NOTCH_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (15, 15))
-MAX_NOTCH_AREA_RATIO = 0.0012
+MAX_NOTCH_AREA_RATIO = 0.00065
 """Larger notches look like cuts in the garment."""
 REMOVAL_GAIN = 1.5
 """Also removes the pixels that mix the hanger's colour with the fabric's."""
+MIN_NEAR_PROBABILITY = 0.25
+NEAR_KERNEL = np.ones((13, 13), np.uint8)
+HARD_OUTLINE_SIGMA_PIXELS = 1
 
 
 def remove_hook(is_hanger: Array) -> Array:
@@ -55,3 +58,14 @@ def resolve_hanger(pixels: Array, probability: Array, hanger_probability: Array)
     is_kept = measure_notch_area(is_body, is_garment) > MAX_NOTCH_AREA_RATIO * is_garment.sum()
     resolved: Array = probability + body if is_kept else np.minimum(probability, 1 - REMOVAL_GAIN * body)
     return resolved.clip(0, 1)
+
+
+def find_hanger_surroundings(hanger_probability: Array) -> Array:
+    is_near: Array = cv2.dilate((hanger_probability > MIN_NEAR_PROBABILITY).astype(np.uint8), NEAR_KERNEL) > 0
+    return is_near
+
+
+def harden_near_hanger(probability: Array, is_near_hanger: Array) -> Array:
+    """Make the mask certain around the hanger: the matting network does not know a clip or an arm from fabric."""
+    hardened = cv2.GaussianBlur((probability > 0.5).astype(np.float32), (0, 0), HARD_OUTLINE_SIGMA_PIXELS)
+    return np.where(is_near_hanger, hardened, probability)

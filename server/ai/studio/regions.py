@@ -5,7 +5,6 @@ import numpy as np
 
 from ai.network.arrays import Array
 
-SMOOTHING_SIGMA_PIXELS = 1.6
 SMOOTHING_GAIN = 3
 DOUBT_KERNEL = np.ones((4, 4), np.uint8)
 """Wider than the soft band along a certain outline."""
@@ -17,6 +16,8 @@ MAX_GAP_PROBABILITY = 0.12
 MIN_SEVERED_AREA_RATIO = 0.002
 SEVERED_GAP_KERNEL = np.ones((61, 61), np.uint8)
 """A part within 30 mask pixels of the garment counts as beside it."""
+RECESS_RADIUS_PIXELS = 60
+MAX_GROWTH_PIXELS = 4
 
 
 def find_small_regions(is_member: Array, max_area: float) -> Array:
@@ -31,13 +32,28 @@ def find_seeded_regions(is_member: Array, is_seed: Array) -> Array:
     return np.isin(region_indexes, region_indexes[is_member & is_seed])
 
 
-def smooth_doubtful_pixels(probability: Array) -> Array:
+def measure_distance(is_member: Array) -> Array:
+    """Return each pixel's distance to the nearest member."""
+    return cv2.distanceTransform((~is_member).astype(np.uint8), cv2.DIST_L2, 5)
+
+
+def smooth_doubtful_pixels(probability: Array, sigma: float) -> Array:
     """Blur the mask where a wide area is near 0.5. Such an outline is ragged, and a chain or a slit has to stay."""
     doubt = cv2.morphologyEx(4 * probability * (1 - probability), cv2.MORPH_OPEN, DOUBT_KERNEL)
-    weights = np.minimum(1, SMOOTHING_GAIN * cv2.GaussianBlur(doubt, (0, 0), SMOOTHING_SIGMA_PIXELS))
-    blurred = cv2.GaussianBlur(probability, (0, 0), SMOOTHING_SIGMA_PIXELS)
+    weights = np.minimum(1, SMOOTHING_GAIN * cv2.GaussianBlur(doubt, (0, 0), sigma))
+    blurred = cv2.GaussianBlur(probability, (0, 0), sigma)
     smoothed: Array = probability + weights * (blurred - probability)
     return smoothed
+
+
+def remove_faint_protrusions(probability: Array) -> Array:
+    """Clear the mask beyond the garment and its recesses: the matting network would grow it along a hanger."""
+    # A closing with a large disc, which two distance transforms compute faster than a kernel does.
+    radius = RECESS_RADIUS_PIXELS
+    is_far = measure_distance(np.pad(clean_mask(probability) > 0.5, radius + 1)) > radius
+    is_near = measure_distance(is_far) > radius - MAX_GROWTH_PIXELS
+    near_probability: Array = probability * is_near[radius + 1 : -radius - 1, radius + 1 : -radius - 1]
+    return near_probability
 
 
 def has_severed_part(probability: Array) -> bool:
@@ -58,5 +74,5 @@ def clean_mask(probability: Array) -> Array:
     is_kept = (is_garment & ~is_speck | is_pinhole).astype(np.float32)
     # The probability is retained only along the outline, where it gives the sub-pixel position.
     smoothed = cv2.blur(is_kept, (3, 3))
-    cleaned: Array = probability.clip(smoothed - 0.4, smoothed + 0.4)
+    cleaned: Array = probability.clip(2 * smoothed - 1, 2 * smoothed)
     return cleaned

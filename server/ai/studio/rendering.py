@@ -6,17 +6,14 @@ import numpy as np
 from PIL import Image
 
 from ai.analysis import GarmentAnalysis, PhotoAnalysis
-from ai.network.arrays import Array, get_size
+from ai.network.arrays import Array
 from ai.network.masks import decode_mask
 from ai.results import StudioResult, StudioSkipReason
 from ai.studio.backdrop import render_backdrop
 from ai.studio.exposure import apply_gain, build_gain_table, choose_gain, measure_colour_difference
-from ai.studio.gaps import open_gaps
-from ai.studio.hangers import resolve_hanger
-from ai.studio.matting import compute_opacity
+from ai.studio.opacity import compute_opacity, refine_mask
 from ai.studio.regions import clean_mask, has_severed_part, smooth_doubtful_pixels
-from ai.studio.straps import join_strap
-from ai.taxonomy import Category, View
+from ai.taxonomy import View
 
 MAX_DELTA_E = 5
 MAX_MASK_UNCERTAINTY = 0.035
@@ -25,9 +22,9 @@ MIN_WHOLE_VIEW_PROBABILITY = 0.03
 """Below this a photo is clearly a close-up, and its mask is not computed."""
 MAX_SIDE_COVERAGE = 0.55
 """A garment that covers more of one side of the frame continues beyond it: the photo shows a part."""
+SMOOTHING_SIGMA_PIXELS = 1.6
 SAMPLE_GRID_SIZE = (64, 64)
 MIN_GARMENT_AREA_RATIO = 0.02
-MIN_BAG_PROBABILITY = 0.6
 JPEG_QUALITY = 92
 
 
@@ -48,14 +45,11 @@ def compose_jpeg(image: Image.Image, mask: Image.Image, backdrop: Array) -> byte
     return buffer.getvalue()
 
 
-def refine_mask(image: Image.Image, probability: Array, garment: GarmentAnalysis) -> Array:
-    if garment.category_probabilities[Category.BAG] >= MIN_BAG_PROBABILITY:
-        return join_strap(clean_mask(probability))
-    pixels = np.asarray(image.resize(get_size(probability), Image.Resampling.BOX, reducing_gap=1))
-    probability = clean_mask(open_gaps(pixels, probability))
-    if garment.hanger_mask_png is None:
-        return probability
-    return clean_mask(resolve_hanger(pixels, probability, decode_mask(garment.hanger_mask_png)))
+def find_skip_reason(garment: GarmentAnalysis, probability: Array) -> StudioSkipReason | None:
+    if garment.view is not View.WHOLE or is_cut_by_frame(clean_mask(probability) > 0.5):
+        return StudioSkipReason.NOT_WHOLE_VIEW
+    is_doubtful = garment.mask_uncertainty > MAX_MASK_UNCERTAINTY or has_severed_part(probability)
+    return StudioSkipReason.SHAPE_GUARD if is_doubtful else None
 
 
 def render_studio(image: Image.Image, analysis: PhotoAnalysis) -> StudioResult:
@@ -65,14 +59,15 @@ def render_studio(image: Image.Image, analysis: PhotoAnalysis) -> StudioResult:
     if garment.view_probabilities[View.WHOLE] < MIN_WHOLE_VIEW_PROBABILITY:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=None)
 
-    probability = smooth_doubtful_pixels(decode_mask(garment.mask_png))
-    opacity = compute_opacity(image, refine_mask(image, probability, garment))
+    probability = smooth_doubtful_pixels(decode_mask(garment.mask_png), SMOOTHING_SIGMA_PIXELS)
+    if skip_reason := find_skip_reason(garment, probability):
+        mask = Image.fromarray(compute_opacity(clean_mask(probability), image.size))
+        return StudioResult(jpeg=None, skip_reason=skip_reason, mask=mask)
+
+    opacity = compute_opacity(refine_mask(image, probability, garment), image.size)
     mask = Image.fromarray(opacity)
     is_garment = sample_grid(mask) == 255
-    if garment.view is not View.WHOLE or is_cut_by_frame(is_garment):
-        return StudioResult(jpeg=None, skip_reason=StudioSkipReason.NOT_WHOLE_VIEW, mask=mask)
-    is_doubtful = garment.mask_uncertainty > MAX_MASK_UNCERTAINTY or has_severed_part(probability)
-    if is_doubtful or is_garment.mean() < MIN_GARMENT_AREA_RATIO:
+    if is_garment.mean() < MIN_GARMENT_AREA_RATIO:
         return StudioResult(jpeg=None, skip_reason=StudioSkipReason.SHAPE_GUARD, mask=mask)
 
     photo_samples = sample_grid(image)

@@ -5,8 +5,9 @@ import numpy as np
 
 from ai.network.arrays import Array
 
-HOOK_KERNEL = np.ones((1, 25), np.uint8)
-HOOK_ROW_COUNT = 8
+HOOK_KERNEL = np.ones((1, 61), np.uint8)
+HOOK_ROW_COUNT = 16
+"""Both are in the pixels of the matting network's mask."""
 
 
 def join_strap(probability: Array) -> Array:

@@ -1,7 +1,7 @@
 import numpy as np
 import pytest
 
-from ai.studio.hangers import resolve_hanger
+from ai.studio.hangers import find_hanger_surroundings, harden_near_hanger, resolve_hanger
 from tests.ai.studio.scenes import (
     GARMENT,
     GREEN,
@@ -13,7 +13,7 @@ from tests.ai.studio.scenes import (
     reduce_pixels,
 )
 
-SHALLOW_HANGER = np.s_[120:206, 290:310]
+SHALLOW_HANGER = np.s_[120:203, 290:310]
 DEEP_HANGER = np.s_[120:260, 260:340]
 HOOK = np.s_[40:120, 297:303]
 
@@ -29,7 +29,7 @@ def resolve_mask(*hanger_parts, colour=WOOD, hanger_probability=None):
 
 
 def test_hanger_that_hides_little_fabric_is_removed():
-    assert not resolve_mask(SHALLOW_HANGER)[120:205, 292:308].any()
+    assert not resolve_mask(SHALLOW_HANGER)[120:202, 292:308].any()
 
 
 def test_fabric_beside_a_removed_hanger_is_kept():
@@ -39,7 +39,7 @@ def test_fabric_beside_a_removed_hanger_is_kept():
 def test_part_that_the_network_doubts_is_removed_by_its_colour():
     hanger_probability = 0.3 * create_probability(SHALLOW_HANGER) + 0.6 * create_probability(np.s_[120:195, 290:310])
 
-    assert not resolve_mask(SHALLOW_HANGER, hanger_probability=hanger_probability)[203, 300]
+    assert not resolve_mask(SHALLOW_HANGER, hanger_probability=hanger_probability)[201, 300]
 
 
 def test_hanger_that_hides_much_fabric_is_kept_whole():
@@ -63,3 +63,12 @@ def test_hanger_without_a_colour_of_its_own_changes_nothing(colour):
 @pytest.mark.parametrize("parts", [(), (np.s_[:, :],)], ids=["empty", "full"])
 def test_uniform_hanger_mask_changes_nothing(parts):
     assert (resolve_mask(*parts) == enlarge_mask(create_probability(GARMENT))).all()
+
+
+@pytest.mark.parametrize(("row", "expected"), [(133, 1), (300, 0.7)], ids=["near", "far"])
+def test_mask_becomes_certain_only_near_the_hanger(row, expected):
+    is_near_hanger = find_hanger_surroundings(create_probability(SHALLOW_HANGER))
+
+    hardened = harden_near_hanger(0.7 * create_probability(GARMENT), is_near_hanger)
+
+    assert hardened[row, 192] == pytest.approx(expected, abs=0.01)

@@ -1,6 +1,6 @@
 import numpy as np
 
-from ai.studio.regions import clean_mask, smooth_doubtful_pixels
+from ai.studio.regions import clean_mask, remove_faint_protrusions, smooth_doubtful_pixels
 from tests.ai.studio.scenes import CENTRE, GARMENT, create_probability, enlarge_mask
 
 
@@ -24,7 +24,7 @@ def test_pinhole_is_filled():
 def test_narrow_certain_gap_stays_open():
     probability = create_probability(GARMENT) - create_probability(np.s_[380:420, 297:303])
 
-    assert not enlarge_mask(clean_mask(smooth_doubtful_pixels(probability)))[CENTRE]
+    assert not enlarge_mask(clean_mask(smooth_doubtful_pixels(probability, sigma=1.6)))[CENTRE]
 
 
 def test_doubtful_hole_is_filled():
@@ -37,10 +37,22 @@ def test_smoothing_closes_a_doubtful_slit():
     slit = np.s_[450:600, 297:303]
     probability = create_probability(GARMENT) - 0.55 * create_probability(slit)
 
-    assert enlarge_mask(smooth_doubtful_pixels(probability))[450:590, 300].all()
+    assert enlarge_mask(smooth_doubtful_pixels(probability, sigma=1.6))[450:590, 300].all()
 
 
 def test_smoothing_keeps_a_certain_chain():
     probability = create_probability(GARMENT, np.s_[50:200, 297:303])
 
-    assert enlarge_mask(smooth_doubtful_pixels(probability))[55:200, 300].all()
+    assert enlarge_mask(smooth_doubtful_pixels(probability, sigma=1.6))[55:200, 300].all()
+
+
+def test_faint_pole_beside_the_garment_is_cleared():
+    probability = create_probability(GARMENT) + 0.3 * create_probability(np.s_[50:200, 290:310])
+
+    assert not remove_faint_protrusions(probability)[:120].any()
+
+
+def test_faint_recess_in_the_garment_is_not_cleared():
+    probability = create_probability(GARMENT) - 0.7 * create_probability(np.s_[380:420, 150:190])
+
+    assert (remove_faint_protrusions(probability) == probability).all()

@@ -52,13 +52,13 @@ def test_backdrop_contrasts_with_a_neutral_garment(level):
 
 
 def test_piece_of_hanger_in_the_collar_is_removed():
-    hanger = np.s_[120:206, 290:310]
+    hanger = np.s_[120:203, 290:310]
     pixels = create_pixels()
     pixels[hanger] = WOOD
 
     result = render_studio(Image.fromarray(pixels), create_analysis(hanger=hanger))
 
-    assert np.asarray(result.mask)[203, 300] == 0
+    assert np.asarray(result.mask)[201, 300] == 0
 
 
 @pytest.mark.parametrize(("category", "expected"), [(Category.BAG, 255), (Category.TOP, 0)])
@@ -125,3 +125,13 @@ def test_colour_guard_refuses_a_changed_colour(monkeypatch):
     result = render_studio(PHOTO, create_analysis())
 
     assert (result.jpeg, result.skip_reason) == (None, StudioSkipReason.COLOUR_GUARD)
+
+
+def test_hanger_that_is_kept_on_trousers_is_not_straightened():
+    hanger = np.s_[120:300, 290:310]
+    pixels = create_pixels()
+    pixels[hanger] = WOOD
+
+    result = render_studio(Image.fromarray(pixels), create_analysis(hanger=hanger, category=Category.TROUSERS))
+
+    assert np.asarray(result.mask)[123:300, 300].min() == 255

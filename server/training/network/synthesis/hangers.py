@@ -7,6 +7,7 @@ import numpy as np
 from numpy.random import Generator
 
 from ai.network.arrays import Array, get_size
+from ai.studio.waistbands import CLIPPED_CATEGORIES
 from ai.taxonomy import Category
 from training.network.sources import Garment
 from training.network.synthesis.camera import measure_scale
@@ -38,7 +39,6 @@ from training.network.synthesis.hanger_shapes import (
 
 WOOD_COLOURS = ((205, 145, 75), (220, 180, 125), (165, 85, 45), (95, 50, 30))
 CATEGORIES_WITHOUT_HANGER = (Category.SHOES, Category.HAT, Category.BAG)
-CLIPPED_CATEGORIES = (Category.TROUSERS, Category.JEANS, Category.SHORTS, Category.SKIRT)
 
 
 class Hanger(NamedTuple):

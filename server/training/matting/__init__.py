@@ -1,0 +1,1 @@
+"""Trains the matting network, which moves a garment mask's outline to the photo's own edges."""
