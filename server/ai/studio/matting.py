@@ -15,7 +15,7 @@ MODEL_PATH = Path(__file__).with_name("matting.onnx")
 SCALE = 2
 """The matting network reads the photo at this multiple of the mask's size."""
 SIDE_MULTIPLE = 8
-"""Of the mask."""
+"""The mask's width and height have to be multiples of this."""
 COARSE_WEIGHT = 0.3
 """The garment network knows what a garment looks like, so it decides where the matting network is unsure."""
 PROBABILITY_RANGE = (0.002, 0.998)

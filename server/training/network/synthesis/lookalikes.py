@@ -41,7 +41,7 @@ def widen_legs(rng: Generator, garment: Garment) -> Garment:
 
 
 def vary_jeans(rng: Generator, garment: Garment) -> Garment:
-    """Jeans are as often wide as trousers are. Otherwise the width alone would tell the two apart."""
+    """Also widen most jeans, as trousers are widened: otherwise the width alone would tell the two apart."""
     if rng.random() < 0.75:
         garment = desaturate_denim(rng, garment)
     return widen_legs(rng, garment) if rng.random() < 0.8 else garment
