@@ -42,7 +42,7 @@ def refine_by_colour(pixels: Array, probability: Array) -> tuple[Array, float]:
     `probability` has to exceed 0.5 somewhere.
     """
     is_near = cv2.dilate((probability > 0.5).astype(np.uint8), SURROUNDINGS_KERNEL) > 0
-    bin_indexes = compute_bin_indexes(pixels)[is_near]
+    bin_indexes = compute_bin_indexes(pixels[is_near][None])[0]
     posteriors = priors = probability[is_near]
     for _ in range(ITERATION_COUNT):
         ratios = estimate_densities(bin_indexes, posteriors) / estimate_densities(bin_indexes, 1 - posteriors)

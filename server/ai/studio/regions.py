@@ -20,16 +20,31 @@ RECESS_RADIUS_PIXELS = 60
 MAX_GROWTH_PIXELS = 4
 
 
+def count_enclosed_pixels(contour: Array) -> float:
+    """A contour runs through the centres of its pixels, so its area lacks half of each (Pick's theorem)."""
+    return cv2.contourArea(contour) + len(contour) / 2 + 1
+
+
 def find_small_regions(is_member: Array, max_area: float) -> Array:
-    _, region_indexes, statistics, _ = cv2.connectedComponentsWithStats(is_member.astype(np.uint8))
-    is_small: Array = is_member & (statistics[:, cv2.CC_STAT_AREA] < max_area)[region_indexes.astype(int)]
+    """Return the regions that cover less than `max_area`, their holes included."""
+    contours, _ = cv2.findContours(is_member.astype(np.uint8), cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
+    # The contour of a hole runs clockwise, and has a positive oriented area.
+    outer_contours = [contour for contour in contours if cv2.contourArea(contour, oriented=True) <= 0]
+    small_mask = np.zeros(is_member.shape, np.uint8)
+    for contour in outer_contours:
+        if count_enclosed_pixels(contour) < max_area:
+            cv2.drawContours(small_mask, [contour], 0, 1, cv2.FILLED)
+    is_small: Array = is_member & (small_mask > 0)
     return is_small
 
 
 def find_seeded_regions(is_member: Array, is_seed: Array) -> Array:
     """Return the connected regions of `is_member` that contain a pixel of `is_seed`."""
-    _, region_indexes = cv2.connectedComponents(is_member.astype(np.uint8))
-    return np.isin(region_indexes, region_indexes[is_member & is_seed])
+    region_count, labels = cv2.connectedComponents(is_member.astype(np.uint8))
+    region_indexes = labels.astype(int)
+    is_seeded = np.zeros(region_count, bool)
+    is_seeded[region_indexes[is_member & is_seed]] = True
+    return is_seeded.take(region_indexes)
 
 
 def measure_distance(is_member: Array) -> Array:

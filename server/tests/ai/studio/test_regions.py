@@ -1,7 +1,22 @@
 import numpy as np
+import pytest
 
-from ai.studio.regions import clean_mask, remove_faint_protrusions, smooth_doubtful_pixels
+from ai.studio.regions import clean_mask, find_small_regions, remove_faint_protrusions, smooth_doubtful_pixels
 from tests.ai.studio.scenes import CENTRE, GARMENT, create_probability, enlarge_mask
+
+
+@pytest.mark.parametrize(("height", "width"), [(1, 1), (1, 30), (5, 6)])
+def test_region_is_small_from_one_pixel_above_its_area(height, width):
+    is_member = np.pad(np.ones((height, width), bool), 3)
+
+    assert not find_small_regions(is_member, max_area=height * width).any()
+    assert (find_small_regions(is_member, max_area=height * width + 1) == is_member).all()
+
+
+def test_rim_of_a_small_hole_is_not_a_small_region():
+    is_member = np.pad(np.zeros((2, 2), bool), 20, constant_values=True)
+
+    assert not find_small_regions(is_member, max_area=100).any()
 
 
 def test_small_separate_part_is_removed():
