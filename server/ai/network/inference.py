@@ -29,7 +29,7 @@ MIN_GARMENT_PROBABILITY = 0.05
 WHOLE_VIEW_LOGIT_OFFSET = -2.3
 """Real close-ups are sharper than the enlarged crops of training, and score too high as whole views."""
 MASK_NAMES = ("mask", "hanger_mask")
-CLASS_NAMES = ("category", "cutout_category", "colour", "pattern")
+CLASS_NAMES = ("category", "colour", "pattern")
 DESCRIPTOR_NAMES = ("embedding", "features_stride_16")
 STORED_DECIMALS = 4
 
@@ -60,7 +60,7 @@ class GarmentNetwork:
         small_size = compute_input_size(image.size, FIRST_PASS_PIXEL_COUNT)
         small_image = large_image.resize(small_size, Image.Resampling.HAMMING)
 
-        outputs = self._run_model(small_image)
+        outputs = self.run_model(small_image)
         outputs["view"][list(View).index(View.WHOLE)] += WHOLE_VIEW_LOGIT_OFFSET
         has_garment = softmax(outputs["has_garment"])[1] >= MIN_GARMENT_PROBABILITY
         mask_uncertainty, hanger_mask_png = 1.0, None
@@ -79,19 +79,21 @@ class GarmentNetwork:
             mask_uncertainty=round(mask_uncertainty, STORED_DECIMALS),
         )
 
-    def _run_model(self, image: Image.Image) -> dict[str, Array]:
-        values = self._session.run(None, {"images": np.asarray(image)[None]})
-        return {output.name: value[0] for output, value in zip(self._session.get_outputs(), values, strict=True)}
+    def run_model(self, image: Image.Image, *, classify_cutout: bool = False) -> dict[str, Array]:
+        """Return the outputs of one pass by name. Both sides of `image` are multiples of SIDE_MULTIPLE."""
+        inputs = {"images": np.asarray(image)[None], "cutout_count": np.array(classify_cutout, np.int64)}
+        batches = zip(self._session.get_outputs(), self._session.run(None, inputs), strict=True)
+        return {output.name: batch[0] for output, batch in batches if len(batch)}
 
     def _refine_whole_view(self, large_image: Image.Image, first: dict[str, Array]) -> tuple[dict[str, Array], float]:
         """Average the `first` pass with a larger, mirrored one. Return the outputs and the mask's uncertainty."""
-        second = self._run_model(large_image.transpose(Image.Transpose.FLIP_LEFT_RIGHT))
+        second = self.run_model(large_image.transpose(Image.Transpose.FLIP_LEFT_RIGHT), classify_cutout=True)
         first = first | {
             name: cv2.resize(first[name], large_image.size, interpolation=cv2.INTER_CUBIC) for name in MASK_NAMES
         }
         second |= {name: np.fliplr(second[name]) for name in MASK_NAMES}
         classes = {name: (first[name] + second[name]) / 2 for name in CLASS_NAMES}
-        classes["category"] = (classes["category"] + classes["cutout_category"]) / 2
+        classes["category"] = (classes["category"] + second["cutout_category"]) / 2
         # The larger pass locates the outline better, so it has twice the weight.
         masks = {name: (first[name] + 2 * second[name]) / 3 for name in MASK_NAMES}
         return first | classes | masks, measure_uncertainty([expit(first["mask"]), expit(second["mask"])])

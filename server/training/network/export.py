@@ -22,9 +22,10 @@ class ExportedModel(nn.Module):
         self.garment = GarmentModel()
         self.cutout = CutoutClassifier()
 
-    def forward(self, images: Tensor) -> tuple[Tensor, ...]:
+    def forward(self, images: Tensor, cutout_count: Tensor) -> tuple[Tensor, ...]:
+        """Only the first `cutout_count` images get a `cutout_category`, whose encoder is a third of a small pass."""
         outputs = self.garment(images)
-        return *outputs, self.cutout(images, outputs.mask.sigmoid())
+        return *outputs, self.cutout(images[:cutout_count], outputs.mask[:cutout_count].sigmoid())
 
 
 def store_weights_as_half(graph: onnx.GraphProto) -> None:
@@ -41,11 +42,15 @@ def export_model(model: ExportedModel, output_path: Path) -> None:
     # The TorchScript exporter, unlike the default one, stores no stack traces with local paths in the file.
     torch.onnx.export(
         model.eval(),
-        (example,),
+        (example, torch.tensor(1)),
         output_path,
-        input_names=["images"],
+        input_names=["images", "cutout_count"],
         output_names=[*Outputs._fields, "cutout_category"],
-        dynamic_axes={"images": {1: "height", 2: "width"}, "mask": {1: "mask_height", 2: "mask_width"}},
+        dynamic_axes={
+            "images": {1: "height", 2: "width"},
+            "mask": {1: "mask_height", 2: "mask_width"},
+            "cutout_category": {0: "cutout_count"},
+        },
         dynamo=False,
     )
     network = onnx.load(output_path)

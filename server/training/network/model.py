@@ -114,7 +114,9 @@ class GarmentModel(nn.Module):
         if is_mask_refined:
             masks = masks + self.fine_decoder(coarse_features, feature_maps, log_colours)
 
-        weights = {stride: functional.avg_pool2d(probability, stride) for stride in (4, 8, 16, 32)}
+        weights = {4: functional.avg_pool2d(probability, 4)}
+        for stride in (8, 16, 32):
+            weights[stride] = functional.avg_pool2d(weights[stride // 2], 2)
         pooled = list(map(pool_features, feature_maps[1:], weights.values()))
         summary_map = torch.cat([final_map, context], dim=1)
         photo_summary = self.dropout(summary_map.mean((2, 3)))
