@@ -1,15 +1,14 @@
-"""Keeps photo analyses as files. After a change of the garment network, it runs that again and not the slower OCR."""
+"""Keeps photo analyses as files. A photo is analysed again after a change of the garment network."""
 
 import hashlib
 from pathlib import Path
 
-from PIL import Image
 from pydantic import AwareDatetime, BaseModel
 
 from ai.analysis import PhotoAnalysis
 from ai.images import decode_photo
-from ai.network.inference import MODEL_PATH, GarmentNetwork
-from ai.photo_analyser import PhotoAnalyser, combine_outputs
+from ai.network.inference import MODEL_PATH
+from ai.photo_analyser import PhotoAnalyser
 from ai.results import AnalysedPhoto
 
 
@@ -24,7 +23,6 @@ class AnalysisCache:
         directory.mkdir(parents=True, exist_ok=True)
         self._directory = directory
         self._network_hash = hashlib.sha256(MODEL_PATH.read_bytes()).hexdigest()
-        self._garment_network = GarmentNetwork()
         self._photo_analyser = PhotoAnalyser()
 
     def load_photo(self, photo_path: Path) -> AnalysedPhoto:
@@ -32,14 +30,7 @@ class AnalysisCache:
         entry = CacheEntry.model_validate_json(entry_path.read_bytes()) if entry_path.exists() else None
         if entry is None or entry.network_hash != self._network_hash:
             photo = decode_photo(photo_path.read_bytes())
-            analysis = self._analyse_photo(photo.image, entry)
+            analysis = self._photo_analyser.analyse_photo(photo.image)
             entry = CacheEntry(analysis=analysis, captured_at=photo.captured_at, network_hash=self._network_hash)
             entry_path.write_text(entry.model_dump_json(), encoding="utf-8")
         return AnalysedPhoto(entry.analysis, entry.captured_at)
-
-    def _analyse_photo(self, image: Image.Image, stale_entry: CacheEntry | None) -> PhotoAnalysis:
-        # OCR has not run on a photo in which the previous network saw no garment.
-        if stale_entry and stale_entry.analysis.garment.has_garment:
-            garment = self._garment_network.analyse_garment(image)
-            return combine_outputs(image, garment, stale_entry.analysis.text_lines if garment.has_garment else [])
-        return self._photo_analyser.analyse_photo(image)

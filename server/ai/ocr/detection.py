@@ -46,11 +46,10 @@ class LineDetector:
     def __init__(self) -> None:
         self._session = load_model(MODEL_FILE_NAME)
 
-    def detect_in_photo(self, pixels: MatLike, scale: float) -> list[Detection]:
-        """Detect text in a whole photo, resized by about `scale`."""
-        photo_height, photo_width = pixels.shape[:2]
-        window = Box(photo_width / 2, photo_height / 2, photo_width, photo_height)
-        overview = resize_photo(pixels, _get_input_size(window, scale))
+    def detect_in_overview(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:
+        """Detect text in an upright `window` that lies inside the photo, resized by about `scale`."""
+        (left, top), _, (right, bottom), _ = window.corners.astype(int)
+        overview = resize_photo(pixels[top:bottom, left:right], _get_input_size(window, scale))
         return _extract_detections(self._run_with_reference_text(overview), window, scale)
 
     def detect_in_search_window(self, pixels: MatLike, window: Box, scale: float) -> list[Detection]:

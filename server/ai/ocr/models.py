@@ -1,3 +1,4 @@
+from functools import cache
 from pathlib import Path
 
 import cv2
@@ -11,9 +12,14 @@ from ai.ocr.decoding import CtcDecoder
 from ai.onnx_sessions import create_session
 
 
+@cache
+def get_model_directory() -> Path:
+    return Path(RapidOCR().cfg.Global.model_root_dir)
+
+
 def load_model(file_name: str) -> InferenceSession:
     """Load one of RapidOCR's bundled models. RapidOCR's own loader cannot set the options of `create_session`."""
-    return create_session(Path(RapidOCR().cfg.Global.model_root_dir) / file_name)
+    return create_session(get_model_directory() / file_name)
 
 
 def run_model(session: InferenceSession, rgb_pixels: MatLike) -> NDArray[np.float32]:

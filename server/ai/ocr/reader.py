@@ -12,7 +12,8 @@ from ai.ocr.detection import Detection, LineDetector
 from ai.ocr.glyphs import find_glyphs
 from ai.ocr.models import RecognitionModel
 from ai.ocr.recognition import CONFIDENT_SCORE, MAX_NAME_ELONGATION, LineRecogniser, Recognition
-from ai.ocr.windows import cluster_lines, may_be_fragment, plan_label_window, plan_search_window, rank_weak_boxes
+from ai.ocr.search_areas import SearchArea, plan_garment_area, plan_photo_area
+from ai.ocr.windows import can_be_enlarged, cluster_lines, may_be_fragment, plan_label_window, plan_search_window
 
 OVERVIEW_SIDE_PIXELS = 640
 # These limits bound the time spent on patterned fabric, where many places look like text.
@@ -38,14 +39,14 @@ class TextReader:
         self._detector = LineDetector()
         self._recognition_model = RecognitionModel()
 
-    def read_lines(self, image: Image.Image) -> list[TextLine]:
-        """Read the text lines of an RGB image, from top to bottom."""
-        pixels = np.asarray(image)
-        recogniser = LineRecogniser(self._recognition_model, pixels)
-        scan = PhotoScan(self._detector, recogniser, pixels, OVERVIEW_SIDE_PIXELS / max(image.size))
+    def read_lines(self, image: Image.Image, garment_box: Box | None = None) -> list[TextLine]:
+        """Read the text lines of an RGB image, from top to bottom. `garment_box` bounds the garment of a whole view."""
+        pixels, scale = np.asarray(image), OVERVIEW_SIDE_PIXELS / max(image.size)
+        area = plan_garment_area(image.size, garment_box, scale) if garment_box else plan_photo_area(image.size)
+        scan = PhotoScan(self._detector, LineRecogniser(self._recognition_model, pixels), pixels, scale)
         return [
             TextLine(text=line.text, score=round(line.score, 3), corners=line.box.corners.round(1).tolist())
-            for line in sorted(scan.read_photo(), key=lambda line: line.box.y)
+            for line in sorted(scan.read_area(area), key=lambda line: line.box.y)
         ]
 
 
@@ -62,12 +63,11 @@ class PhotoScan:
     sentence_boxes: list[Box] = field(default_factory=list)
     """Long lines, which are read only once, legible or not."""
 
-    def read_photo(self) -> list[Recognition]:
-        detections = self.detector.detect_in_photo(self.pixels, self.overview_scale)
+    def read_area(self, area: SearchArea) -> list[Recognition]:
+        detections = self.detector.detect_in_overview(self.pixels, area.box, self.overview_scale)
         for boxes in cluster_lines(detections, self.overview_scale)[:MAX_CLUSTER_COUNT]:
             self._read_cluster(boxes)
-        photo_height, photo_width = self.pixels.shape[:2]
-        for box in rank_weak_boxes(detections, photo_width, photo_height):
+        for box in area.rank_label_boxes(detections):
             if len(self.windows) < MAX_WEAK_WINDOW_COUNT and not self._is_in_window(box):
                 self._search_for_label([box], self.overview_scale)
         ranked_lines = sorted(self.lines, key=lambda line: line.evidence, reverse=True)
@@ -85,6 +85,8 @@ class PhotoScan:
     def _search_for_label(self, boxes: list[Box], base_scale: float) -> None:
         """Enlarge the surroundings of `boxes`, which were illegible at `base_scale`, and read what this reveals."""
         window, scale = plan_search_window(boxes, base_scale)
+        if self._has_read_care_label() or not can_be_enlarged(window, base_scale):
+            return
         self.windows.append(window)
         line_boxes = _select_line_boxes(self.detector.detect_in_search_window(self.pixels, window, scale), window)
         word = self._find_word(line_boxes)
@@ -117,7 +119,9 @@ class PhotoScan:
         return self.recogniser.find_word(boxes[:DIRECTION_PROBE_COUNT])
 
     def _read_remaining_boxes(self, boxes: list[Box], word: Recognition | None) -> None:
-        if word:
+        if word and self._has_read_care_label():
+            self._read_boxes([box for box in boxes if not self._is_in_window(box)], word.box.angle)
+        elif word:
             self._read_boxes(boxes, word.box.angle)
         else:
             for box in filter(self._is_worth_reading, boxes[:MAX_WORDLESS_BOX_COUNT]):
@@ -127,6 +131,10 @@ class PhotoScan:
         unread_boxes = [box for box in boxes if self._is_worth_reading(box)]
         for box in unread_boxes:
             self.lines += self.recogniser.recognise_lines(box, label_angle)
+
+    def _has_read_care_label(self) -> bool:
+        """What is still illegible on a care label is a symbol, a fold or another script. A retry only costs time."""
+        return sum(line.is_word for line in self.lines) > MAX_NECK_LABEL_LINE_COUNT
 
     def _is_in_window(self, box: Box) -> bool:
         return any(map(box.is_covered_by, self.windows))

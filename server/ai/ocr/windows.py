@@ -20,9 +20,6 @@ TARGET_LINE_HEIGHT_PIXELS = 32
 MIN_ENLARGEMENT, MAX_ENLARGEMENT = 1.3, 3.0
 MAX_SCALE = 1.5
 MAX_WINDOW_PIXEL_COUNT = 448 * 448
-# Where a neck or waist label is, and how much that varies, as shares of the photo's width and height.
-LABEL_X, LABEL_X_SPREAD = 0.5, 0.15
-LABEL_Y, LABEL_Y_SPREAD = 0.28, 0.25
 MAX_FRAGMENT_ELONGATION = 1.5
 MIN_INSIDE_RATIO = 0.95
 
@@ -37,18 +34,6 @@ def cluster_lines(detections: list[Detection], overview_scale: float) -> list[li
     groups = group_neighbours([detection for detection in detections if not detection.is_weak], are_neighbours)
     groups.sort(key=lambda group: sum(detection.text_likeness for detection in group), reverse=True)
     return [[detection.box for detection in group] for group in groups]
-
-
-def rank_weak_boxes(detections: list[Detection], photo_width: int, photo_height: int) -> list[Box]:
-    """Return the boxes of the weak detections, with the likeliest to be a label first."""
-
-    def compute_likelihood(detection: Detection) -> float:
-        x_offset = (detection.box.x / photo_width - LABEL_X) / LABEL_X_SPREAD
-        y_offset = (detection.box.y / photo_height - LABEL_Y) / LABEL_Y_SPREAD
-        return detection.text_likeness / (1 + x_offset**2 + y_offset**2)
-
-    weak_detections = [detection for detection in detections if detection.is_weak]
-    return [detection.box for detection in sorted(weak_detections, key=compute_likelihood, reverse=True)]
 
 
 def plan_label_window(boxes: list[Box], angle: float, base_scale: float) -> tuple[Box, float]:
@@ -66,6 +51,10 @@ def plan_search_window(boxes: list[Box], base_scale: float) -> tuple[Box, float]
     min_side = MIN_SEARCH_SIDE_PIXELS / base_scale
     window = replace(window, width=max(window.width, min_side), height=max(window.height, min_side))
     return window, _limit_scale(MAX_ENLARGEMENT * base_scale, window)
+
+
+def can_be_enlarged(window: Box, base_scale: float) -> bool:
+    return window.area * (MIN_ENLARGEMENT * base_scale) ** 2 <= MAX_WINDOW_PIXEL_COUNT
 
 
 def _limit_scale(scale: float, window: Box) -> float:

@@ -1,6 +1,10 @@
+from unittest.mock import patch
+
 import pytest
 from PIL import Image
 
+from ai.ocr.boxes import Box
+from ai.ocr.detection import LineDetector
 from ai.ocr.reader import TextReader
 from tests.ai.ocr.drawing import draw_label
 
@@ -39,3 +43,28 @@ def test_sideways_size_without_a_word_is_read_whole(text_reader, angle):
     image = draw_label(["XL"]).rotate(angle, fillcolor="slategray")
 
     assert [line.text for line in text_reader.read_lines(image)] == ["XL"]
+
+
+def test_text_on_the_garment_keeps_its_position_in_the_photo(text_reader):
+    [line] = text_reader.read_lines(draw_label(["MARLOWEN"]), garment_box=Box(650, 900, 800, 900))
+
+    assert line.corners[0] == pytest.approx((455, 675), abs=25)
+
+
+def test_text_beside_the_garment_is_not_read(text_reader):
+    assert text_reader.read_lines(draw_label(["MARLOWEN"]), garment_box=Box(600, 1250, 800, 600)) == []
+
+
+def test_neck_label_is_read_without_a_response_on_the_overview(text_reader):
+    image = draw_label(["MARLOWEN"], font_size=14)
+
+    with patch.object(LineDetector, "detect_in_overview", return_value=[]):
+        lines = text_reader.read_lines(image, garment_box=Box(600, 1070, 800, 900))
+
+    assert [line.text for line in lines] == ["MARLOWEN"]
+
+
+def test_every_line_of_a_long_care_label_is_read(text_reader):
+    rows = [*(f"WASH AT {degrees} DEGREES" for degrees in range(20, 37)), "100% COTTON", "XL"]
+
+    assert [line.text for line in text_reader.read_lines(draw_label(rows, font_size=28))] == rows
