@@ -42,8 +42,8 @@ def remove_times(batch: Batch) -> Batch:
     return [replace(photo, captured_at=None) for photo in batch]
 
 
-def shuffle_photos(batch: Batch) -> Batch:
-    return random.Random(len(batch)).sample(batch, len(batch))
+def shuffle_photos(batch: Batch, seed: int = 0) -> Batch:
+    return random.Random(len(batch) + seed).sample(batch, len(batch))
 
 
 def select_first_photos(batch: Batch, view: View) -> Batch:

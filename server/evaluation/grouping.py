@@ -10,10 +10,13 @@ import pandas as pd
 from ai.appearance import classify_appearance
 from ai.grouping.groups import group_photos
 from ai.grouping.parameters import GroupingParameters
-from evaluation.arrangements import ARRANGEMENTS, Batch, pack_batches, remove_times
+from evaluation.arrangements import ARRANGEMENTS, Batch, pack_batches, remove_times, shuffle_photos
 from evaluation.partitions import compare_groups
 from evaluation.seller_photos import Garment, create_argument_parser, load_garments
 from training.grouping.fit import fit_parameters
+
+# The search's result depends on the order, so the figure of one shuffle varies by about two points.
+SHUFFLE_COUNT = 8
 
 
 def fit_without_each_seller(batches: list[Batch]) -> dict[str, GroupingParameters]:
@@ -59,10 +62,12 @@ def main() -> None:
     batches = pack_batches(garments)
     parameters_by_seller = fit_without_each_seller(batches)
     cases = {name: list(map(arrange_photos, batches)) for name, arrange_photos in ARRANGEMENTS.items()}
+    cases[f"{SHUFFLE_COUNT} shuffles, no times"] = [
+        remove_times(shuffle_photos(batch, seed)) for seed in range(SHUFFLE_COUNT) for batch in batches
+    ]
     cases["three garments, no times"] = list(map(remove_times, pack_batches(garments, max_garment_count=3)))
     cases["one garment, no times"] = list(map(remove_times, pack_batches(garments, max_garment_count=1)))
     rows_by_case = {name: measure_batches(case_batches, parameters_by_seller) for name, case_batches in cases.items()}
-    rows_by_case["all"] = pd.concat(rows_by_case.values())
     results = {name: summarise_batches(rows) for name, rows in rows_by_case.items()}
     print(pd.DataFrame(results).T.round(3).to_string(), end="\n\n")
 

@@ -35,6 +35,7 @@ def compute_chromaticity(image: Image.Image, mask: Array) -> Array:
         _share_between_bins(brightness, BRIGHTNESS_CENTRES) * (weights / weights.sum())[:, None],
         _share_between_bins(red - blue, RED_BLUE_CENTRES),
         _share_between_bins(green - (red + blue) / 2, GREEN_MAGENTA_CENTRES),
+        optimize=True,
     )
     return histogram.ravel() ** SHARE_EXPONENT
 

@@ -6,6 +6,7 @@ import numpy as np
 from scipy.spatial.distance import cdist
 
 from ai.analysis import PhotoAnalysis
+from ai.grouping.brand_conflicts import find_brand_conflicts
 from ai.grouping.chromaticity import CHROMATICITY_DESCRIPTOR
 from ai.grouping.parameters import DescriptorMeans, Features
 from ai.network.arrays import Array
@@ -32,6 +33,7 @@ def compute_pair_features(
         "both_close_up": np.outer(1 - whole_probabilities, 1 - whole_probabilities),
         "category_distance": both_whole * _measure_category_distances(analyses),
         "text": _compare_texts(analyses),
+        "brand_conflict": find_brand_conflicts(analyses),
     }
     view_weights = compute_view_weights(analyses, whole_probabilities)
     for name in DESCRIPTOR_NAMES:
