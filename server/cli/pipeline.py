@@ -4,6 +4,9 @@ from dataclasses import dataclass
 from itertools import count
 from pathlib import Path
 
+import cv2
+import numpy as np
+
 from ai.grouping.photo_order import order_photos
 from ai.interface import ListingAI
 from ai.results import AnalysedPhoto, ListingFacts, Reading, StudioResult, Value
@@ -55,7 +58,9 @@ class ListingPipeline:
             (self._output_directory / record.studio_file).write_bytes(result.jpeg)
         if result.mask:
             record.mask_file = f"{batch_name}/{record.file_name}.mask.png"
-            result.mask.save(self._output_directory / record.mask_file, compress_level=1)
+            # OpenCV encodes a mask in half of Pillow's time.
+            _, mask_png = cv2.imencode(".png", np.asarray(result.mask))
+            (self._output_directory / record.mask_file).write_bytes(mask_png.tobytes())
 
     def _group_photos(self, photos: list[ProcessedPhoto]) -> list[list[int]]:
         if photos and self._skip_grouping:
