@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { readData } from '../src/services/api/client';
 import { getSamplePhotos, pickPhotos } from './support/batchSteps';
@@ -8,8 +8,8 @@ import { getButton, getVisibleText, openTab } from './support/locators';
 import { applyPreview, getFirstPrices, listPriceChanges, previewFirstListings } from './support/pricingSteps';
 import { API_URL, MARKETPLACE_URL } from './support/stack';
 
-/** Runs `action`, drops the network between its first request to `url` and the response, and then reconnects. */
-async function interruptNetwork(page: Page, url: string, action: () => Promise<void>) {
+/** Takes `page` offline between its next request to `url` and the response. */
+async function disconnectAtNextRequest(page: Page, url: string) {
   await page.route(
     url,
     async (route) => {
@@ -19,15 +19,21 @@ async function interruptNetwork(page: Page, url: string, action: () => Promise<v
     },
     { times: 1 },
   );
-  await action();
+}
+
+/** The offline notice can appear before the request fails, so this also waits for the operation's `interruptedState`. */
+async function reconnectAfter(page: Page, interruptedState: Locator) {
   await expect(getVisibleText(page, /You're offline/).first()).toBeVisible();
+  await expect(interruptedState).toBeVisible();
   await page.context().setOffline(false);
 }
 
 test('Going offline during an upload stores each photo once', { tag: '@fault' }, async ({ app, api }) => {
   await getButton(app, 'New batch').click();
+  await disconnectAtNextRequest(app, `${API_URL}/photos/*`);
 
-  await interruptNetwork(app, `${API_URL}/photos/*`, () => pickPhotos(app, getSamplePhotos(4)));
+  await pickPhotos(app, getSamplePhotos(4));
+  await reconnectAfter(app, app.getByRole('img', { name: /Waiting/ }).first());
 
   await expect(getVisibleText(app, '4 of 4 photos uploaded')).toBeVisible();
   expect((await readData(api.GET('/batches'))).results).toMatchObject([{ photoCount: 4 }]);
@@ -40,8 +46,10 @@ test(
     const [item] = await createReadyItems(api, [JUMPER_PHOTOS.slice(0, 1)]);
     await openTab(app, 'Items');
     await openItem(app, item.title);
+    await disconnectAtNextRequest(app, `${MARKETPLACE_URL}/api/v1/drafts`);
 
-    await interruptNetwork(app, `${MARKETPLACE_URL}/api/v1/drafts`, () => getButton(app, 'Save as draft').click());
+    await getButton(app, 'Save as draft').click();
+    await reconnectAfter(app, getButton(app, 'Retry'));
 
     await expect(app.getByText('Saved as a draft on Loopstall')).toBeVisible();
     expect((await marketplace.getState()).drafts).toHaveLength(1);
@@ -55,8 +63,10 @@ test(
   async ({ app, api, marketplace }) => {
     const oldPrices = await getFirstPrices(marketplace, 3);
     await previewFirstListings(app, 3);
+    await disconnectAtNextRequest(app, `${MARKETPLACE_URL}/api/v1/**/price`);
 
-    await interruptNetwork(app, `${MARKETPLACE_URL}/api/v1/**/price`, () => applyPreview(app));
+    await applyPreview(app);
+    await reconnectAfter(app, getButton(app, 'Resume'));
     await getButton(app, 'Resume').click();
 
     await expect(getVisibleText(app, '3 of 3 prices changed')).toBeVisible();
