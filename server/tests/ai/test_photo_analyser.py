@@ -13,11 +13,11 @@ from tests.support.sample_photos import list_sample_photos
 
 
 @pytest.fixture(scope="module")
-def analyser():
+def photo_analyser():
     return PhotoAnalyser()
 
 
-def find_searched_box(analyser, photo_name, mask):
+def find_searched_box(photo_analyser, photo_name, mask):
     """Return the `garment_box` that the OCR gets when the network's mask of a sample photo is `mask`."""
     image = Image.open(*list_sample_photos(photo_name)).resize((600, 800))
     garment = GarmentNetwork().analyse_garment(image).model_copy(update={"mask_png": encode_mask(mask)})
@@ -25,7 +25,7 @@ def find_searched_box(analyser, photo_name, mask):
         patch.object(GarmentNetwork, "analyse_garment", return_value=garment),
         patch.object(TextReader, "read_lines", return_value=[]) as read_lines,
     ):
-        analyser.analyse_photo(image)
+        photo_analyser.analyse_photo(image)
     _, garment_box = read_lines.call_args.args
     return garment_box
 
@@ -37,13 +37,13 @@ def create_mask(probability):
 
 
 @pytest.mark.parametrize("probability", [1, 0.3])
-def test_whole_view_is_searched_where_the_garment_may_be(analyser, probability):
-    assert find_searched_box(analyser, "jumper-front", create_mask(probability)) == Box(250, 400, 300, 400)
+def test_whole_view_is_searched_where_the_garment_may_be(photo_analyser, probability):
+    assert find_searched_box(photo_analyser, "jumper-front", create_mask(probability)) == Box(250, 400, 300, 400)
 
 
-def test_whole_view_with_an_empty_mask_is_searched_everywhere(analyser):
-    assert find_searched_box(analyser, "jumper-front", create_mask(0)) is None
+def test_whole_view_with_an_empty_mask_is_searched_everywhere(photo_analyser):
+    assert find_searched_box(photo_analyser, "jumper-front", create_mask(0)) is None
 
 
-def test_close_up_is_searched_everywhere(analyser):
-    assert find_searched_box(analyser, "jumper-label", create_mask(1)) is None
+def test_close_up_is_searched_everywhere(photo_analyser):
+    assert find_searched_box(photo_analyser, "jumper-label", create_mask(1)) is None

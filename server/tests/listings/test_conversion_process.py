@@ -19,32 +19,32 @@ os.kill(os.getpid(), signal.SIGKILL)
 
 
 @pytest.fixture
-def process():
-    process = ConversionProcess(max_cpu_seconds=0.5)
-    yield process
-    process.shut_down()
+def conversion_process():
+    conversion_process = ConversionProcess(max_cpu_seconds=0.5)
+    yield conversion_process
+    conversion_process.shut_down()
 
 
-def test_call_runs_at_a_lower_priority(process):
-    assert process.call_function(get_niceness, BytesIO()) == min(os.nice(0) + 10, 19)
+def test_call_runs_at_a_lower_priority(conversion_process):
+    assert conversion_process.call_function(get_niceness, BytesIO()) == min(os.nice(0) + 10, 19)
 
 
-def test_call_after_a_crash_succeeds(process):
+def test_call_after_a_crash_succeeds(conversion_process):
     with pytest.raises(BrokenProcessPool):
-        process.call_function(kill_process, BytesIO())
+        conversion_process.call_function(kill_process, BytesIO())
 
-    assert process.call_function(len, BytesIO(b"abc")) == 3
-
-
-def test_call_succeeds_after_the_idle_process_was_killed(process):
-    os.kill(process.call_function(get_process_id, BytesIO()), signal.SIGKILL)
-
-    assert process.call_function(len, BytesIO(b"abc")) == 3
+    assert conversion_process.call_function(len, BytesIO(b"abc")) == 3
 
 
-def test_call_ends_at_the_cpu_time_limit(process):
+def test_call_succeeds_after_the_idle_process_was_killed(conversion_process):
+    os.kill(conversion_process.call_function(get_process_id, BytesIO()), signal.SIGKILL)
+
+    assert conversion_process.call_function(len, BytesIO(b"abc")) == 3
+
+
+def test_call_ends_at_the_cpu_time_limit(conversion_process):
     with pytest.raises(BrokenProcessPool):
-        process.call_function(loop_forever, BytesIO())
+        conversion_process.call_function(loop_forever, BytesIO())
 
 
 def test_process_exits_when_its_parent_is_killed(settings):

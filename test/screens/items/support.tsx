@@ -24,3 +24,7 @@ export async function openEditor(fields: Partial<Item> = {}) {
   await renderEditor(context.services);
   return context;
 }
+
+export async function waitUntilSaved() {
+  await screen.findByText('All changes saved');
+}

@@ -68,3 +68,13 @@ def test_every_line_of_a_long_care_label_is_read(text_reader):
     rows = [*(f"WASH AT {degrees} DEGREES" for degrees in range(20, 37)), "100% COTTON", "XL"]
 
     assert [line.text for line in text_reader.read_lines(draw_label(rows, font_size=28))] == rows
+
+
+@pytest.mark.parametrize(("line_count", "is_searched"), [(14, True), (15, False)])
+def test_search_for_further_labels_ends_after_a_care_label(text_reader, line_count, is_searched):
+    image = draw_label([f"WASH AT {20 + index} DEGREES" for index in range(line_count)], font_size=28)
+
+    with patch.object(LineDetector, "detect_in_search_window", return_value=[]) as detect_in_search_window:
+        text_reader.read_lines(image, garment_box=Box(600, 800, 800, 1400))
+
+    assert detect_in_search_window.called is is_searched
